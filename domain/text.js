@@ -1,0 +1,18 @@
+// Letters that Unicode normalisation does not split into a base letter and an accent.
+const BASE_LETTERS = { ı: 'i', ł: 'l', ø: 'o', đ: 'd', ð: 'd', ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th' };
+
+/** Returns `text` without case, accents or repeated spaces: " Çağrı" becomes "cagri". */
+export function normaliseSearchText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[ıłøđðßæœþ]/g, (letter) => BASE_LETTERS[letter])
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the key by which skill tags are compared: "Forklift" and "forklift" are one skill. */
+export function getSkillKey(skillTag) {
+  return skillTag.toLowerCase();
+}
