@@ -1,1 +1,2 @@
-export {};
+export * from './invites.js';
+export * from './members.js';
