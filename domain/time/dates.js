@@ -53,3 +53,13 @@ export function getMonthRange(date, monthOffset = 0) {
     toDate: formatEpochDay(Date.UTC(year, month + monthOffset, 0) / DAY_MS),
   };
 }
+
+/** Returns the number of Monday–Sunday weeks from the week of 1970-01-01 to that of `epochDay`. */
+export function getEpochWeek(epochDay) {
+  return Math.floor((epochDay + 3) / 7);
+}
+
+/** Returns the epoch day of the Monday of `epochWeek`. */
+export function getEpochWeekStartDay(epochWeek) {
+  return epochWeek * 7 - 3;
+}

@@ -1,0 +1,27 @@
+import { getSkillKey } from '../text.js';
+import { doIntervalsOverlap } from '../time/index.js';
+
+/** Returns the `requiredSkills` of `shift` that `member` does not hold. */
+export function findMissingSkills(member, shift) {
+  const { requiredSkills = [] } = shift;
+  const { skillTags = [] } = member;
+  return requiredSkills.filter(
+    (skill) => !skillTags.some((skillTag) => getSkillKey(skillTag) === getSkillKey(skill)),
+  );
+}
+
+/** Returns true when `member` holds all `requiredSkills` of `shift`. */
+export function hasRequiredSkills(member, shift) {
+  return findMissingSkills(member, shift).length === 0;
+}
+
+/**
+ * Whole-day leave affects the shifts that start on its days. Leave with times affects the shifts
+ * that it overlaps.
+ * @param {{ from: number, to: number, isAllDay: boolean }} leavePeriod `to` is exclusive.
+ * @param {{ start: number, end: number }} shift
+ */
+export function doesLeaveAffectShift({ from, to, isAllDay }, shift) {
+  if (isAllDay) return from <= shift.start && shift.start < to;
+  return doIntervalsOverlap({ start: from, end: to }, shift);
+}

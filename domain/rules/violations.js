@@ -1,0 +1,87 @@
+import { pick } from 'es-toolkit';
+
+import { formatEpochDay } from '../time/index.js';
+import { RULES } from './rules.js';
+import { createSchedule, createScheduleEntry } from './schedule.js';
+
+/**
+ * @typedef {object} Violation Plain JSON.
+ * @property {'overlap' | 'minRestHours' | 'maxHoursWeek' | 'maxConsecutiveDays' | 'requiredSkills'
+ *   | 'approvedLeave' | 'availability'} ruleName
+ * @property {'error' | 'warning'} severity An error blocks the assignment unless overridden.
+ * @property {?number} actualValue Hours, days or missing skills. Null for leave and availability.
+ * @property {?number} limitValue
+ * @property {object} [conflictingShift] For `overlap` and `minRestHours`.
+ * @property {string} [fromDate] For `maxHoursWeek` and `maxConsecutiveDays`: the dates counted.
+ * @property {string} [toDate] Inclusive.
+ * @property {number} [averagingWeeks] For `maxHoursWeek`.
+ * @property {string[]} [missingSkills] For `requiredSkills`.
+ * @property {{ from: number, to: number, isAllDay: boolean }} [leavePeriod] For `approvedLeave`.
+ */
+
+const CONFLICTING_SHIFT_FIELDS = [
+  'id',
+  'name',
+  'departmentId',
+  'startDate',
+  'startTime',
+  'endTime',
+  'start',
+  'end',
+  'status',
+];
+
+function serialiseViolation({ ruleName, severity, actualValue, limitValue, details }) {
+  const { conflictingEntry, firstDay, lastDay, ...otherDetails } = details;
+  const violation = { ruleName, severity, actualValue, limitValue, ...otherDetails };
+  if (conflictingEntry) {
+    violation.conflictingShift = pick(conflictingEntry.shift, CONFLICTING_SHIFT_FIELDS);
+  }
+  if (firstDay !== undefined) {
+    violation.fromDate = formatEpochDay(firstDay);
+    violation.toDate = formatEpochDay(lastDay);
+  }
+  return violation;
+}
+
+/**
+ * Returns the violations that adding `shift` to `schedule` would cause.
+ * @param {Schedule} schedule Must not hold `shift`.
+ * @param {Shift} shift
+ * @returns {Violation[]}
+ */
+export function findScheduleViolations(schedule, shift) {
+  const entry = createScheduleEntry(shift);
+  const violations = [];
+  for (const checkRule of RULES) {
+    for (const violation of checkRule(schedule, entry)) {
+      violations.push(serialiseViolation(violation));
+    }
+  }
+  return violations;
+}
+
+/**
+ * Returns the violations that assigning `member` to `shift` would cause.
+ * @param {object} parameters
+ * @param {Shift} parameters.shift
+ * @param {Member} parameters.member
+ * @param {Shift[]} [parameters.assignedShifts] The member's shifts in `getScheduleRange`, from
+ *   every department. Cancelled shifts and `shift` itself are ignored.
+ * @param {{ from: number, to: number, isAllDay: boolean }[]} [parameters.leavePeriods] Approved.
+ * @param {Availability[]} [parameters.availability]
+ * @param {Constraints} parameters.constraints
+ * @returns {Violation[]}
+ */
+export function findViolations({ shift, assignedShifts = [], ...parameters }) {
+  const otherShifts = assignedShifts.filter((other) =>
+    shift.id ? other.id !== shift.id : other !== shift,
+  );
+  const schedule = createSchedule({ ...parameters, assignedShifts: otherShifts });
+  return findScheduleViolations(schedule, shift);
+}
+
+/** Returns true when any of `violations` blocks the assignment. */
+export function hasErrors(violations) {
+  return violations.some(({ severity }) => severity === 'error');
+}
