@@ -1,0 +1,23 @@
+import { createMailer } from '../../functions/mail/createMailer.js';
+import { createPushGateway } from '../../functions/notifications/createPushGateway.js';
+import { getFunctionsEmulatorUrl, LOOPBACK_HOST } from './environments.js';
+
+/**
+ * Returns the dependencies of the server's handlers for a local backend.
+ * @param {import('./environments.js').Environment} environment
+ * @param {{ auth: object, firestore: object }} admin Admin SDK services on the emulators.
+ * @param {string} [publicHost] The host of the links in e-mails.
+ */
+export function createDependencies(environment, { auth, firestore }, publicHost) {
+  return {
+    auth,
+    firestore,
+    clock: { now: () => environment.frozenNow ?? Date.now() },
+    mailer: createMailer({
+      smtpUrl: `smtp://${LOOPBACK_HOST}:${environment.ports.smtp}`,
+      fromAddress: 'Rotaline <no-reply@rotaline.test>',
+    }),
+    pushGateway: createPushGateway({ firestore }),
+    config: { signInPageUrl: `${getFunctionsEmulatorUrl(environment, publicHost)}/signInPage` },
+  };
+}

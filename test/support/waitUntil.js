@@ -1,0 +1,15 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+export const WAIT_TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 50;
+
+/** Polls `getValue` and resolves to its first truthy result. */
+export async function waitUntil(getValue, timeoutMs = WAIT_TIMEOUT_MS) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) return value;
+    await delay(POLL_INTERVAL_MS);
+  }
+  throw new Error(`No truthy result within ${timeoutMs} ms from: ${getValue}`);
+}
