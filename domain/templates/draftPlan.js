@@ -1,0 +1,105 @@
+import { sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+
+import { addShiftToSchedule, findScheduleViolations } from '../rules/index.js';
+
+/**
+ * @typedef {object} Position One person proposed for one shift.
+ * @property {Member} member
+ * @property {Violation[]} violations
+ * @property {boolean} isVacant True when an error among `violations` is not overridden.
+ * @property {?{ reason: string, ruleNames: string[] }} override
+ *
+ * @typedef {{ shift: Shift, memberIds: string[] }} Draft A shift and the people proposed for it.
+ * @typedef {Draft & { positions: Position[] }} CheckedDraft
+ */
+
+function getConflictGroupKey(ruleName, memberId) {
+  return `${ruleName}:${memberId}`;
+}
+
+function checkPosition(schedule, shift, reasonsByGroupKey) {
+  const { member } = schedule;
+  const violations = findScheduleViolations(schedule, shift);
+  const errors = violations.filter(({ severity }) => severity === 'error');
+  if (errors.length === 0) return { member, violations, isVacant: false, override: null };
+
+  const ruleNames = uniq(errors.map(({ ruleName }) => ruleName));
+  const reasons = ruleNames.map((ruleName) =>
+    reasonsByGroupKey.get(getConflictGroupKey(ruleName, member.id)),
+  );
+  const isVacant = reasons.includes(undefined);
+  const override = isVacant ? null : { reason: uniq(reasons).join('; '), ruleNames };
+  return { member, violations, isVacant, override };
+}
+
+/**
+ * Checks every position in time order. A filled position joins its person's schedule and counts
+ * toward the later ones; a vacant one does not.
+ * @param {object} parameters
+ * @param {Draft[]} parameters.drafts
+ * @param {Map<string, Schedule>} parameters.schedulesByMemberId Mutated.
+ * @param {{ reason: string, groupKeys: string[] }[]} parameters.overrides
+ * @returns {CheckedDraft[]} Ordered by `start`.
+ */
+export function checkDrafts({ drafts, schedulesByMemberId, overrides }) {
+  const reasonsByGroupKey = new Map(
+    overrides.flatMap(({ reason, groupKeys }) => groupKeys.map((key) => [key, reason])),
+  );
+  return sortBy(drafts, [({ shift }) => shift.start]).map((draft) => {
+    const positions = draft.memberIds.map((memberId) => {
+      const schedule = schedulesByMemberId.get(memberId);
+      const position = checkPosition(schedule, draft.shift, reasonsByGroupKey);
+      if (!position.isVacant) addShiftToSchedule(schedule, draft.shift);
+      return position;
+    });
+    return { ...draft, positions };
+  });
+}
+
+function addViolationToGroup(groupsByKey, { startDate }, member, violation) {
+  const { ruleName, severity, actualValue, limitValue } = violation;
+  const key = getConflictGroupKey(ruleName, member.id);
+  const group = groupsByKey.get(key) ?? {
+    key,
+    ruleName,
+    severity,
+    memberId: member.id,
+    memberName: member.name,
+    shiftCount: 0,
+    fromDate: startDate,
+    actualValue,
+    limitValue,
+  };
+  group.shiftCount += 1;
+  group.toDate = startDate;
+  if (Math.abs(actualValue - limitValue) > Math.abs(group.actualValue - limitValue)) {
+    group.actualValue = actualValue;
+  }
+  groupsByKey.set(key, group);
+}
+
+/**
+ * Groups the violations of `checkedDrafts` by rule and person, and counts their effect. An emptied
+ * shift is one whose proposed people are all left off it.
+ * @param {CheckedDraft[]} checkedDrafts
+ */
+export function summariseConflicts(checkedDrafts) {
+  const groupsByKey = new Map();
+  for (const { shift, positions } of checkedDrafts) {
+    for (const { member, violations } of positions) {
+      for (const violation of uniqBy(violations, ({ ruleName }) => ruleName)) {
+        addViolationToGroup(groupsByKey, shift, member, violation);
+      }
+    }
+  }
+  const countPositions = (predicate) =>
+    sumBy(checkedDrafts, ({ positions }) => positions.filter(predicate).length);
+  return {
+    conflictGroups: [...groupsByKey.values()],
+    vacancyCount: countPositions(({ isVacant }) => isVacant),
+    overrideCount: countPositions(({ override }) => override !== null),
+    emptiedShiftCount: checkedDrafts.filter(
+      ({ positions }) => positions.length > 0 && positions.every(({ isVacant }) => isVacant),
+    ).length,
+  };
+}
