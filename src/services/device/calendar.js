@@ -1,25 +1,21 @@
-import {
-  EntityTypes,
-  ExpoCalendar,
-  ExpoCalendarEvent,
-  getCalendars,
-  listEvents,
-  requestCalendarPermissions,
-} from 'expo-calendar';
+import { EntityTypes, ExpoCalendar, getCalendars, requestCalendarPermissions } from 'expo-calendar';
 
 function toNativeEvent({ title, location, notes, start, end, timeZone }) {
   return { title, location, notes, timeZone, startDate: new Date(start), endDate: new Date(end) };
 }
 
-function fromNativeEvent(event) {
+// An event is changed through its native object, not by id: on iOS `id` is the
+// `calendarItemIdentifier`, whereas `ExpoCalendarEvent.get` expects the `eventIdentifier`.
+function fromNativeEvent(nativeEvent) {
   return {
-    id: event.id,
-    calendarId: event.calendarId,
-    title: event.title,
-    location: event.location ?? '',
-    notes: event.notes ?? '',
-    start: new Date(event.startDate).getTime(),
-    end: new Date(event.endDate).getTime(),
+    calendarId: nativeEvent.calendarId,
+    title: nativeEvent.title,
+    location: nativeEvent.location ?? '',
+    notes: nativeEvent.notes ?? '',
+    start: new Date(nativeEvent.startDate).getTime(),
+    end: new Date(nativeEvent.endDate).getTime(),
+    update: (event) => nativeEvent.update(toNativeEvent(event)),
+    delete: () => nativeEvent.delete(),
   };
 }
 
@@ -40,24 +36,15 @@ export function createCalendar() {
         .map(({ id, title, source }) => ({ id, title, accountName: source?.name ?? '' }));
     },
 
-    async listEvents({ calendarIds, from, to }) {
-      const events = await listEvents(calendarIds, new Date(from), new Date(to));
-      return events.map(fromNativeEvent);
+    async listEvents(calendarId, { from, to }) {
+      const calendar = await ExpoCalendar.get(calendarId);
+      const nativeEvents = await calendar.listEvents(new Date(from), new Date(to));
+      return nativeEvents.map(fromNativeEvent);
     },
 
     async createEvent(calendarId, event) {
       const calendar = await ExpoCalendar.get(calendarId);
       await calendar.createEvent(toNativeEvent(event));
-    },
-
-    async updateEvent(eventId, event) {
-      const nativeEvent = await ExpoCalendarEvent.get(eventId);
-      await nativeEvent.update(toNativeEvent(event));
-    },
-
-    async deleteEvent(eventId) {
-      const nativeEvent = await ExpoCalendarEvent.get(eventId);
-      await nativeEvent.delete();
     },
   };
 }

@@ -1,0 +1,98 @@
+import { canReadShift, compareShiftsByStart, DomainError } from '@rotaline/domain';
+import { keyBy } from 'es-toolkit';
+
+import { createBaseName } from './fileNames.js';
+import { createIcalFile } from './icalFile.js';
+import { createShiftRangeQuery } from './loadReportData.js';
+import { createShiftCsv } from './shiftCsv.js';
+
+/**
+ * @typedef {object} ExportRecord
+ * @property {import('@rotaline/domain/entities.js').Shift} shift
+ * @property {import('@rotaline/domain/entities.js').Department} department
+ * @property {import('@rotaline/domain/entities.js').Site} site
+ */
+
+// A callable's response holds at most 32 MB, JSON escapes included.
+const MAX_FILE_MEGABYTES = 24;
+
+async function loadScope({ store, caller }, { scope, departmentId, siteId, fromDate, toDate }) {
+  const rangeQuery = createShiftRangeQuery(store, { fromDate, toDate });
+  if (scope === 'mine') {
+    const shifts = await store.listDocuments(
+      rangeQuery.where('memberIds', 'array-contains', caller.id),
+    );
+    return { subjectName: caller.name, shifts };
+  }
+  if (scope === 'department') {
+    const department = await store.getDocument('departments', departmentId);
+    const shifts = await store.listDocuments(rangeQuery.where('departmentId', '==', departmentId));
+    return { subjectName: department.name, shifts };
+  }
+  const site = await store.getDocument('sites', siteId);
+  const departments = await store.listDocuments(
+    store.getCollection('departments').where('siteId', '==', siteId),
+  );
+  const departmentIds = departments.map((department) => department.id);
+  const shifts = await store.listDocumentsIn(rangeQuery, 'departmentId', 'in', departmentIds);
+  return { subjectName: site.name, shifts };
+}
+
+async function loadExportRecords(store, shifts) {
+  const departments = await store.getDocuments(
+    'departments',
+    shifts.map((shift) => shift.departmentId),
+  );
+  const sites = await store.getDocuments(
+    'sites',
+    departments.map((department) => department.siteId),
+  );
+  const departmentsById = keyBy(departments, (department) => department.id);
+  const sitesById = keyBy(sites, (site) => site.id);
+  return shifts.map((shift) => {
+    const department = departmentsById[shift.departmentId];
+    return { shift, department, site: sitesById[department.siteId] };
+  });
+}
+
+function assertFileSize({ fileName, text }) {
+  const byteCount = Buffer.byteLength(text);
+  if (byteCount > MAX_FILE_MEGABYTES * 1_000_000) {
+    throw new DomainError(
+      'exportTooLarge',
+      `${fileName} must be at most ${MAX_FILE_MEGABYTES} MB, received ${byteCount} bytes`,
+      { maxMegabytes: MAX_FILE_MEGABYTES },
+    );
+  }
+}
+
+/**
+ * Builds a file of the published shifts in a scope that the caller may read.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {object} input Parsed by `exportShiftsSchema`.
+ * @returns {Promise<{ file: ?object, shiftCount: number, draftCount: number }>} `file` is null when
+ *   there is no such shift.
+ */
+export async function exportShifts(context, input) {
+  const { store, caller, orgId, now } = context;
+  const [{ timeZone }, { subjectName, shifts }] = await Promise.all([
+    store.getOrganisation(),
+    loadScope(context, input),
+  ]);
+  const readableShifts = shifts.filter((shift) => canReadShift(caller, shift));
+  const publishedShifts = readableShifts
+    .filter((shift) => shift.status === 'published')
+    .sort(compareShiftsByStart);
+  const counts = {
+    shiftCount: publishedShifts.length,
+    draftCount: readableShifts.filter((shift) => shift.status === 'draft').length,
+  };
+  if (publishedShifts.length === 0) return { ...counts, file: null };
+
+  const records = await loadExportRecords(store, publishedShifts);
+  const baseName = createBaseName({ ...input, prefix: 'shifts', subjectName });
+  const createFile = input.format === 'ical' ? createIcalFile : createShiftCsv;
+  const file = createFile(records, { baseName, timeZone, orgId, now });
+  assertFileSize(file);
+  return { ...counts, file };
+}
