@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import { createMember, DEFAULT_CONSTRAINTS } from '@rotaline/domain';
+
+import { hashText } from '../auth/hashText.js';
+import { enterOrganisation } from '../auth/refreshClaims.js';
+import { getVerifiedUser } from '../auth/users.js';
+import { recordAuditEntry, runTransaction, saveMembership } from '../core/index.js';
+
+const ORG_ID_LENGTH = 32;
+
+async function writeOrganisation(context, user, input) {
+  const { store, orgId, now } = context;
+  const { managerName, organisationName, siteName, timeZone } = input;
+  const reference = store.getRootCollection('orgs').doc(orgId);
+  const [existingOrganisation] = await store.readReferences([reference]);
+  if (existingOrganisation) return;
+
+  const manager = createMember({
+    ...user,
+    id: randomUUID(),
+    orgId,
+    name: managerName,
+    appRole: 'manager',
+    status: 'active',
+  });
+  store.setReference(reference, { name: organisationName, timeZone, createdAt: now });
+  store.setDocument('constraints', { id: 'current', orgId, ...DEFAULT_CONSTRAINTS });
+  store.setDocument('sites', { id: randomUUID(), orgId, name: siteName, archived: false });
+  store.setDocument('members', manager);
+  saveMembership(context, manager);
+  recordAuditEntry(
+    { ...context, caller: manager },
+    {
+      entity: 'organisation',
+      entityId: orgId,
+      action: 'create',
+      eventName: 'organisationCreated',
+      messageParams: { organisationName },
+      after: { organisationName, siteName, timeZone },
+    },
+  );
+}
+
+/**
+ * Creates an organisation with its first site, and returns a custom token for the caller as its manager.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ creationId: string, managerName: string, organisationName: string, siteName: string,
+ *   timeZone: string }} input
+ */
+export async function createOrganisation(context, input) {
+  const user = await getVerifiedUser(context);
+  // Derived from the caller, so that nobody can claim the id of another's half-deleted organisation.
+  const orgId = hashText(`${user.userId}:${input.creationId}`).slice(0, ORG_ID_LENGTH);
+  await runTransaction({ ...context, orgId }, (transactionContext) =>
+    writeOrganisation(transactionContext, user, input),
+  );
+  return { customToken: await enterOrganisation(context, user, orgId) };
+}
