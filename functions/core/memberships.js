@@ -1,0 +1,20 @@
+// `memberships` maps an e-mail address to its members across organisations, for sign-in. An entry
+// exists while the member is active or has an invitation.
+
+function getMembershipReference(store, { orgId, id }) {
+  return store.getRootCollection('memberships').doc(`${orgId}_${id}`);
+}
+
+/** Writes the lookup entry of `member` in the context's transaction. */
+export function saveMembership({ store }, member) {
+  store.setReference(getMembershipReference(store, member), {
+    email: member.email,
+    orgId: member.orgId,
+    memberId: member.id,
+  });
+}
+
+/** Deletes the lookup entry of `member` in the context's transaction. */
+export function deleteMembership({ store }, member) {
+  store.deleteReference(getMembershipReference(store, member));
+}

@@ -1,0 +1,89 @@
+import { buildShiftNotifications, compareShiftsByStart } from '@rotaline/domain';
+
+import { createNotification, runTransaction } from '../core/index.js';
+import { recordBulkShiftChange } from './shiftAudit.js';
+import { writeShiftChanges } from './writeShiftChanges.js';
+
+// Keeps a commit, with its index entries, well under Firestore's 10 MiB.
+const MAX_CHUNK_WRITE_COUNT = 2_000;
+
+/** Splits `shifts` so that each chunk, with one assignment per member, fits one commit. */
+export function chunkShiftsByWriteCount(shifts) {
+  const chunks = [];
+  let writeCount = Infinity;
+  for (const shift of shifts) {
+    const shiftWriteCount = 1 + shift.memberIds.length;
+    if (writeCount + shiftWriteCount > MAX_CHUNK_WRITE_COUNT) {
+      chunks.push([]);
+      writeCount = 0;
+    }
+    chunks.at(-1).push(shift);
+    writeCount += shiftWriteCount;
+  }
+  return chunks;
+}
+
+function buildChanges(shifts, changeShift) {
+  return shifts
+    .map((before) => ({ before, after: changeShift(before) }))
+    .filter(({ before, after }) => after !== before);
+}
+
+/**
+ * Applies `changeShift` to many shifts, one transaction per chunk, each with its audit entries. A
+ * repeated call finishes an interrupted one, provided that `changeShift` skips finished shifts.
+ * Each member gets one summary of the whole operation, with the first chunk that affects them.
+ * @param {import('../core/runCallable.js').Context} context Not in a transaction.
+ * @param {object} operation
+ * @param {object[]} operation.shifts The candidates. Each is read again in its transaction.
+ * @param {(shift: object) => ?object} operation.changeShift Returns the new shift, null to delete a
+ *   draft, or its argument to skip it.
+ * @param {object} operation.auditEntry See `recordBulkShiftChange`.
+ * @param {string[]} [operation.excludedMemberIds] Members who are not notified.
+ * @returns {Promise<number>} The number of shifts changed.
+ */
+export async function changeShiftsInChunks(
+  context,
+  { shifts, changeShift, auditEntry, excludedMemberIds = [] },
+) {
+  const plannedChanges = buildChanges([...shifts].sort(compareShiftsByStart), changeShift);
+  const summariesByMemberId = new Map(
+    buildShiftNotifications(plannedChanges, context.now).map((summary) => [
+      summary.memberId,
+      summary,
+    ]),
+  );
+  const notifiedMemberIds = new Set(excludedMemberIds);
+
+  async function commitChunk(transactionContext, shiftIds) {
+    const changes = buildChanges(
+      await transactionContext.store.getDocuments('shifts', shiftIds),
+      changeShift,
+    );
+    await Promise.all([
+      writeShiftChanges(transactionContext, changes),
+      recordBulkShiftChange(transactionContext, changes, auditEntry),
+    ]);
+    const notifications = buildShiftNotifications(changes, context.now).filter(
+      ({ memberId }) => !notifiedMemberIds.has(memberId),
+    );
+    for (const notification of notifications) {
+      createNotification(
+        transactionContext,
+        summariesByMemberId.get(notification.memberId) ?? notification,
+      );
+    }
+    return { changes, notifications };
+  }
+
+  let changedShiftCount = 0;
+  for (const chunk of chunkShiftsByWriteCount(plannedChanges.map(({ before }) => before))) {
+    const shiftIds = chunk.map((shift) => shift.id);
+    const { changes, notifications } = await runTransaction(context, (transactionContext) =>
+      commitChunk(transactionContext, shiftIds),
+    );
+    for (const { memberId } of notifications) notifiedMemberIds.add(memberId);
+    changedShiftCount += changes.length;
+  }
+  return changedShiftCount;
+}

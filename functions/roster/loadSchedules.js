@@ -1,0 +1,62 @@
+import { DAY_MS, getEpochDay, getScheduleRange, groupShiftsByMember } from '@rotaline/domain';
+import { groupBy, pick } from 'es-toolkit';
+
+import { toTimestamp } from '../core/index.js';
+import { listMemberShifts, MAX_FILTERED_MEMBER_COUNT } from './shiftQueries.js';
+
+const LEAVE_PERIOD_FIELD_NAMES = ['id', 'memberId', 'from', 'to', 'isAllDay'];
+
+function listMemberDocuments(store, query, memberIds) {
+  return memberIds.length <= MAX_FILTERED_MEMBER_COUNT
+    ? store.listDocumentsIn(query, 'memberId', 'in', memberIds)
+    : store.listDocuments(query);
+}
+
+async function listLeavePeriods(store, memberIds, fromDate) {
+  // UTC midnight of the previous day precedes the start of fromDate in every time zone.
+  const earliestInstant = (getEpochDay(fromDate) - 1) * DAY_MS;
+  const query = store
+    .getCollection('requests')
+    .where('status', '==', 'approved')
+    .where('to', '>', toTimestamp(earliestInstant));
+  const requests = await listMemberDocuments(store, query, memberIds);
+  return requests
+    .filter(({ type }) => type === 'holiday' || type === 'absence')
+    .map((request) => pick(request, LEAVE_PERIOD_FIELD_NAMES));
+}
+
+/**
+ * Loads what `findViolations` needs to check `members` for shifts that start in [fromDate, toDate]:
+ * `findViolations({ shift, ...schedules.get(memberId) })`. A leave period's `id` is its request's.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ members: object[], fromDate: string, toDate: string, constraints: object }} selection
+ * @returns {Promise<Map<string, { member, assignedShifts, leavePeriods, availability, constraints }>>}
+ */
+export async function loadSchedules(context, { members, fromDate, toDate, constraints }) {
+  const { store } = context;
+  const memberIds = members.map((member) => member.id);
+  const [shifts, leavePeriods, availability] = await Promise.all([
+    listMemberShifts(context, {
+      memberIds,
+      ...getScheduleRange({ fromDate, toDate, constraints }),
+    }),
+    listLeavePeriods(store, memberIds, fromDate),
+    listMemberDocuments(store, store.getCollection('availability'), memberIds),
+  ]);
+
+  const shiftsByMemberId = groupShiftsByMember(shifts, memberIds);
+  const leaveByMemberId = groupBy(leavePeriods, (period) => period.memberId);
+  const availabilityByMemberId = groupBy(availability, (row) => row.memberId);
+  return new Map(
+    members.map((member) => [
+      member.id,
+      {
+        member,
+        assignedShifts: shiftsByMemberId.get(member.id),
+        leavePeriods: leaveByMemberId[member.id] ?? [],
+        availability: availabilityByMemberId[member.id] ?? [],
+        constraints,
+      },
+    ]),
+  );
+}

@@ -1,0 +1,32 @@
+import { MAX_DISJUNCTION_COUNT } from '../core/index.js';
+
+// Above this many members one unfiltered query replaces the filtered ones, which bounds the query
+// count. Below it the read count depends on those members only, not on the size of the plant.
+export const MAX_FILTERED_MEMBER_COUNT = 10 * MAX_DISJUNCTION_COUNT;
+
+/** Returns a query for the shifts whose startDate is in [fromDate, toDate]; `toDate` is optional. */
+export function createShiftRangeQuery(store, { fromDate, toDate }) {
+  const query = store.getCollection('shifts').where('startDate', '>=', fromDate);
+  return toDate ? query.where('startDate', '<=', toDate) : query;
+}
+
+/** Returns the departments' shifts of every status whose startDate is in the range. */
+export function listDepartmentShifts({ store }, { departmentIds, fromDate, toDate }) {
+  return store.listDocumentsIn(
+    createShiftRangeQuery(store, { fromDate, toDate }),
+    'departmentId',
+    'in',
+    departmentIds,
+  );
+}
+
+/** Returns the members' shifts of every status whose startDate is in the range. */
+export async function listMemberShifts({ store }, { memberIds, fromDate, toDate }) {
+  const query = createShiftRangeQuery(store, { fromDate, toDate });
+  if (memberIds.length <= MAX_FILTERED_MEMBER_COUNT) {
+    return store.listDocumentsIn(query, 'memberIds', 'array-contains-any', memberIds);
+  }
+  const memberIdSet = new Set(memberIds);
+  const shifts = await store.listDocuments(query);
+  return shifts.filter((shift) => shift.memberIds.some((memberId) => memberIdSet.has(memberId)));
+}
