@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+
+import { createCalendar } from './calendar';
+import { createFiles } from './files';
+import { createLinks } from './links';
+import { createNetwork } from './network';
+
+/** Returns the `services` of App: `backend` and the real adapter of every device capability. */
+export function createDeviceServices(backend) {
+  return {
+    backend,
+    clock: { now: () => Date.now() },
+    storage: AsyncStorage,
+    network: createNetwork(),
+    links: createLinks(),
+    createId: () => randomUUID(),
+    getDeviceTimeZone: () => getCalendars()[0].timeZone,
+    DateTimePicker,
+    files: createFiles(),
+    calendar: createCalendar(),
+  };
+}

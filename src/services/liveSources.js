@@ -1,0 +1,52 @@
+import { hasRole } from '@rotaline/domain';
+import { collection, doc } from 'firebase/firestore';
+
+import {
+  createDepartmentWeekAccessors,
+  createDocumentAccessors,
+  createListAccessors,
+  createWorkerWeekAccessors,
+} from './offline/cacheAccessors';
+import { createDepartmentWeekQueries, createWorkerWeekQueries } from './queries/common';
+import { subscribeToDocument, subscribeToQueries } from './subscriptions';
+
+// A live source pairs a Firestore listener with its entries in the offline cache.
+
+export function createDocumentSource(firestore, offlineCache, path) {
+  return {
+    queryKey: ['session', path],
+    subscribe: (onData, onError) => subscribeToDocument(doc(firestore, path), onData, onError),
+    ...createDocumentAccessors(offlineCache, path),
+  };
+}
+
+export function createCollectionSource(firestore, offlineCache, path) {
+  return {
+    queryKey: ['session', path],
+    subscribe: (onData, onError) =>
+      subscribeToQueries([collection(firestore, path)], onData, onError),
+    ...createListAccessors(offlineCache, path),
+  };
+}
+
+/** A worker's source ignores `departmentIds`: it holds every shift that the worker may read. */
+export function createRosterWeekSource(scope, offlineCache, weekStartDate, departmentIds) {
+  if (hasRole(scope.member, 'supervisor')) {
+    return {
+      queryKey: ['cachedShifts', weekStartDate, departmentIds],
+      subscribe: (onData, onError) =>
+        subscribeToQueries(
+          createDepartmentWeekQueries(scope, weekStartDate, departmentIds),
+          onData,
+          onError,
+        ),
+      ...createDepartmentWeekAccessors(offlineCache, weekStartDate, departmentIds),
+    };
+  }
+  return {
+    queryKey: ['cachedShifts', weekStartDate, scope.member.departmentIds],
+    subscribe: (onData, onError) =>
+      subscribeToQueries(createWorkerWeekQueries(scope, weekStartDate), onData, onError),
+    ...createWorkerWeekAccessors(offlineCache, weekStartDate),
+  };
+}
