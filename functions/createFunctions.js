@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
-import { onCall } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 
+import { serveSignInPage } from './auth/signInPage.js';
 import { callables } from './callables.js';
 import { toHttpsError } from './core/httpsErrors.js';
 import { runCallable } from './core/index.js';
@@ -35,5 +36,6 @@ export function createFunctions(getDependencies) {
     ...mapValues(callables, (callable, name) =>
       createCallableFunction(name, callable, getDependencies),
     ),
+    signInPage: onRequest(serveSignInPage),
   };
 }

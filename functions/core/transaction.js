@@ -36,6 +36,18 @@ function createWriters(store, transaction, deferredWrites) {
   };
 }
 
+function createTrackedReader(transaction, startedReads) {
+  function trackRead(read) {
+    startedReads.push(read);
+    return read;
+  }
+
+  return {
+    get: (query) => trackRead(transaction.get(query)),
+    getAll: (...references) => trackRead(transaction.getAll(...references)),
+  };
+}
+
 /**
  * Runs `operation` in a Firestore transaction, with a context whose store can also write.
  * Firestore refuses a read after a write, so writes are deferred until `operation` returns. Reads
@@ -48,10 +60,20 @@ function createWriters(store, transaction, deferredWrites) {
 export function runTransaction(context, operation) {
   return context.firestore.runTransaction(async (transaction) => {
     const deferredWrites = [];
-    const readers = createStore(context.firestore, context.orgId, transaction);
+    const startedReads = [];
+    const readers = createStore(
+      context.firestore,
+      context.orgId,
+      createTrackedReader(transaction, startedReads),
+    );
     const store = { ...readers, ...createWriters(readers, transaction, deferredWrites) };
-    const result = await operation({ ...context, store });
-    for (const applyWrite of deferredWrites) applyWrite();
-    return result;
+    try {
+      const result = await operation({ ...context, store });
+      for (const applyWrite of deferredWrites) applyWrite();
+      return result;
+    } finally {
+      // A parallel read that reached Firestore after the rollback would be retried in the background.
+      await Promise.allSettled(startedReads);
+    }
   });
 }
