@@ -1,0 +1,64 @@
+import { clamp } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { radii, spacing } from '../../constants/theme';
+import { formatNumber } from '../../utils';
+import { Text } from '../display/Text';
+import { IconButton } from './IconButton';
+
+export function Stepper({
+  label,
+  description,
+  value,
+  onChange,
+  min = 0,
+  max = Infinity,
+  step = 1,
+  formatValue = formatNumber,
+  disabled,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const buttonProps = { size: 20, containerColor: colors.surfaceVariant, style: styles.button };
+  return (
+    <View style={styles.row}>
+      <View style={styles.labels}>
+        <Text variant="titleMedium">{label}</Text>
+        {description ? (
+          <Text variant="bodySmall" isMuted>
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          icon="minus"
+          label={t('forms.decrease', { label })}
+          disabled={disabled || value <= min}
+          onPress={() => onChange(clamp(value - step, min, max))}
+          {...buttonProps}
+        />
+        <Text variant="titleMedium" aria-live="polite" style={styles.value}>
+          {formatValue(value)}
+        </Text>
+        <IconButton
+          icon="plus"
+          label={t('forms.increase', { label })}
+          disabled={disabled || value >= max}
+          onPress={() => onChange(clamp(value + step, min, max))}
+          {...buttonProps}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  button: { borderRadius: radii.control },
+  value: { minWidth: 68, paddingHorizontal: spacing.xs, textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { Card } from '../layout/Card';
+import { Columns } from '../layout/Row';
+import { Text } from './Text';
+
+/** `figures` is `[{ value, label, tone }]`. Three share a line; four form a 2×2 grid on a phone. */
+export function FigureTiles({ figures }) {
+  return (
+    <Columns gap={spacing.sm} minColumnWidth={figures.length === 3 ? 88 : 136}>
+      {figures.map(({ value, label, tone }) => (
+        <Card key={label} accessible accessibilityLabel={`${value} ${label}`} style={styles.tile}>
+          <Text variant="headlineMedium" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </Text>
+          <Text variant="bodySmall" isMuted>
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: 0, paddingHorizontal: 14, paddingVertical: 10 },
+});

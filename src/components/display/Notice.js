@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
+
+import { radii, spacing } from '../../constants/theme';
+import { getErrorMessage } from '../../hooks/getErrorMessage';
+import { TextLink } from '../controls/TextLink';
+import { Text } from './Text';
+
+const TONE_ICONS = {
+  danger: 'alert-circle-outline',
+  warning: 'alert-outline',
+  success: 'check-circle-outline',
+};
+
+/** A tinted banner. `icon={null}` omits the icon. */
+export function Notice({
+  tone = 'info',
+  icon = TONE_ICONS[tone] ?? 'information-outline',
+  title,
+  message,
+  actionLabel,
+  onAction,
+  style,
+  children,
+  ...viewProps
+}) {
+  const { fill, text } = useTheme().tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: fill }, style]} {...viewProps}>
+      {icon ? <Icon source={icon} size={20} color={text} /> : null}
+      <View style={styles.body}>
+        {title ? (
+          <Text variant="titleSmall" tone={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? <Text tone={tone}>{message}</Text> : null}
+        {children}
+      </View>
+      {actionLabel ? <TextLink label={actionLabel} tone={tone} onPress={onAction} /> : null}
+    </View>
+  );
+}
+
+/** Explains a failed call. Renders nothing while `error` is null. */
+export function ErrorNotice({ error, ...noticeProps }) {
+  if (!error) return null;
+  return (
+    <Notice
+      tone="danger"
+      accessibilityRole="alert"
+      aria-live="polite"
+      message={getErrorMessage(error)}
+      {...noticeProps}
+    />
+  );
+}
+
+/** One line that says why the screen cannot be edited. */
+export function ReadOnlyNote({ message, style }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.readOnlyNote, style]}>
+      <Icon source="lock-outline" size={16} color={colors.onSurfaceVariant} />
+      <Text variant="bodySmall" isMuted style={styles.readOnlyText}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radii.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  body: { flex: 1 },
+  readOnlyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  readOnlyText: { flexShrink: 1 },
+});

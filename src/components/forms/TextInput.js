@@ -1,0 +1,86 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { TextInput as PaperTextInput, useTheme } from 'react-native-paper';
+
+import { opacities, radii } from '../../constants/theme';
+import { FieldFrame } from './FieldFrame';
+
+function renderDecorativeIcon(icon) {
+  return icon ? (
+    <PaperTextInput.Icon icon={icon} size={20} aria-hidden focusable={false} />
+  ) : undefined;
+}
+
+/** The outlined input, not bound to a form. `suffix` is a unit such as "h". */
+export function TextInput({
+  label,
+  icon,
+  trailingIcon,
+  suffix,
+  errorMessage,
+  helperText,
+  style,
+  ...inputProps
+}) {
+  const { colors, dark } = useTheme();
+  return (
+    <FieldFrame errorMessage={errorMessage} helperText={helperText} style={style}>
+      <PaperTextInput
+        mode="outlined"
+        label={label}
+        accessibilityLabel={label}
+        error={Boolean(errorMessage)}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        left={renderDecorativeIcon(icon)}
+        right={suffix ? <PaperTextInput.Affix text={suffix} /> : renderDecorativeIcon(trailingIcon)}
+        outlineStyle={styles.outline}
+        style={[{ backgroundColor: colors.surface }, inputProps.multiline && styles.multiline]}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+/** A button that looks like an input, shows `text` and opens a picker. */
+export function PickerInput({
+  label,
+  text,
+  icon,
+  errorMessage,
+  helperText,
+  disabled,
+  onPress,
+  style,
+}) {
+  return (
+    <FieldFrame errorMessage={errorMessage} helperText={helperText} style={style}>
+      <Pressable
+        accessibilityRole="button"
+        accessibilityLabel={label}
+        aria-valuetext={text}
+        disabled={disabled}
+        onPress={onPress}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <View aria-hidden style={styles.inert}>
+          <TextInput
+            label={label}
+            accessibilityLabel={undefined}
+            value={text}
+            icon={icon}
+            trailingIcon={icon ? undefined : 'menu-down'}
+            error={Boolean(errorMessage)}
+            editable={false}
+            disabled={disabled}
+          />
+        </View>
+      </Pressable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radii.control },
+  multiline: { minHeight: 88 },
+  inert: { pointerEvents: 'none' },
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { darkTheme, lightTheme } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
+import { loadAppearance, useAppearanceStore } from '../../stores/appearanceStore';
+
+export function ThemeProvider({ children }) {
+  const { storage } = useServices();
+  const systemScheme = useColorScheme();
+  const appearance = useAppearanceStore((state) => state.appearance);
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+
+  useEffect(() => {
+    loadAppearance(storage);
+  }, [storage]);
+
+  return (
+    <PaperProvider theme={isDark ? darkTheme : lightTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </PaperProvider>
+  );
+}

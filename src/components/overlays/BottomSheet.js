@@ -1,0 +1,135 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { Modal, Portal, useTheme } from 'react-native-paper';
+import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { motion, radii, sizes, spacing } from '../../constants/theme';
+import { IconTile } from '../display/IconTile';
+import { Text } from '../display/Text';
+
+/** As tall as the keyboard while it is open, and otherwise as the bottom safe area. */
+function BottomSpacer() {
+  const { bottom } = useSafeAreaInsets();
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: Math.max(-keyboardOffset.value, bottom) }));
+  return <Animated.View style={style} />;
+}
+
+function SheetHeader({ title, subtitle, icon, tone, right }) {
+  return (
+    <View style={styles.header}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : null}
+      <View style={styles.fill}>
+        <Text variant="titleMedium" accessibilityRole="header" style={styles.title}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="bodySmall" isMuted>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {right}
+    </View>
+  );
+}
+
+/**
+ * A modal sheet that the backdrop and Android's back button dismiss. It fits its content, which
+ * scrolls. With `isScrollable={false}` it takes the full height, for a virtualised list.
+ */
+export function BottomSheet({
+  isVisible = true,
+  onDismiss,
+  title,
+  subtitle,
+  icon,
+  tone,
+  headerRight,
+  footer,
+  isScrollable = true,
+  isPadded = true,
+  testID = 'bottom-sheet',
+  children,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  useEffect(() => {
+    if (isVisible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isVisible]);
+
+  if (!isVisible) return null;
+  const heightStyle = isScrollable ? styles.shrink : styles.fill;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        testID={testID}
+        style={styles.modal}
+        contentContainerStyle={[styles.container, heightStyle]}
+      >
+        <Animated.View
+          entering={FadeInDown.duration(motion.durationMs)}
+          style={[styles.sheet, heightStyle, { backgroundColor: colors.surface }]}
+        >
+          <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
+          {title ? (
+            <SheetHeader
+              title={title}
+              subtitle={subtitle}
+              icon={icon}
+              tone={tone}
+              right={headerRight}
+            />
+          ) : null}
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={[styles.content, isPadded && styles.padded]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? <View style={[styles.content, styles.padded]}>{footer}</View> : null}
+          <BottomSpacer />
+        </Animated.View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xl },
+  container: { width: '100%', maxWidth: sizes.sheetMaxWidth, alignSelf: 'center' },
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radii.round,
+    marginVertical: 10,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  title: { fontSize: 17 },
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

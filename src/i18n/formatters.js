@@ -1,0 +1,30 @@
+import {
+  formatCountdown,
+  formatDate,
+  formatDateRange,
+  formatDateWithYear,
+  formatDayMonth,
+  formatDecimal,
+  formatDecimalHours,
+  formatHours,
+  formatList,
+  formatLongDate,
+  formatNumber,
+  getFirstName,
+} from '../utils';
+
+/** The formats that catalogue texts can apply to a parameter, as in `{{startDate, date}}`. */
+export const formatters = {
+  date: formatDate,
+  longDate: formatLongDate,
+  dateWithYear: formatDateWithYear,
+  dayMonth: formatDayMonth,
+  dateRange: (fromDate, { toDate }) => formatDateRange(fromDate, toDate),
+  number: formatNumber,
+  decimal: formatDecimal,
+  hours: formatHours,
+  decimalHours: formatDecimalHours,
+  countdown: formatCountdown,
+  firstName: getFirstName,
+  list: (names, { maxCount }) => formatList(names, maxCount),
+};

@@ -1,0 +1,4 @@
+export * from './formatDates';
+export * from './formatNames';
+export * from './formatNumbers';
+export * from './search';
