@@ -1,9 +1,9 @@
 import { canReadShift, compareShiftsByStart, DomainError } from '@rotaline/domain';
 import { keyBy } from 'es-toolkit';
 
+import { listDepartmentShifts, listMemberShifts } from '../roster/index.js';
 import { createBaseName } from './fileNames.js';
 import { createIcalFile } from './icalFile.js';
-import { createShiftRangeQuery } from './loadReportData.js';
 import { createShiftCsv } from './shiftCsv.js';
 
 /**
@@ -16,17 +16,16 @@ import { createShiftCsv } from './shiftCsv.js';
 // A callable's response holds at most 32 MB, JSON escapes included.
 const MAX_FILE_MEGABYTES = 24;
 
-async function loadScope({ store, caller }, { scope, departmentId, siteId, fromDate, toDate }) {
-  const rangeQuery = createShiftRangeQuery(store, { fromDate, toDate });
+async function loadScope(context, { scope, departmentId, siteId, fromDate, toDate }) {
+  const { store, caller } = context;
   if (scope === 'mine') {
-    const shifts = await store.listDocuments(
-      rangeQuery.where('memberIds', 'array-contains', caller.id),
-    );
+    const shifts = await listMemberShifts(context, { memberIds: [caller.id], fromDate, toDate });
     return { subjectName: caller.name, shifts };
   }
   if (scope === 'department') {
     const department = await store.getDocument('departments', departmentId);
-    const shifts = await store.listDocuments(rangeQuery.where('departmentId', '==', departmentId));
+    const departmentIds = [departmentId];
+    const shifts = await listDepartmentShifts(context, { departmentIds, fromDate, toDate });
     return { subjectName: department.name, shifts };
   }
   const site = await store.getDocument('sites', siteId);
@@ -34,7 +33,7 @@ async function loadScope({ store, caller }, { scope, departmentId, siteId, fromD
     store.getCollection('departments').where('siteId', '==', siteId),
   );
   const departmentIds = departments.map((department) => department.id);
-  const shifts = await store.listDocumentsIn(rangeQuery, 'departmentId', 'in', departmentIds);
+  const shifts = await listDepartmentShifts(context, { departmentIds, fromDate, toDate });
   return { subjectName: site.name, shifts };
 }
 

@@ -9,12 +9,9 @@ import {
 } from '@rotaline/domain';
 import { uniq, uniqBy } from 'es-toolkit';
 
+import { listMemberShifts } from '../roster/index.js';
 import { createBaseName } from './fileNames.js';
-import {
-  createApprovedRequestQuery,
-  createShiftRangeQuery,
-  loadReportData,
-} from './loadReportData.js';
+import { createApprovedRequestQuery, loadReportData } from './loadReportData.js';
 
 async function loadReportSettings({ store, caller }, departmentIds) {
   for (const departmentId of departmentIds) assertCanEditDepartment(caller, departmentId);
@@ -76,9 +73,7 @@ export async function getMemberReport(context, { memberId, ...selection }) {
   };
   const [member, assignedShifts, requests] = await Promise.all([
     store.getDocument('members', memberId),
-    store.listDocuments(
-      createShiftRangeQuery(store, weeksRange).where('memberIds', 'array-contains', memberId),
-    ),
+    listMemberShifts(context, { ...weeksRange, memberIds: [memberId] }),
     store.listDocuments(
       createApprovedRequestQuery(store, { ...weeksRange, timeZone }).where(
         'memberId',

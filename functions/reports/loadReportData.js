@@ -3,6 +3,7 @@ import { difference, uniqBy } from 'es-toolkit';
 import pMap from 'p-map';
 
 import { toTimestamp } from '../core/index.js';
+import { createShiftRangeQuery } from '../roster/index.js';
 
 // From this share of the organisation's departments, one query over all shifts is cheaper than
 // following each department's members into the other departments.
@@ -34,14 +35,6 @@ const REQUEST_FIELD_MASK = [
 
 function mergeEntities(entityLists) {
   return uniqBy(entityLists.flat(), (entity) => entity.id);
-}
-
-/** Returns the query for the shifts whose `startDate` is in [fromDate, toDate]. */
-export function createShiftRangeQuery(store, { fromDate, toDate }) {
-  return store
-    .getCollection('shifts')
-    .where('startDate', '>=', fromDate)
-    .where('startDate', '<=', toDate);
 }
 
 /** Returns the query for the approved requests that can touch a shift starting in the range. */
