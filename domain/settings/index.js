@@ -1,1 +1,2 @@
-export {};
+export * from './names.js';
+export * from './schemas.js';

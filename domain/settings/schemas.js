@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { addDateRangeFields, departmentIdsSchema, idSchema, nameSchema } from '../fields.js';
+import { timeZoneSchema } from '../organisation/index.js';
+
+const WEEK_HOURS = 7 * 24;
+
+export const organisationSettingsSchema = z.object({
+  organisationName: nameSchema,
+  timeZone: timeZoneSchema,
+});
+
+export const deleteOrganisationSchema = z.object({ organisationName: nameSchema });
+
+export const constraintsSchema = z.object({
+  maxHoursWeek: z.number().min(1).max(WEEK_HOURS),
+  averagingWeeks: z.number().int().min(1).max(26),
+  minRestHours: z.number().min(0).max(48),
+  maxShiftHours: z.number().min(1).max(24),
+  maxConsecutiveDays: z.number().int().min(1).max(56),
+  overtimeAfterHoursWeek: z.number().min(0).max(WEEK_HOURS),
+});
+
+export const siteReferenceSchema = z.object({ siteId: idSchema });
+export const saveSiteSchema = siteReferenceSchema.extend({ name: nameSchema });
+
+export const departmentReferenceSchema = z.object({ departmentId: idSchema });
+export const saveDepartmentSchema = departmentReferenceSchema.extend({
+  siteId: idSchema,
+  name: nameSchema,
+});
+
+export const previewArchiveSchema = z.object({ departmentIds: departmentIdsSchema });
+
+const closedDepartmentsSchema = z.object({ departmentIds: departmentIdsSchema.min(1) });
+
+export const previewClosureSchema = addDateRangeFields(closedDepartmentsSchema);
+export const createClosureSchema = addDateRangeFields(
+  closedDepartmentsSchema.extend({ closureId: idSchema, name: nameSchema }),
+);
+export const deleteClosureSchema = z.object({ closureId: idSchema });

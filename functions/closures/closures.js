@@ -1,0 +1,63 @@
+import { assertCanEditDepartment } from '@rotaline/domain';
+import { pick } from 'es-toolkit';
+
+import { getEditableDepartment, recordAuditEntry, runTransaction } from '../core/index.js';
+import { closeDepartments } from './futureShifts.js';
+
+async function recordClosureChange(context, closure, { action, eventName }) {
+  const values = pick(closure, ['name', 'fromDate', 'toDate']);
+  for (const department of await context.store.getDocuments('departments', closure.departmentIds)) {
+    recordAuditEntry(context, {
+      entity: 'closure',
+      entityId: closure.id,
+      action,
+      eventName,
+      messageParams: { ...values, departmentName: department.name },
+      before: action === 'delete' ? values : null,
+      after: action === 'create' ? values : null,
+      departmentId: department.id,
+    });
+  }
+}
+
+async function writeClosure(context, closure) {
+  if (await context.store.findDocument('departmentClosures', closure.id)) return;
+  context.store.setDocument('departmentClosures', closure);
+  await recordClosureChange(context, closure, { action: 'create', eventName: 'closureCreated' });
+}
+
+/**
+ * Creates a closure and discards the shifts that start on its dates and have not started.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ closureId: string, name: string, departmentIds: string[], fromDate: string, toDate: string }} input
+ * @returns {Promise<{ discardedShiftCount: number }>}
+ */
+export async function createClosure(context, { closureId, ...fields }) {
+  const storedClosure = await context.store.findDocument('departmentClosures', closureId);
+  const closure = storedClosure ?? { id: closureId, ...fields };
+  await Promise.all(closure.departmentIds.map((id) => getEditableDepartment(context, id)));
+  return closeDepartments(context, {
+    selection: closure,
+    auditEntry: { eventName: 'closureShiftsCancelled', messageParams: { name: closure.name } },
+    markClosed: (transactionContext) => writeClosure(transactionContext, closure),
+  });
+}
+
+/**
+ * Deletes a closure. The shifts that it discarded are not restored.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ closureId: string }} input
+ */
+export function deleteClosure(context, { closureId }) {
+  return runTransaction(context, async (transactionContext) => {
+    const { store, caller } = transactionContext;
+    const closure = await store.findDocument('departmentClosures', closureId);
+    if (!closure) return;
+    for (const departmentId of closure.departmentIds) assertCanEditDepartment(caller, departmentId);
+    store.deleteDocument('departmentClosures', closureId);
+    await recordClosureChange(transactionContext, closure, {
+      action: 'delete',
+      eventName: 'closureDeleted',
+    });
+  });
+}

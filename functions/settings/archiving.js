@@ -1,0 +1,105 @@
+import { closeDepartments } from '../closures/futureShifts.js';
+import { recordAuditEntry, runTransaction } from '../core/index.js';
+import { assertSiteActive } from './sitesAndDepartments.js';
+
+const SHIFT_AUDIT_ENTRY = { eventName: 'archivedShiftsCancelled' };
+
+function getArchivingAuditFields(archived) {
+  return { action: 'update', before: { archived: !archived }, after: { archived } };
+}
+
+function listSiteDepartments(store, siteId) {
+  return store.listDocuments(store.getCollection('departments').where('siteId', '==', siteId));
+}
+
+async function setDepartmentArchived(context, departmentId, archived) {
+  const { store } = context;
+  const department = await store.getDocument('departments', departmentId);
+  if (department.archived === archived) return;
+  const site = await store.getDocument('sites', department.siteId);
+  assertSiteActive(site);
+
+  store.updateDocument('departments', departmentId, { archived });
+  recordAuditEntry(context, {
+    entity: 'department',
+    entityId: departmentId,
+    eventName: archived ? 'departmentArchived' : 'departmentRestored',
+    messageParams: { departmentName: department.name, siteName: site.name },
+    departmentId,
+    ...getArchivingAuditFields(archived),
+  });
+}
+
+// `isArchivedWithSite` lets a restored site omit the departments that were archived on their own.
+async function setSiteArchived(context, siteId, archived) {
+  const { store } = context;
+  const site = await store.getDocument('sites', siteId);
+  if (site.archived === archived) return;
+
+  store.updateDocument('sites', siteId, { archived });
+  for (const department of await listSiteDepartments(store, siteId)) {
+    const followsSite = !department.archived || department.isArchivedWithSite;
+    if (followsSite)
+      store.updateDocument('departments', department.id, {
+        archived,
+        isArchivedWithSite: archived,
+      });
+  }
+  recordAuditEntry(context, {
+    entity: 'site',
+    entityId: siteId,
+    eventName: archived ? 'siteArchived' : 'siteRestored',
+    messageParams: { siteName: site.name },
+    ...getArchivingAuditFields(archived),
+  });
+}
+
+/**
+ * Archives a department and discards its shifts that have not started.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ departmentId: string }} input
+ */
+export function archiveDepartment(context, { departmentId }) {
+  return closeDepartments(context, {
+    selection: { departmentIds: [departmentId] },
+    auditEntry: SHIFT_AUDIT_ENTRY,
+    markClosed: (transactionContext) =>
+      setDepartmentArchived(transactionContext, departmentId, true),
+  });
+}
+
+/**
+ * Restores a department of a site that is not archived.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ departmentId: string }} input
+ */
+export function restoreDepartment(context, { departmentId }) {
+  return runTransaction(context, (transactionContext) =>
+    setDepartmentArchived(transactionContext, departmentId, false),
+  );
+}
+
+/**
+ * Archives a site with its departments, and discards their shifts that have not started.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ siteId: string }} input
+ */
+export async function archiveSite(context, { siteId }) {
+  const departments = await listSiteDepartments(context.store, siteId);
+  return closeDepartments(context, {
+    selection: { departmentIds: departments.map(({ id }) => id) },
+    auditEntry: SHIFT_AUDIT_ENTRY,
+    markClosed: (transactionContext) => setSiteArchived(transactionContext, siteId, true),
+  });
+}
+
+/**
+ * Restores a site and the departments that were archived with it.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ siteId: string }} input
+ */
+export function restoreSite(context, { siteId }) {
+  return runTransaction(context, (transactionContext) =>
+    setSiteArchived(transactionContext, siteId, false),
+  );
+}

@@ -1,0 +1,70 @@
+import { DomainError } from '@rotaline/domain';
+import { isEqual, pick } from 'es-toolkit';
+
+import { recordAuditEntry, runTransaction } from '../core/index.js';
+
+// Shifts store instants that were computed in the current time zone.
+async function assertNoShifts(store) {
+  const [shift] = await store.listDocuments(store.getCollection('shifts').limit(1));
+  if (shift) {
+    throw new DomainError(
+      'timeZoneLocked',
+      `timeZone cannot change while shiftId ${shift.id} exists`,
+    );
+  }
+}
+
+/**
+ * Saves the organisation's name and time zone. The time zone can change only while there are no shifts.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ organisationName: string, timeZone: string }} settings
+ */
+export function updateOrganisation(context, settings) {
+  return runTransaction(context, async (transactionContext) => {
+    const { store, orgId } = transactionContext;
+    const { name, timeZone } = await store.getOrganisation();
+    const before = { organisationName: name, timeZone };
+    if (isEqual(before, settings)) return;
+    if (settings.timeZone !== timeZone) await assertNoShifts(store);
+
+    store.updateReference(store.getRootCollection('orgs').doc(orgId), {
+      name: settings.organisationName,
+      timeZone: settings.timeZone,
+    });
+    recordAuditEntry(transactionContext, {
+      entity: 'organisation',
+      entityId: orgId,
+      action: 'update',
+      eventName: 'organisationUpdated',
+      messageParams: { organisationName: settings.organisationName },
+      before,
+      after: settings,
+    });
+  });
+}
+
+/**
+ * Saves the working-time limits. Existing assignments are not checked again.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {Omit<import('@rotaline/domain/entities.js').Constraints, 'orgId'>} limits
+ */
+export function updateConstraints(context, limits) {
+  return runTransaction(context, async (transactionContext) => {
+    const { store } = transactionContext;
+    const constraints = await store.getConstraints();
+    const before = pick(constraints, Object.keys(limits));
+    const changedCount = Object.keys(limits).filter((name) => limits[name] !== before[name]).length;
+    if (changedCount === 0) return;
+
+    store.updateDocument('constraints', constraints.id, limits);
+    recordAuditEntry(transactionContext, {
+      entity: 'constraints',
+      entityId: constraints.id,
+      action: 'update',
+      eventName: 'constraintsUpdated',
+      messageParams: { count: changedCount },
+      before,
+      after: limits,
+    });
+  });
+}

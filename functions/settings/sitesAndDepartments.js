@@ -1,0 +1,95 @@
+import { areNamesEquivalent, assertWithinLimit, DomainError } from '@rotaline/domain';
+
+import { recordAuditEntry, runTransaction } from '../core/index.js';
+
+/** Throws `siteArchived` when `site` is archived. */
+export function assertSiteActive(site) {
+  if (site.archived) {
+    throw new DomainError('siteArchived', `siteId ${site.id} is archived`, { siteName: site.name });
+  }
+}
+
+function assertNameUnique(siblings, { id, name }) {
+  const duplicate = siblings.find(
+    (sibling) => sibling.id !== id && areNamesEquivalent(sibling.name, name),
+  );
+  if (duplicate) {
+    throw new DomainError(
+      duplicate.archived ? 'nameArchived' : 'nameInUse',
+      `name "${name}" is already used by id ${duplicate.id}`,
+      { name: duplicate.name },
+    );
+  }
+}
+
+function getNamingAuditFields(storedEntity, name) {
+  return {
+    action: storedEntity ? 'update' : 'create',
+    before: storedEntity ? { name: storedEntity.name } : null,
+    after: { name },
+  };
+}
+
+/**
+ * Creates or renames a site.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ siteId: string, name: string }} input
+ */
+export function saveSite(context, { siteId, name }) {
+  return runTransaction(context, async (transactionContext) => {
+    const { store, orgId } = transactionContext;
+    const sites = await store.listDocuments(store.getCollection('sites'));
+    const storedSite = sites.find(({ id }) => id === siteId);
+    if (storedSite?.name === name) return;
+    if (!storedSite) assertWithinLimit('siteCount', sites.length + 1);
+
+    const site = { id: siteId, orgId, archived: false, ...storedSite, name };
+    assertNameUnique(sites, site);
+    store.setDocument('sites', site);
+    recordAuditEntry(transactionContext, {
+      entity: 'site',
+      entityId: siteId,
+      eventName: storedSite ? 'siteRenamed' : 'siteCreated',
+      messageParams: { siteName: name },
+      ...getNamingAuditFields(storedSite, name),
+    });
+  });
+}
+
+/**
+ * Creates a department in a site, or renames one of that site's departments.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ departmentId: string, siteId: string, name: string }} input
+ */
+export function saveDepartment(context, { departmentId, siteId, name }) {
+  return runTransaction(context, async (transactionContext) => {
+    const { store } = transactionContext;
+    const [site, departments] = await Promise.all([
+      store.getDocument('sites', siteId),
+      store.listDocuments(store.getCollection('departments')),
+    ]);
+    const storedDepartment = departments.find(({ id }) => id === departmentId);
+    if (!storedDepartment) {
+      assertSiteActive(site);
+      assertWithinLimit('departmentCount', departments.length + 1);
+    } else if (storedDepartment.siteId !== siteId) {
+      throw new DomainError('notFound', `siteId ${siteId} has no departmentId ${departmentId}`);
+    }
+    if (storedDepartment?.name === name) return;
+
+    const department = { id: departmentId, siteId, archived: false, ...storedDepartment, name };
+    assertNameUnique(
+      departments.filter((sibling) => sibling.siteId === siteId),
+      department,
+    );
+    store.setDocument('departments', department);
+    recordAuditEntry(transactionContext, {
+      entity: 'department',
+      entityId: departmentId,
+      eventName: storedDepartment ? 'departmentRenamed' : 'departmentCreated',
+      messageParams: { departmentName: name, siteName: site.name },
+      departmentId,
+      ...getNamingAuditFields(storedDepartment, name),
+    });
+  });
+}
