@@ -23,3 +23,8 @@ export function getInviteStatus(member, now) {
   if (member.invitedAt === null) return 'notInvited';
   return isInviteExpired(member, now) ? 'expired' : 'invited';
 }
+
+/** Returns true for a member with an address who has neither signed in nor a valid invitation. */
+export function needsInvite(member, now) {
+  return ['notInvited', 'expired'].includes(getInviteStatus(member, now));
+}
