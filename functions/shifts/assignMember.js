@@ -14,9 +14,10 @@ async function commitAssignmentChanges(context, changes) {
     ...change,
     after: { ...change.after, isEdited: true },
   }));
-  await writeShiftChanges(context, editedChanges);
+  const storedChanges = await writeShiftChanges(context, editedChanges);
   recordAssignmentChanges(context, changes);
   notifyShiftChanges(context, changes);
+  return Object.fromEntries(storedChanges.map(({ after }) => [after.id, after.updatedAt]));
 }
 
 function buildRemoval(sourceShift, memberId) {
@@ -31,7 +32,8 @@ function buildRemoval(sourceShift, memberId) {
 
 /**
  * Puts a member on a shift after the constraint check. With `fromShiftId` it is a move.
- * @returns {Promise<{ warnings: object[] }>} The violations that do not block, such as availability.
+ * @returns {Promise<{ warnings: object[], updatedAtByShiftId: Record<string, number> }>}
+ *   `warnings` are the violations that do not block, such as availability.
  */
 export function assignMember(callContext, { shiftId, memberId, fromShiftId, override }) {
   return runTransaction(callContext, async (context) => {
@@ -43,7 +45,7 @@ export function assignMember(callContext, { shiftId, memberId, fromShiftId, over
 
     if (shift.memberIds.includes(memberId)) {
       const isRetry = !sourceShift?.memberIds.includes(memberId);
-      if (isRetry) return { warnings: [] };
+      if (isRetry) return { warnings: [], updatedAtByShiftId: {} };
       throw new DomainError(
         'alreadyAssigned',
         `memberId ${memberId} is already on shiftId ${shiftId}`,
@@ -56,8 +58,7 @@ export function assignMember(callContext, { shiftId, memberId, fromShiftId, over
       ? [buildRemoval(sourceShift, memberId), addition]
       : [addition];
     const { changes, warnings } = await checkAssignments(context, uncheckedChanges, override);
-    await commitAssignmentChanges(context, changes);
-    return { warnings };
+    return { warnings, updatedAtByShiftId: await commitAssignmentChanges(context, changes) };
   });
 }
 
@@ -65,7 +66,7 @@ export function assignMember(callContext, { shiftId, memberId, fromShiftId, over
 export function unassignMember(callContext, { shiftId, memberId }) {
   return runTransaction(callContext, async (context) => {
     const shift = await getEditableShift(context, shiftId);
-    if (!shift.memberIds.includes(memberId)) return;
-    await commitAssignmentChanges(context, [buildRemoval(shift, memberId)]);
+    const changes = shift.memberIds.includes(memberId) ? [buildRemoval(shift, memberId)] : [];
+    return { updatedAtByShiftId: await commitAssignmentChanges(context, changes) };
   });
 }

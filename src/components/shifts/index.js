@@ -1,0 +1,5 @@
+export * from './describeViolation';
+export * from './ShiftRow';
+export * from './useAssignmentMoves';
+export * from './useOverridePrompt';
+export * from './ViolationCard';
