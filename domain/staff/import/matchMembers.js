@@ -1,4 +1,4 @@
-import { groupByName } from '../namesakes.js';
+import { groupByName } from './names.js';
 import { stripNumberPrefix } from './cells.js';
 
 /**

@@ -1,0 +1,9 @@
+import { query, where } from 'firebase/firestore';
+
+export function createSkillsQuery({ getCollection }) {
+  return getCollection('skills');
+}
+
+export function createAvailabilityQuery({ getCollection }, memberId) {
+  return query(getCollection('availability'), where('memberId', '==', memberId));
+}
