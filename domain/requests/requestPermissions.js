@@ -1,0 +1,46 @@
+import { canEditDepartment } from '../permissions.js';
+import { isAwaitingColleague, isLeaveRequest } from './request.js';
+
+/** Returns whether `member` supervises any of the request's departments, and so may read it. */
+export function canReviewRequest(member, { departmentIds }) {
+  return (
+    member.appRole === 'manager' ||
+    departmentIds.some((departmentId) => canEditDepartment(member, departmentId))
+  );
+}
+
+/** Leave needs any one of its departments. A swap across two departments needs both. */
+export function hasRequestAuthority(member, request) {
+  if (isLeaveRequest(request)) return canReviewRequest(member, request);
+  return request.departmentIds.every((departmentId) => canEditDepartment(member, departmentId));
+}
+
+/**
+ * Returns the error code that stops `member` from approving and declining `request`, or null.
+ * @param {import('../entities.js').Member} member
+ * @param {import('./entities.js').Request} request
+ * @param {{ isOnlyManager: boolean }} organisationState
+ */
+export function findDecisionErrorCode(member, request, { isOnlyManager }) {
+  if (!hasRequestAuthority(member, request)) return 'requestForbidden';
+  return request.memberId === member.id && !isOnlyManager ? 'ownRequest' : null;
+}
+
+/** Returns the error code that stops anyone from approving a pending request, or null. */
+export function findApprovalErrorCode(request, now) {
+  if (request.shiftId && request.to <= now) return 'shiftEnded';
+  return isAwaitingColleague(request) ? 'coverNotAccepted' : null;
+}
+
+/**
+ * The requester cancels a pending request, and approved leave until it starts. Someone with
+ * authority cancels approved leave or an approved claim at any time.
+ */
+export function canCancelRequest(member, request, now) {
+  const isRequester = request.memberId === member.id;
+  if (request.status === 'pending') return isRequester;
+  if (request.status !== 'approved' || request.shiftId) return false;
+  if (hasRequestAuthority(member, request) && (!isRequester || request.decidedBy === member.id))
+    return true;
+  return isRequester && isLeaveRequest(request) && request.from > now;
+}

@@ -1,0 +1,85 @@
+import {
+  canEditDepartment,
+  compareShiftsByStart,
+  createRequest,
+  createRequestPeriod,
+  DomainError,
+  hasRequestAuthority,
+} from '@rotaline/domain';
+import { union } from 'es-toolkit';
+
+import { runTransaction } from '../core/index.js';
+import { applyRequestToRoster } from './decideRequest.js';
+import { applyRequestStatus, notifyAboutRequest, writeRequestChange } from './requestEvents.js';
+import { assertCanDecide, assertNotDuplicate, findRetriedRequest } from './requestGuards.js';
+import { loadLeaveShifts } from './requestQueries.js';
+
+// A borrowed worker calls the supervisor of the shift, who is outside the worker's own departments.
+async function addBorrowingDepartments(context, request) {
+  if (hasRequestAuthority(context.caller, request)) return request;
+  const { affectedShifts } = await loadLeaveShifts(context, request);
+  const shiftDepartmentIds = affectedShifts.map((shift) => shift.departmentId);
+  const borrowingDepartmentIds = shiftDepartmentIds.filter((departmentId) =>
+    canEditDepartment(context.caller, departmentId),
+  );
+  return { ...request, departmentIds: union(request.departmentIds, borrowingDepartmentIds) };
+}
+
+async function buildAbsence(context, input) {
+  const { store, caller, now } = context;
+  const [member, { timeZone }] = await Promise.all([
+    store.getDocument('members', input.memberId),
+    store.getOrganisation(),
+  ]);
+  if (member.status === 'removed') {
+    throw new DomainError('memberRemoved', `memberId ${member.id} has status removed`, {
+      memberName: member.name,
+    });
+  }
+  const request = createRequest(member, {
+    id: input.requestId,
+    type: 'absence',
+    absenceKind: input.absenceKind,
+    reason: input.reason,
+    createdBy: caller.id,
+    createdAt: now,
+    ...createRequestPeriod(input, timeZone),
+  });
+  return addBorrowingDepartments(context, request);
+}
+
+async function commitAbsence(context, input) {
+  const request = await buildAbsence(context, input);
+  await assertCanDecide(context, request);
+  await assertNotDuplicate(context, request, ['approved']);
+
+  const after = applyRequestStatus(
+    context,
+    await applyRequestToRoster(context, request),
+    'approved',
+  );
+  writeRequestChange(
+    context,
+    { before: null, after },
+    { action: 'approve', eventName: 'absenceRecorded' },
+  );
+  notifyAboutRequest(context, after, 'absenceRecorded', [after.memberId]);
+  return after;
+}
+
+/**
+ * Records an absence for someone, also backdated. It is approved at once.
+ * @returns {Promise<{ openShiftIds: string[] }>} The vacated shifts that the caller can find cover for, earliest first.
+ */
+export async function recordAbsence(callContext, input) {
+  const request = await runTransaction(
+    callContext,
+    async (context) =>
+      (await findRetriedRequest(context, input.requestId)) ?? commitAbsence(context, input),
+  );
+  const shifts = await callContext.store.getDocuments('shifts', request.displacedShiftIds);
+  const openShifts = shifts.filter(
+    (shift) => shift.isOpen && canEditDepartment(callContext.caller, shift.departmentId),
+  );
+  return { openShiftIds: openShifts.sort(compareShiftsByStart).map(({ id }) => id) };
+}
