@@ -4,6 +4,7 @@ export * from './import/parseStaffCsv.js';
 export * from './import/planStaffImport.js';
 export * from './invites.js';
 export * from './members.js';
+export * from './namesakes.js';
 export * from './schemas.js';
 export * from './skills.js';
 export * from './weeklyAvailability.js';

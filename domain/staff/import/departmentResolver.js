@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import { groupByName, normaliseName } from './names.js';
+import { groupByName, normaliseName } from '../namesakes.js';
 
 /**
  * Resolves the site and department names of import rows to ids, and creates the missing entities.

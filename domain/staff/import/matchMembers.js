@@ -1,4 +1,4 @@
-import { groupByName } from './names.js';
+import { groupByName } from '../namesakes.js';
 import { stripNumberPrefix } from './cells.js';
 
 /**

@@ -2,7 +2,7 @@ import { omitBy, partition, pick } from 'es-toolkit';
 
 import { assertWithinLimit } from '../../limits.js';
 import { createMember, getChangedProfileFields, PROFILE_FIELD_NAMES } from '../members.js';
-import { normaliseName } from './names.js';
+import { normaliseName } from '../namesakes.js';
 import { createSkillNormaliser } from '../skills.js';
 import { DIGIT_FIELD_NAMES, stripNumberPrefix } from './cells.js';
 import { createDepartmentResolver } from './departmentResolver.js';

@@ -1,0 +1,36 @@
+import { sortBy } from 'es-toolkit';
+
+import { normaliseSearchText } from '../text.js';
+
+/** Ignores apostrophes too, because a phone keyboard types ’ where a spreadsheet holds '. */
+export function normaliseName(name) {
+  return normaliseSearchText(name).replace(/['’]/g, '');
+}
+
+/** Groups `items` by `name`, without regard to case or accents. Keys are normalised names. */
+export function groupByName(items) {
+  const groups = new Map();
+  for (const item of items) {
+    const nameKey = normaliseName(item.name);
+    if (!groups.has(nameKey)) groups.set(nameKey, []);
+    groups.get(nameKey).push(item);
+  }
+  return groups;
+}
+
+/**
+ * Returns, by member id, a label that tells apart people who share a name: the employee number
+ * ("#1042"), else the e-mail address, else the person's position among the namesakes ("(2)").
+ * @param {import('../entities.js').Member[]} members
+ * @returns {Map<string, string>} Has no entry for a person whose name is unique.
+ */
+export function getNamesakeLabels(members) {
+  const labels = new Map();
+  for (const namesakes of groupByName(members).values()) {
+    if (namesakes.length === 1) continue;
+    sortBy(namesakes, ['id']).forEach(({ id, employeeNumber, email }, index) => {
+      labels.set(id, employeeNumber ? `#${employeeNumber}` : (email ?? `(${index + 1})`));
+    });
+  }
+  return labels;
+}

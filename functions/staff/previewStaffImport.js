@@ -1,0 +1,78 @@
+import { describeProfileFields, parseStaffCsv, planStaffImport } from '@rotaline/domain';
+import { keyBy, sortBy } from 'es-toolkit';
+
+import { assertSiteActive } from '../settings/sitesAndDepartments.js';
+
+const ADDITION_FIELD_NAMES = [
+  'name',
+  'jobTitle',
+  'employeeNumber',
+  'email',
+  'appRole',
+  'departmentIds',
+];
+
+/**
+ * Parses `text` and compares it with the stored organisation.
+ * @returns {Promise<import('@rotaline/domain/staff/import/planStaffImport.js').StaffImportPlan & {
+ *   ignoredColumnNames: string[], sitesById: object, departmentsById: object }>} The maps include
+ *   the new entities.
+ */
+export async function loadImportPlan({ store, caller }, { importId, text, siteId }) {
+  const { rows, errors, ignoredColumnNames } = parseStaffCsv(text);
+  const listCollection = (collectionName) =>
+    store.listDocuments(store.getCollection(collectionName));
+  const [site, sites, departments, members] = await Promise.all([
+    store.getDocument('sites', siteId),
+    listCollection('sites'),
+    listCollection('departments'),
+    rows.length > 0 ? listCollection('members') : [],
+  ]);
+  assertSiteActive(site);
+
+  const plan = planStaffImport({ rows, members, sites, departments, siteId, importId, caller });
+  return {
+    ...plan,
+    errors: sortBy([...errors, ...plan.errors], ['rowNumber']),
+    ignoredColumnNames,
+    sitesById: keyBy([...sites, ...plan.newSites], ({ id }) => id),
+    departmentsById: keyBy([...departments, ...plan.newDepartments], ({ id }) => id),
+  };
+}
+
+/** Returns what `importStaff` would do, with names in place of ids. Writes nothing. */
+export async function previewStaffImport(context, input) {
+  const plan = await loadImportPlan(context, input);
+  const describeFields = (member, fieldNames) =>
+    describeProfileFields(member, fieldNames, plan.departmentsById);
+
+  return {
+    additions: plan.additions.map(({ rowNumber, member, hasNamesake }) => ({
+      rowNumber,
+      hasNamesake,
+      ...describeFields(member, ADDITION_FIELD_NAMES),
+    })),
+    updates: plan.updates.map(({ rowNumber, member, changes }) => ({
+      rowNumber,
+      name: member.name,
+      before: describeFields(member, Object.keys(changes)),
+      after: describeFields(changes, Object.keys(changes)),
+    })),
+    roleChanges: plan.roleChanges.map(({ rowNumber, member, appRole }) => ({
+      rowNumber,
+      memberId: member.id,
+      name: member.name,
+      before: member.appRole,
+      after: appRole,
+    })),
+    newDepartments: plan.newDepartments.map(({ id, name, siteId }) => ({
+      id,
+      name,
+      siteName: plan.sitesById[siteId].name,
+      isNewSite: plan.newSites.some((site) => site.id === siteId),
+    })),
+    unchangedCount: plan.unchangedCount,
+    errors: plan.errors,
+    ignoredColumnNames: plan.ignoredColumnNames,
+  };
+}

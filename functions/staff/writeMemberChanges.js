@@ -1,0 +1,46 @@
+import { getChangedProfileFields } from '@rotaline/domain';
+import { intersection } from 'es-toolkit';
+
+import { deleteMembership, saveMembership } from '../core/index.js';
+import { syncMemberRequests } from '../requests/syncMemberRequests.js';
+import { updateSkillCatalogue } from './skillCatalogue.js';
+
+/**
+ * @typedef {object} MemberChange
+ * @property {?import('@rotaline/domain/entities.js').Member} before As read in this transaction;
+ *   null to create.
+ * @property {import('@rotaline/domain/entities.js').Member} after
+ */
+
+function needsMembership(member) {
+  return member?.status === 'active' || (member?.status === 'invited' && member.invitedAt !== null);
+}
+
+function affectsRequests({ before, after }) {
+  if (!before) return false;
+  const copiedFieldNames = intersection(getChangedProfileFields(before, after), [
+    'name',
+    'departmentIds',
+  ]);
+  return after.status === 'removed' || copiedFieldNames.length > 0;
+}
+
+/**
+ * Writes members together with what derives from them: the sign-in lookup, the skill catalogue and
+ * the copies on their requests. Call it once per transaction.
+ * @param {import('../core/runCallable.js').Context} context In a transaction.
+ * @param {MemberChange[]} changes
+ * @returns {Promise<MemberChange[]>} The changes with `after` as stored.
+ */
+export async function writeMemberChanges(context, changes) {
+  const storedChanges = await updateSkillCatalogue(context, changes);
+  for (const { before, after } of storedChanges) {
+    context.store.setDocument('members', after);
+    if (needsMembership(after)) saveMembership(context, after);
+    else if (needsMembership(before)) deleteMembership(context, before);
+  }
+  await Promise.all(
+    storedChanges.filter(affectsRequests).map((change) => syncMemberRequests(context, change)),
+  );
+  return storedChanges;
+}
