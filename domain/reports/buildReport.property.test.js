@@ -65,22 +65,18 @@ function createRequestArbitrary(shifts) {
   );
 }
 
-const inputArbitrary = fc
-  .array(shiftArbitrary, { minLength: 30, maxLength: 60 })
-  .chain((shifts) =>
-    fc
-      .array(createRequestArbitrary(shifts))
-      .map((requests) =>
-        createReportInput({
-          ...RANGE,
-          shifts,
-          requests,
-          members,
-          departmentIds: DEPARTMENT_IDS,
-          constraints: { overtimeAfterHoursWeek: 20 },
-        }),
-      ),
-  );
+const inputArbitrary = fc.array(shiftArbitrary, { minLength: 30, maxLength: 60 }).chain((shifts) =>
+  fc.array(createRequestArbitrary(shifts)).map((requests) =>
+    createReportInput({
+      ...RANGE,
+      shifts,
+      requests,
+      members,
+      departmentIds: DEPARTMENT_IDS,
+      constraints: { overtimeAfterHoursWeek: 20 },
+    }),
+  ),
+);
 
 function getHours(report, member, fieldName) {
   return report.rows.find((row) => row.memberId === member.id)?.[fieldName] ?? 0;

@@ -4,3 +4,4 @@ export * from './calendarEvents.js';
 export * from './csv.js';
 export * from './reportCsv.js';
 export * from './schemas.js';
+export * from './todaySummary.js';

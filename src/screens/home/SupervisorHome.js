@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Columns, Notice, QueryState } from '../../components';
+import { useSession, useToday } from '../../hooks';
+import { useHasShifts } from '../../hooks/home/useHasShifts';
+import { useTodaySummary } from '../../hooks/home/useTodaySummary';
+import { HomeFrame } from './components/HomeFrame';
+import { HomeSkeleton } from './components/HomeSkeleton';
+import { NextShiftSection } from './components/NextShiftSection';
+import { NoShiftsCard } from './components/NoShiftsCard';
+import { SetupChecklist } from './components/SetupChecklist';
+import { TodayCard } from './components/TodayCard';
+import { UnderstaffedSection } from './components/UnderstaffedSection';
+
+function TodayOverview({ summary, onOpenRoster }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TodayCard summary={summary} />
+      {summary.draftCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('home.draftsToday', { count: summary.draftCount })}
+          actionLabel={t('home.review')}
+          onAction={onOpenRoster}
+        />
+      )}
+      <UnderstaffedSection shifts={summary.understaffedShifts} />
+    </>
+  );
+}
+
+export function SupervisorHome() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { editableDepartments, isManager } = useSession();
+  const today = useToday();
+  const departmentIds = editableDepartments.map((department) => department.id);
+  const summaryQuery = useTodaySummary(departmentIds);
+  const hasShiftsQuery = useHasShifts(departmentIds);
+  const openRoster = () => navigation.navigate('Roster', { date: today });
+
+  return (
+    <HomeFrame isRefreshing={summaryQuery.isRefreshing}>
+      <QueryState query={[summaryQuery, hasShiftsQuery]} skeleton={<HomeSkeleton />}>
+        {(summary, hasShifts) => (
+          <>
+            {hasShifts ? (
+              <TodayOverview summary={summary} onOpenRoster={openRoster} />
+            ) : (
+              <NoShiftsCard />
+            )}
+            <NextShiftSection />
+            {hasShifts && (
+              <Columns minColumnWidth={156}>
+                <Button icon="calendar-month" label={t('home.openRoster')} onPress={openRoster} />
+                <Button
+                  requiresNetwork
+                  variant="outlined"
+                  icon="account-off-outline"
+                  label={t('home.recordAbsence')}
+                  onPress={() => navigation.navigate('RecordAbsence')}
+                />
+              </Columns>
+            )}
+            {isManager && <SetupChecklist />}
+          </>
+        )}
+      </QueryState>
+    </HomeFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Columns, QueryState } from '../../components';
+import { useNow, useOwnShifts } from '../../hooks';
+import { ComingDaysSection } from './components/ComingDaysSection';
+import { HomeFrame } from './components/HomeFrame';
+import { HomeSkeleton } from './components/HomeSkeleton';
+import { NextShiftCard } from './components/NextShiftCard';
+import { NoShiftsCard } from './components/NoShiftsCard';
+
+export function WorkerHome() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const shiftsQuery = useOwnShifts({ includeEnded: true });
+  const nextShift = shiftsQuery.data?.find((shift) => shift.end > now);
+
+  return (
+    <HomeFrame isRefreshing={shiftsQuery.isRefreshing}>
+      <QueryState query={shiftsQuery} skeleton={<HomeSkeleton />}>
+        {(shifts) => (
+          <>
+            {nextShift ? <NextShiftCard shift={nextShift} /> : <NoShiftsCard />}
+            {nextShift && <ComingDaysSection shifts={shifts} />}
+            <Columns minColumnWidth={156}>
+              <Button
+                requiresNetwork
+                variant="outlined"
+                icon="beach"
+                label={t('home.askForTimeOff')}
+                onPress={() => navigation.navigate('RequestForm', { type: 'holiday' })}
+              />
+              {nextShift && (
+                <Button
+                  requiresNetwork
+                  variant="outlined"
+                  icon="account-switch"
+                  label={t('home.askForCover')}
+                  onPress={() => navigation.navigate('RequestForm', { type: 'cover' })}
+                />
+              )}
+            </Columns>
+          </>
+        )}
+      </QueryState>
+    </HomeFrame>
+  );
+}

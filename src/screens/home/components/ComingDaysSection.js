@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { addDays, getPaidHours, listDates } from '@rotaline/domain';
+import { sumBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple, useTheme } from 'react-native-paper';
+
+import { Card, IconTile, SectionHeader, ShiftIcon, Text } from '../../../components';
+import { radii, spacing } from '../../../constants/theme';
+import { useToday } from '../../../hooks';
+import {
+  formatDayOfMonth,
+  formatHours,
+  formatList,
+  formatLongDate,
+  formatTimeRange,
+  formatWeekday,
+} from '../../../utils';
+
+const DAY_COUNT = 7;
+const ICON_SIZE = 32;
+
+function CellText(textProps) {
+  return (
+    <Text variant="labelMedium" numberOfLines={1} maxFontSizeMultiplier={1.15} {...textProps} />
+  );
+}
+
+function DayCell({ date, shifts, isToday }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const shiftLabels = shifts.map((shift) => `${shift.name} ${formatTimeRange(shift)}`);
+
+  function openDay() {
+    if (shifts.length === 1) navigation.navigate('ShiftDetail', { shiftId: shifts[0].id });
+    else navigation.navigate('Roster', { date });
+  }
+
+  return (
+    <TouchableRipple
+      borderless
+      accessibilityRole="button"
+      accessibilityLabel={`${formatLongDate(date)}: ${formatList(shiftLabels) || t('home.dayOff')}`}
+      onPress={openDay}
+      style={[styles.cell, { borderColor: isToday ? colors.primary : colors.transparent }]}
+    >
+      <View style={styles.cellContent}>
+        <CellText isMuted style={styles.regular}>
+          {formatWeekday(date)}
+        </CellText>
+        <CellText variant="labelLarge" isBold>
+          {formatDayOfMonth(date)}
+        </CellText>
+        {shifts.length > 0 ? (
+          <ShiftIcon shift={shifts[0]} size={ICON_SIZE} />
+        ) : (
+          <IconTile icon="minus" tone="neutral" size={ICON_SIZE} />
+        )}
+        <CellText isMuted style={styles.regular}>
+          {shifts[0]?.startTime ?? t('home.dayOff')}
+        </CellText>
+        {shifts.length > 1 && (
+          <CellText tone="info">{t('common.moreCount', { count: shifts.length - 1 })}</CellText>
+        )}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+export function ComingDaysSection({ shifts }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const dates = listDates(today, addDays(today, DAY_COUNT - 1));
+  const paidHours = sumBy(
+    shifts.filter((shift) => dates.includes(shift.startDate)),
+    getPaidHours,
+  );
+
+  return (
+    <>
+      <SectionHeader title={t('home.comingDays')} detail={formatHours(paidHours)} />
+      <Card style={styles.card}>
+        {dates.map((date) => (
+          <DayCell
+            key={date}
+            date={date}
+            isToday={date === today}
+            shifts={shifts.filter((shift) => shift.startDate === date)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, padding: spacing.sm },
+  cell: { flex: 1, borderRadius: radii.control, borderWidth: 2 },
+  cellContent: { alignItems: 'center', gap: 2, paddingVertical: 6 },
+  regular: { fontWeight: '400' },
+});

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { HOUR_MS } from '@rotaline/domain';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  ShiftIcon,
+  StaffingPill,
+} from '../../../components';
+import { useNow, useSession, useToday } from '../../../hooks';
+import { formatTimeRange, joinDetails } from '../../../utils';
+
+const MAX_ROW_COUNT = 6;
+const COUNTDOWN_THRESHOLD_MS = 2 * HOUR_MS;
+
+function UnderstaffedRow({ shift }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { departmentsById, sitesById, activeSites } = useSession();
+  const now = useNow();
+  const department = departmentsById[shift.departmentId];
+
+  function getTimeLabel() {
+    if (shift.end <= now) return t('home.rowEnded', { endTime: shift.endTime });
+    if (shift.start <= now) return t('home.rowRunning', { endTime: shift.endTime });
+    const durationMs = shift.start - now;
+    return durationMs <= COUNTDOWN_THRESHOLD_MS
+      ? t('home.rowStartsIn', { durationMs })
+      : formatTimeRange(shift);
+  }
+
+  return (
+    <ListRow
+      left={<ShiftIcon shift={shift} />}
+      title={department.name}
+      titleAccessory={
+        <StaffingPill assignedCount={shift.memberIds.length} requiredCount={shift.requiredCount} />
+      }
+      subtitle={joinDetails(
+        shift.name,
+        getTimeLabel(),
+        activeSites.length > 1 && sitesById[department.siteId].name,
+        shift.status === 'draft' && t('values.status.draft'),
+      )}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+      actions={
+        shift.end > now && (
+          <Button
+            isCompact
+            requiresNetwork
+            variant="tonal"
+            label={t('home.findCover')}
+            accessibilityHint={joinDetails(department.name, shift.name)}
+            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function UnderstaffedSection({ shifts }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  if (shifts.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('home.understaffedToday')}
+        actionLabel={
+          shifts.length > MAX_ROW_COUNT && t('home.seeAllCount', { count: shifts.length })
+        }
+        onAction={() => navigation.navigate('Roster', { date: today })}
+      />
+      <RowGroup testID="understaffed-shifts">
+        {shifts.slice(0, MAX_ROW_COUNT).map((shift) => (
+          <UnderstaffedRow key={shift.id} shift={shift} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
