@@ -11,7 +11,7 @@ const ORG_ID_LENGTH = 32;
 
 async function writeOrganisation(context, user, input) {
   const { store, orgId, now } = context;
-  const { managerName, organisationName, siteName, timeZone } = input;
+  const { managerName, organisationName, firstSiteName, timeZone } = input;
   const reference = store.getRootCollection('orgs').doc(orgId);
   const [existingOrganisation] = await store.readReferences([reference]);
   if (existingOrganisation) return;
@@ -26,7 +26,7 @@ async function writeOrganisation(context, user, input) {
   });
   store.setReference(reference, { name: organisationName, timeZone, createdAt: now });
   store.setDocument('constraints', { id: 'current', orgId, ...DEFAULT_CONSTRAINTS });
-  store.setDocument('sites', { id: randomUUID(), orgId, name: siteName, archived: false });
+  store.setDocument('sites', { id: randomUUID(), orgId, name: firstSiteName, archived: false });
   store.setDocument('members', manager);
   saveMembership(context, manager);
   recordAuditEntry(
@@ -37,7 +37,7 @@ async function writeOrganisation(context, user, input) {
       action: 'create',
       eventName: 'organisationCreated',
       messageParams: { organisationName },
-      after: { organisationName, siteName, timeZone },
+      after: { organisationName, firstSiteName, timeZone },
     },
   );
 }
@@ -45,7 +45,7 @@ async function writeOrganisation(context, user, input) {
 /**
  * Creates an organisation with its first site, and returns a custom token for the caller as its manager.
  * @param {import('../core/runCallable.js').Context} context
- * @param {{ creationId: string, managerName: string, organisationName: string, siteName: string,
+ * @param {{ creationId: string, managerName: string, organisationName: string, firstSiteName: string,
  *   timeZone: string }} input
  */
 export async function createOrganisation(context, input) {

@@ -2,6 +2,7 @@ import { auditRoutes } from '../screens/audit/routes';
 import { autoFillRoutes } from '../screens/autoFill/routes';
 import { closureRoutes } from '../screens/closures/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
+import { organisationRoutes } from '../screens/organisation/routes';
 import { reportRoutes } from '../screens/reports/routes';
 import { requestRoutes } from '../screens/requests/routes';
 import { rosterRoutes } from '../screens/roster/routes';
@@ -16,6 +17,7 @@ export const stackRoutes = [
   ...autoFillRoutes,
   ...closureRoutes,
   ...notificationRoutes,
+  ...organisationRoutes,
   ...reportRoutes,
   ...requestRoutes,
   ...rosterRoutes,

@@ -18,8 +18,8 @@ async function runSignOutTask(task) {
   }
 }
 
-/** Provides `useIdentity`. It renders nothing until it is known whether a user is signed in. */
-export function IdentityProvider({ children }) {
+/** Provides `useIdentity`. It renders `fallback` until it is known whether a user is signed in. */
+export function IdentityProvider({ fallback, children }) {
   const { backend, storage } = useServices();
   const [identity, setIdentity] = useState(undefined);
   const [signOutReason, setSignOutReason] = useState(null);
@@ -67,6 +67,6 @@ export function IdentityProvider({ children }) {
     [identity, offlineCache, signOut, signOutReason, addSignOutTask],
   );
 
-  if (identity === undefined) return null;
+  if (identity === undefined) return fallback;
   return <IdentityContext value={value}>{children}</IdentityContext>;
 }

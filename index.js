@@ -1,0 +1,12 @@
+import './src/services/device/polyfills';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { createBackend } from './src/services/device/createBackend';
+import { createDeviceServices } from './src/services/device/createDeviceServices';
+import { readFirebaseConfig } from './src/services/readFirebaseConfig';
+
+const services = createDeviceServices(createBackend(readFirebaseConfig()));
+
+registerRootComponent(() => <App services={services} />);
