@@ -1,13 +1,14 @@
 import { sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import { addShiftToSchedule, findScheduleViolations } from '../rules/index.js';
+import { MINUTE_MS, getWallClockMinutes } from '../time/index.js';
 
 /**
  * @typedef {object} Position One person proposed for one shift.
  * @property {Member} member
  * @property {Violation[]} violations
  * @property {boolean} isVacant True when an error among `violations` is not overridden.
- * @property {?{ reason: string, ruleNames: string[] }} override
+ * @property {?{ reason: string, violations: Violation[] }} override
  *
  * @typedef {{ shift: Shift, memberIds: string[] }} Draft A shift and the people proposed for it.
  * @typedef {Draft & { positions: Position[] }} CheckedDraft
@@ -23,12 +24,11 @@ function checkPosition(schedule, shift, reasonsByGroupKey) {
   const errors = violations.filter(({ severity }) => severity === 'error');
   if (errors.length === 0) return { member, violations, isVacant: false, override: null };
 
-  const ruleNames = uniq(errors.map(({ ruleName }) => ruleName));
-  const reasons = ruleNames.map((ruleName) =>
+  const reasons = errors.map(({ ruleName }) =>
     reasonsByGroupKey.get(getConflictGroupKey(ruleName, member.id)),
   );
   const isVacant = reasons.includes(undefined);
-  const override = isVacant ? null : { reason: uniq(reasons).join('; '), ruleNames };
+  const override = isVacant ? null : { reason: uniq(reasons).join('; '), violations: errors };
   return { member, violations, isVacant, override };
 }
 
@@ -78,6 +78,19 @@ function addViolationToGroup(groupsByKey, { startDate }, member, violation) {
   groupsByKey.set(key, group);
 }
 
+// Returns the startDate of a shift that a clock change lengthens in a week with too many hours.
+function findClockChangeDate(checkedDrafts) {
+  const startDate = checkedDrafts.find(
+    ({ shift }) => shift.end - shift.start > getWallClockMinutes(shift) * MINUTE_MS,
+  )?.shift.startDate;
+  const includesStartDate = ({ ruleName, fromDate, toDate }) =>
+    ruleName === 'maxHoursWeek' && fromDate <= startDate && startDate <= toDate;
+  const hasViolation = checkedDrafts.some(({ positions }) =>
+    positions.some(({ violations }) => violations.some(includesStartDate)),
+  );
+  return hasViolation ? startDate : null;
+}
+
 /**
  * Groups the violations of `checkedDrafts` by rule and person, and counts their effect. An emptied
  * shift is one whose proposed people are all left off it.
@@ -101,5 +114,6 @@ export function summariseConflicts(checkedDrafts) {
     emptiedShiftCount: checkedDrafts.filter(
       ({ positions }) => positions.length > 0 && positions.every(({ isVacant }) => isVacant),
     ).length,
+    clockChangeDate: findClockChangeDate(checkedDrafts),
   };
 }

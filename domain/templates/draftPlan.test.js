@@ -47,7 +47,10 @@ describe('checkDrafts', () => {
     const overrides = [{ reason: 'Agreed', groupKeys: ['maxHoursWeek:asha'] }];
     const drafts = createDrafts('2027-04-09', ['asha', 'tom']);
     expect(checkWithOverrides(drafts, overrides)[4].positions).toMatchObject([
-      { isVacant: false, override: { reason: 'Agreed', ruleNames: ['maxHoursWeek'] } },
+      {
+        isVacant: false,
+        override: { reason: 'Agreed', violations: [{ ruleName: 'maxHoursWeek' }] },
+      },
       { isVacant: true, override: null },
     ]);
   });

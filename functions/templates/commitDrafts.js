@@ -1,0 +1,74 @@
+import { DomainError, summariseConflicts } from '@rotaline/domain';
+import { difference } from 'es-toolkit';
+
+import { runTransaction } from '../core/index.js';
+import { chunkShiftsByWriteCount } from '../roster/index.js';
+import { listConflictDigests, planDrafts } from './planDrafts.js';
+import { writeDrafts } from './writeDrafts.js';
+
+function assertConflictsSeen(checkedDrafts, { conflictDigests }) {
+  const unseenCount = difference(listConflictDigests(checkedDrafts), conflictDigests).length;
+  if (unseenCount > 0) {
+    throw new DomainError(
+      'conflictsChanged',
+      `${unseenCount} shifts have conflicts that conflictDigests does not include`,
+    );
+  }
+}
+
+function assertEmptiedShiftsAccepted(checkedDrafts, { acceptsEmptiedShifts }) {
+  const { emptiedShiftCount } = summariseConflicts(checkedDrafts);
+  if (emptiedShiftCount > 0 && !acceptsEmptiedShifts) {
+    throw new DomainError(
+      'conflictChoiceRequired',
+      `emptiedShiftCount is ${emptiedShiftCount} and acceptsEmptiedShifts is false`,
+    );
+  }
+}
+
+/**
+ * Creates the missing drafts of `draftSet` in time order, one transaction per chunk. The whole set
+ * is checked before the first write, and each chunk again in its transaction, so a concurrent
+ * assignment or leave is not missed. A repeated call finishes an interrupted one.
+ * @param {import('../core/runCallable.js').Context} context Not in a transaction.
+ * @param {object} operation
+ * @param {import('./planDrafts.js').DraftSet} operation.draftSet
+ * @param {{ overrides, conflictDigests, acceptsEmptiedShifts }} operation.decisions
+ * @param {object} operation.auditEntry See `recordBulkShiftChange`.
+ * @param {(context, progress) => Promise<void>} [operation.recordProgress] Runs in each transaction
+ *   with `{ chunkIndex, createdCount, remainingCount, resumeDate }`.
+ * @returns {Promise<number>} The number of shifts created.
+ */
+export async function commitDrafts(context, { draftSet, decisions, auditEntry, recordProgress }) {
+  const { checkedDrafts } = await planDrafts(context, draftSet, decisions.overrides);
+  assertConflictsSeen(checkedDrafts, decisions);
+  assertEmptiedShiftsAccepted(checkedDrafts, decisions);
+
+  async function commitChunk(transactionContext, drafts, progress) {
+    const plan = await planDrafts(transactionContext, { ...draftSet, drafts }, decisions.overrides);
+    assertConflictsSeen(plan.checkedDrafts, decisions);
+    const createdCount = plan.checkedDrafts.length;
+    await Promise.all([
+      writeDrafts(transactionContext, plan, auditEntry),
+      recordProgress?.(transactionContext, { ...progress, createdCount }),
+    ]);
+    return createdCount;
+  }
+
+  // With nothing left to create, one empty chunk still records that the work is complete.
+  const chunks = checkedDrafts.length > 0 ? chunkShiftsByWriteCount(checkedDrafts) : [[]];
+  let nextDraftIndex = 0;
+  let createdShiftCount = 0;
+  for (const [chunkIndex, drafts] of chunks.entries()) {
+    nextDraftIndex += drafts.length;
+    const progress = {
+      chunkIndex,
+      remainingCount: checkedDrafts.length - nextDraftIndex,
+      resumeDate: checkedDrafts[nextDraftIndex]?.shift.startDate ?? null,
+    };
+    createdShiftCount += await runTransaction(context, (transactionContext) =>
+      commitChunk(transactionContext, drafts, progress),
+    );
+  }
+  return createdShiftCount;
+}

@@ -1,0 +1,110 @@
+import {
+  checkDrafts,
+  createSchedule,
+  findClosure,
+  getShiftDateRange,
+  getViolationKey,
+} from '@rotaline/domain';
+import { partition } from 'es-toolkit';
+
+import { loadSchedules } from '../roster/index.js';
+import { createDigest } from './digest.js';
+
+/**
+ * @typedef {object} DraftSet What a template run or a week copy proposes.
+ * @property {{ shift: object, memberIds: string[], row: object, isDuplicate?: boolean }[]} drafts
+ *   Shift ids are deterministic. `row` is the draft's row in the preview chart.
+ * @property {string} fromDate
+ * @property {string} toDate
+ * @property {object} constraints
+ */
+
+const EMPTY_PLAN = {
+  checkedDrafts: [],
+  existingDrafts: [],
+  closedDrafts: [],
+  schedules: new Map(),
+};
+
+async function loadCurrentSchedules(context, drafts, selection) {
+  const memberIds = drafts.flatMap((draft) => draft.memberIds);
+  const members = await context.store.getDocuments('members', memberIds);
+  const currentMembers = members.filter(({ status }) => status !== 'removed');
+  return loadSchedules(context, { members: currentMembers, ...selection });
+}
+
+// Recognises a shift that exists under another id, as it does after its team was created again.
+function isEveryMemberRostered({ shift, memberIds }, schedules) {
+  const isSameShift = ({ departmentId, start, end }) =>
+    departmentId === shift.departmentId && start === shift.start && end === shift.end;
+  return (
+    memberIds.length > 0 &&
+    memberIds.every((memberId) => schedules.get(memberId).assignedShifts.some(isSameShift))
+  );
+}
+
+/**
+ * Partitions drafts into those on a closure day, those that exist, and the rest, which it checks.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {Pick<DraftSet, 'drafts' | 'constraints'>} draftSet
+ * @param {{ reason: string, groupKeys: string[] }[]} overrides
+ */
+export async function planDrafts(context, { drafts, constraints }, overrides) {
+  if (drafts.length === 0) return EMPTY_PLAN;
+  const { store } = context;
+  const shifts = drafts.map(({ shift }) => shift);
+  const shiftIds = shifts.map(({ id }) => id);
+  const { fromDate, toDate } = getShiftDateRange(shifts);
+  const [schedules, storedShifts, closures] = await Promise.all([
+    loadCurrentSchedules(context, drafts, { fromDate, toDate, constraints }),
+    store.getDocuments('shifts', shiftIds),
+    store.listDocuments(store.getCollection('departmentClosures').where('toDate', '>=', fromDate)),
+  ]);
+
+  const storedShiftIds = new Set(storedShifts.map(({ id }) => id));
+  const currentDrafts = drafts.map((draft) => ({
+    ...draft,
+    memberIds: draft.memberIds.filter((memberId) => schedules.has(memberId)),
+    closure: findClosure(closures, draft.shift.departmentId, draft.shift.startDate),
+  }));
+  const [closedDrafts, openDrafts] = partition(currentDrafts, ({ closure }) => Boolean(closure));
+  const [existingDrafts, newDrafts] = partition(
+    openDrafts,
+    (draft) =>
+      draft.isDuplicate ||
+      storedShiftIds.has(draft.shift.id) ||
+      isEveryMemberRostered(draft, schedules),
+  );
+  const schedulesByMemberId = new Map(
+    [...schedules].map(([memberId, schedule]) => [memberId, createSchedule(schedule)]),
+  );
+  const checkedDrafts = checkDrafts({ drafts: newDrafts, schedulesByMemberId, overrides });
+  return { checkedDrafts, existingDrafts, closedDrafts, schedules };
+}
+
+function listErrorKeys({ shift, positions }) {
+  return positions.flatMap(({ member, violations }) =>
+    violations
+      .filter(({ severity }) => severity === 'error')
+      .map((violation) =>
+        getViolationKey({
+          ...violation,
+          shiftId: shift.id,
+          memberId: member.id,
+          // The length of a long overridden run depends on how many earlier days were loaded.
+          ...(violation.ruleName === 'maxConsecutiveDays' && { actualValue: null }),
+        }),
+      ),
+  );
+}
+
+/**
+ * Returns one digest per draft that has conflicts. The preview hands them out and the commit takes
+ * them back, so the request's size depends on the number of shifts and not of people.
+ */
+export function listConflictDigests(checkedDrafts) {
+  return checkedDrafts
+    .map(listErrorKeys)
+    .filter((errorKeys) => errorKeys.length > 0)
+    .map(createDigest);
+}

@@ -1,0 +1,90 @@
+import { listDates } from '@rotaline/domain';
+
+import { createTestId } from '../../support/factories.js';
+import { callAs } from '../../support/server.js';
+import {
+  createInterruptedRun,
+  createRotationPlant,
+  listSortedShifts,
+  previewAndApply,
+} from './fixtures.js';
+
+describe('applying a template twice', () => {
+  it('returns the same result for a retry with the same runId', async () => {
+    const { plant, input } = await createRotationPlant();
+    await previewAndApply(plant, input);
+    expect(await previewAndApply(plant, input)).toEqual({ committedShiftCount: 28 });
+    expect(await plant.listDocuments('auditEntries')).toHaveLength(1);
+  });
+
+  it('previews the shifts of an earlier run as existing', async () => {
+    const { plant, input } = await createRotationPlant();
+    await previewAndApply(plant, input);
+    const secondInput = { ...input, runId: createTestId(), toDate: '2027-04-30' };
+    expect(await callAs(plant.supervisor, 'previewTemplateRun', secondInput)).toMatchObject({
+      newShiftCount: 2,
+      existingShiftCount: 28,
+      conflictGroups: [],
+    });
+  });
+
+  it('creates no shift and no run for the same teams and days', async () => {
+    const { plant, teams, input } = await createRotationPlant();
+    await previewAndApply(plant, input);
+    const expectedShifts = await listSortedShifts(plant);
+    await plant.updateDocument('teams', teams[0].id, { memberIds: [plant.worker.id] });
+    await previewAndApply(plant, { ...input, runId: createTestId() });
+    expect(await listSortedShifts(plant)).toEqual(expectedShifts);
+    expect(await plant.listDocuments('templateRuns')).toHaveLength(1);
+  });
+
+  it('creates no shift when the same people are selected individually', async () => {
+    const { plant, teams, input } = await createRotationPlant();
+    await previewAndApply(plant, input);
+    const crews = [{ teamIndex: 0, memberIds: teams[0].memberIds }];
+    const result = await previewAndApply(plant, { ...input, runId: createTestId(), crews });
+    expect(result).toEqual({ committedShiftCount: 0 });
+  });
+
+  it('creates each shift once for two concurrent runs', async () => {
+    const { plant, input } = await createRotationPlant();
+    const results = await Promise.all([
+      callAs(plant.supervisor, 'applyTemplate', input),
+      callAs(plant.manager, 'applyTemplate', { ...input, runId: createTestId() }),
+    ]);
+    expect(results.map(({ committedShiftCount }) => committedShiftCount).sort()).toEqual([0, 28]);
+    expect(await plant.listDocuments('shifts')).toHaveLength(28);
+  });
+});
+
+describe('a run that failed halfway', () => {
+  it('records its progress', async () => {
+    const { plant, input } = await createInterruptedRun();
+    expect(await plant.findDocument('templateRuns', input.runId)).toMatchObject({
+      plannedShiftCount: 48,
+      committedShiftCount: 39,
+      resumeDate: '2027-05-10',
+    });
+  });
+
+  it('finishes without duplicates when it is applied again', async () => {
+    const { plant, input } = await createInterruptedRun();
+    expect(await previewAndApply(plant, input)).toEqual({ committedShiftCount: 48 });
+    const startDates = (await listSortedShifts(plant)).map(({ startDate }) => startDate);
+    expect(startDates).toEqual(listDates(input.fromDate, input.toDate));
+  });
+
+  it('finishes after its template was deleted', async () => {
+    const { plant, input } = await createInterruptedRun();
+    await callAs(plant.supervisor, 'deleteTemplate', { templateId: input.templateId });
+    expect(await previewAndApply(plant, input)).toEqual({ committedShiftCount: 48 });
+  });
+
+  it('completes when another run has created its remaining shifts', async () => {
+    const { plant, input } = await createInterruptedRun();
+    await previewAndApply(plant, { ...input, runId: createTestId() });
+    await previewAndApply(plant, input);
+    const run = await plant.findDocument('templateRuns', input.runId);
+    expect(run).toMatchObject({ committedShiftCount: 39, resumeDate: null });
+  });
+});
