@@ -1,5 +1,6 @@
 import {
   constraintsSchema,
+  deleteOrganisationSchema,
   departmentReferenceSchema,
   organisationSettingsSchema,
   previewArchiveSchema,
@@ -11,6 +12,7 @@ import {
 import { countFutureShifts } from '../closures/futureShifts.js';
 import { BULK_RUNTIME_OPTIONS } from '../core/index.js';
 import { archiveDepartment, archiveSite, restoreDepartment, restoreSite } from './archiving.js';
+import { deleteOrganisation } from './deleteOrganisation.js';
 import { updateConstraints, updateOrganisation } from './organisationSettings.js';
 import { saveDepartment, saveSite } from './sitesAndDepartments.js';
 
@@ -21,6 +23,12 @@ export const settingsCallables = {
     handler: updateOrganisation,
   },
   updateConstraints: { access: 'manager', schema: constraintsSchema, handler: updateConstraints },
+  deleteOrg: {
+    access: 'manager',
+    schema: deleteOrganisationSchema,
+    handler: deleteOrganisation,
+    runtimeOptions: BULK_RUNTIME_OPTIONS,
+  },
   saveSite: { access: 'manager', schema: saveSiteSchema, handler: saveSite },
   saveDepartment: { access: 'manager', schema: saveDepartmentSchema, handler: saveDepartment },
   previewArchive: {

@@ -1,4 +1,4 @@
-import { DomainError } from '@rotaline/domain';
+import { DomainError, getInstant, getLocalDateTime } from '@rotaline/domain';
 import { isEqual, pick } from 'es-toolkit';
 
 import { recordAuditEntry, runTransaction } from '../core/index.js';
@@ -14,6 +14,15 @@ async function assertNoShifts(store) {
   }
 }
 
+// Leave can be booked before the first shift exists, and must keep its local dates and times.
+async function convertRequestInstants(store, previousTimeZone, timeZone) {
+  const convertInstant = (instant) =>
+    getInstant({ ...getLocalDateTime(instant, previousTimeZone), timeZone });
+  for (const { id, from, to } of await store.listDocuments(store.getCollection('requests'))) {
+    store.updateDocument('requests', id, { from: convertInstant(from), to: convertInstant(to) });
+  }
+}
+
 /**
  * Saves the organisation's name and time zone. The time zone can change only while there are no shifts.
  * @param {import('../core/runCallable.js').Context} context
@@ -25,7 +34,10 @@ export function updateOrganisation(context, settings) {
     const { name, timeZone } = await store.getOrganisation();
     const before = { organisationName: name, timeZone };
     if (isEqual(before, settings)) return;
-    if (settings.timeZone !== timeZone) await assertNoShifts(store);
+    if (settings.timeZone !== timeZone) {
+      await assertNoShifts(store);
+      await convertRequestInstants(store, timeZone, settings.timeZone);
+    }
 
     store.updateReference(store.getRootCollection('orgs').doc(orgId), {
       name: settings.organisationName,

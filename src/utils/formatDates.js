@@ -52,15 +52,19 @@ export function formatRelativeDate(date, today) {
   return isSameYear(date, today) ? formatDate(date) : formatDateWithYear(date);
 }
 
-/** "Mon 8 March", "8 – 14 March", "29 March – 4 April" or "27 Dec 2027 – 2 Jan 2028". */
-export function formatDateRange(fromDate, toDate) {
-  if (fromDate === toDate) return formatDate(fromDate);
+/**
+ * "Mon 8 March", "8 – 14 March", "29 March – 4 April" or "27 Dec 2027 – 2 Jan 2028". With `today`,
+ * a range in another year also states its year.
+ */
+export function formatDateRange(fromDate, toDate, today = toDate) {
   if (!isSameYear(fromDate, toDate)) {
     return [fromDate, toDate].map((date) => formatDatePattern(date, 'd MMM yyyy')).join(' – ');
   }
+  const yearSuffix = isSameYear(toDate, today) ? '' : formatDatePattern(toDate, ' yyyy');
+  if (fromDate === toDate) return formatDate(fromDate) + yearSuffix;
   const isSameMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);
   const fromText = isSameMonth ? formatDayOfMonth(fromDate) : formatDayMonth(fromDate);
-  return `${fromText} – ${formatDayMonth(toDate)}`;
+  return `${fromText} – ${formatDayMonth(toDate)}${yearSuffix}`;
 }
 
 /** "06:00–14:00" */

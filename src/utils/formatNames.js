@@ -1,3 +1,5 @@
+import { getNamesakeLabels } from '@rotaline/domain';
+import { mapValues } from 'es-toolkit';
 import { t } from 'i18next';
 
 function splitName(name) {
@@ -8,17 +10,6 @@ function splitName(name) {
 // Destructuring iterates by code point, so a surrogate pair is not split.
 function getInitial([firstCharacter = '']) {
   return firstCharacter.toUpperCase();
-}
-
-// A Map, because a name such as "constructor" collides with the keys of a plain object.
-function groupPeople(people, getKey) {
-  const groups = new Map();
-  for (const person of people) {
-    const key = getKey(person);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(person);
-  }
-  return [...groups.values()];
 }
 
 export function getFirstName(name) {
@@ -37,30 +28,25 @@ export function getShortName(name) {
   return `${firstName} ${getInitial(lastName)}`.trim();
 }
 
-/**
- * Returns full names by id. Namesakes get a suffix: their `employeeNumber`, or else their position
- * in id order, as in "Tom Reid (2)".
- */
+/** Returns full names by id. A namesake's name has a suffix, as in "Tom Reid #1042". */
 export function getDistinctNames(people) {
-  const namesById = {};
-  for (const namesakes of groupPeople(people, ({ name }) => name)) {
-    namesakes.sort((first, second) => (first.id < second.id ? -1 : 1));
-    namesakes.forEach(({ id, name, employeeNumber }, index) => {
-      namesById[id] = namesakes.length === 1 ? name : `${name} (${employeeNumber || index + 1})`;
-    });
-  }
-  return namesById;
+  const labels = getNamesakeLabels(people);
+  return Object.fromEntries(
+    people.map(({ id, name }) => [id, labels.has(id) ? `${name} ${labels.get(id)}` : name]),
+  );
 }
 
 /** Returns short names by id. People who share a short name get their distinct full name. */
 export function getDistinctShortNames(namesById) {
-  const people = Object.entries(namesById).map(([id, name]) => ({ id, name }));
-  const shortNamesById = {};
-  for (const group of groupPeople(people, ({ name }) => getShortName(name))) {
-    if (group.length === 1) shortNamesById[group[0].id] = getShortName(group[0].name);
-    else Object.assign(shortNamesById, getDistinctNames(group));
+  const shortNamesById = mapValues(namesById, getShortName);
+  const useCounts = new Map();
+  for (const shortName of Object.values(shortNamesById)) {
+    useCounts.set(shortName, (useCounts.get(shortName) ?? 0) + 1);
   }
-  return shortNamesById;
+  const ambiguousPeople = Object.entries(namesById)
+    .filter(([id]) => useCounts.get(shortNamesById[id]) > 1)
+    .map(([id, name]) => ({ id, name }));
+  return { ...shortNamesById, ...getDistinctNames(ambiguousPeople) };
 }
 
 /** "Ivan K, Zoe H, +10" */

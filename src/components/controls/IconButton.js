@@ -4,13 +4,13 @@ import { IconButton as PaperIconButton, useTheme } from 'react-native-paper';
 import { sizes } from '../../constants/theme';
 import { useIsDisabled } from './useIsDisabled';
 
-export function IconButton({ label, disabled, requiresNetwork, style, ...buttonProps }) {
+export function IconButton({ label, isMuted, disabled, requiresNetwork, style, ...buttonProps }) {
   const { colors } = useTheme();
   const isDisabled = useIsDisabled({ disabled, requiresNetwork });
   return (
     <PaperIconButton
       accessibilityLabel={label}
-      iconColor={colors.onSurface}
+      iconColor={isMuted ? colors.onSurfaceVariant : colors.onSurface}
       disabled={isDisabled}
       style={[styles.button, style]}
       {...buttonProps}

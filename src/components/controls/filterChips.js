@@ -47,8 +47,7 @@ export function FilterChip({
 export function SiteDepartmentFilter({ siteId, departmentId, departments, onChange }) {
   const { t } = useTranslation();
   const session = useSession();
-  const selectableDepartments =
-    departments ?? session.departments.filter(({ archived }) => !archived);
+  const selectableDepartments = departments ?? session.activeDepartments;
   const siteIds = new Set(selectableDepartments.map((department) => department.siteId));
   const siteOptions = session.sites
     .filter(({ id }) => siteIds.has(id))

@@ -76,6 +76,7 @@ export function DateRangeField({
   ...sheetProps
 }) {
   const { t } = useTranslation();
+  const today = useToday();
   const title = label ?? t('pickers.dates');
   const fromField = useField({ control, name: fromName, label: title });
   const toField = useField({ control, name: toName, label: title });
@@ -92,7 +93,9 @@ export function DateRangeField({
         label={title}
         icon="calendar-range"
         text={
-          fromField.value && toField.value ? formatDateRange(fromField.value, toField.value) : ''
+          fromField.value && toField.value
+            ? formatDateRange(fromField.value, toField.value, today)
+            : ''
         }
         errorMessage={fromField.errorMessage ?? toField.errorMessage}
         helperText={helperText}

@@ -44,7 +44,7 @@ export function CardList(listProps) {
 function flattenSections(sections, keyExtractor) {
   return sections
     .filter((section) => section.data.length > 0)
-    .flatMap(({ key, data, ...header }) => {
+    .flatMap(({ key, data, ...header }, sectionIndex) => {
       const sectionKey = key ?? header.title;
       const rows = data.map((item, index) => ({
         id: `${sectionKey}/${keyExtractor(item, index)}`,
@@ -53,7 +53,8 @@ function flattenSections(sections, keyExtractor) {
         index,
         isLast: index === data.length - 1,
       }));
-      return header.title ? [{ id: sectionKey, type: 'header', header }, ...rows] : rows;
+      if (header.title) return [{ id: sectionKey, type: 'header', header }, ...rows];
+      return sectionIndex > 0 ? [{ id: sectionKey, type: 'separator' }, ...rows] : rows;
     });
 }
 
@@ -74,6 +75,7 @@ export function GroupedList({
   );
 
   function renderEntry({ item: entry, index }) {
+    if (entry.type === 'separator') return <CardSeparator />;
     if (entry.type === 'header') {
       return (
         <SectionHeader

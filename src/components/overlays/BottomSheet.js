@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
@@ -9,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, radii, sizes, spacing } from '../../constants/theme';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 /** As tall as the keyboard while it is open, and otherwise as the bottom safe area. */
 function BottomSpacer() {
@@ -57,10 +57,7 @@ export function BottomSheet({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-
-  useEffect(() => {
-    if (isVisible && Keyboard.isVisible()) Keyboard.dismiss();
-  }, [isVisible]);
+  useKeyboardDismissal(isVisible);
 
   if (!isVisible) return null;
   const heightStyle = isScrollable ? styles.shrink : styles.fill;

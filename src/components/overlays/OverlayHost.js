@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { radii, sizes } from '../../constants/theme';
@@ -31,10 +31,6 @@ function CurrentSnackbar() {
 
 function CurrentConfirmation() {
   const confirmation = useConfirmationStore((state) => state.confirmation);
-
-  useEffect(() => {
-    if (confirmation) Keyboard.dismiss();
-  }, [confirmation]);
   useEffect(() => () => resolveConfirmation(false), []);
 
   if (!confirmation) return null;
