@@ -7,8 +7,16 @@ import { applyRequestStatus, notifyAboutRequest, writeRequestChange } from './re
 import { assertCanDecide, assertRequestPending } from './requestGuards.js';
 
 const OUTCOMES = {
-  approve: { status: 'approved', eventName: 'requestApproved' },
-  decline: { status: 'declined', eventName: 'requestDeclined' },
+  approve: {
+    status: 'approved',
+    eventName: 'requestApproved',
+    colleagueNotificationType: 'coverApproved',
+  },
+  decline: {
+    status: 'declined',
+    eventName: 'requestDeclined',
+    colleagueNotificationType: 'requestDeclined',
+  },
 };
 
 // The parties to a request hear of the decision instead, unless the change is at short notice:
@@ -44,7 +52,7 @@ export async function applyRequestToRoster(context, request, { coverMemberId, ov
 
 /** Approves or declines a pending request, once. Repeating one's own decision does nothing. */
 export function decideRequest(callContext, { requestId, decision, note, ...approvalOptions }) {
-  const { status, eventName } = OUTCOMES[decision];
+  const { status, eventName, colleagueNotificationType } = OUTCOMES[decision];
   return runTransaction(callContext, async (context) => {
     const before = await context.store.getDocument('requests', requestId);
     await assertCanDecide(context, before);
@@ -57,6 +65,7 @@ export function decideRequest(callContext, { requestId, decision, note, ...appro
         : before;
     const after = { ...applyRequestStatus(context, request, status), decisionNote: note };
     writeRequestChange(context, { before, after }, { action: decision, eventName });
-    notifyAboutRequest(context, after, eventName, [after.memberId, after.coverMemberId]);
+    notifyAboutRequest(context, after, eventName, [after.memberId]);
+    notifyAboutRequest(context, after, colleagueNotificationType, [after.coverMemberId]);
   });
 }

@@ -10,7 +10,7 @@ import {
 import { getReviewableRequest } from './requestGuards.js';
 
 /** Returns the shifts that cancelled leave displaced and that the caller can put the member back on. */
-export async function listRestorableShifts({ store, caller }, request) {
+async function listRestorableShifts({ store, caller }, request) {
   if (request.status !== 'cancelled') return [];
   const shifts = await store.getDocuments('shifts', request.displacedShiftIds);
   return shifts

@@ -1,0 +1,80 @@
+import { hasRequestAuthority, isAwaitingColleague } from '@rotaline/domain';
+import { sortBy } from 'es-toolkit';
+import { useMemo } from 'react';
+
+import {
+  createIncomingCoverQuery,
+  createLatestOwnRequestsQuery,
+  createOwnPendingRequestsQuery,
+  createPendingRequestQueries,
+} from '../../services/queries/requests';
+import { useLiveQuery } from '../useLiveQuery';
+import { useSession } from '../useSession';
+
+/** Returns the pending cover requests that name the member. */
+export function useIncomingCoverRequests() {
+  return useLiveQuery({
+    queryKey: ['requests', 'incomingCover'],
+    createQueries: (scope) => [createIncomingCoverQuery(scope)],
+  });
+}
+
+export function useOwnPendingRequests() {
+  return useLiveQuery({
+    queryKey: ['requests', 'ownPending'],
+    createQueries: (scope) => [createOwnPendingRequestsQuery(scope)],
+  });
+}
+
+/** Returns the cover requests that wait for the member's answer, then the member's latest requests. */
+export function useOwnRequests({ limitCount = 3 } = {}) {
+  const { data: incomingRequests } = useIncomingCoverRequests();
+  const state = useLiveQuery({
+    queryKey: ['requests', 'latestOwn', limitCount],
+    createQueries: (scope) => [createLatestOwnRequestsQuery(scope, limitCount)],
+  });
+  const data = useMemo(
+    () => state.data && [...(incomingRequests ?? []).filter(isAwaitingColleague), ...state.data],
+    [incomingRequests, state.data],
+  );
+  return { ...state, data };
+}
+
+/**
+ * Returns every pending request in a supervisor's departments, soonest first, with those that wait
+ * for a colleague last. A manager's own are included, because an only manager decides them.
+ */
+export function useRequestQueue() {
+  const { member, isSupervisor, isManager } = useSession();
+  const state = useLiveQuery({
+    queryKey: ['requests', 'pending'],
+    createQueries: createPendingRequestQueries,
+    enabled: isSupervisor,
+  });
+  const data = useMemo(() => {
+    const requests = state.data?.filter(({ memberId }) => isManager || memberId !== member.id);
+    return requests && sortBy(requests, [isAwaitingColleague, 'from', 'createdAt']);
+  }, [state.data, isManager, member.id]);
+  return { ...state, data };
+}
+
+/** Returns the requests in the queue that are ready for this supervisor's decision. */
+export function usePendingRequests() {
+  const { member } = useSession();
+  const state = useRequestQueue();
+  const data = useMemo(
+    () =>
+      state.data?.filter(
+        (request) => hasRequestAuthority(member, request) && !isAwaitingColleague(request),
+      ),
+    [state.data, member],
+  );
+  return { ...state, data };
+}
+
+/** Returns the number of requests that wait for the member's decision or answer. */
+export function useRequestBadgeCount() {
+  const { data: pendingRequests = [] } = usePendingRequests();
+  const { data: incomingRequests = [] } = useIncomingCoverRequests();
+  return pendingRequests.length + incomingRequests.filter(isAwaitingColleague).length;
+}

@@ -1,0 +1,45 @@
+import { classifyLeaveShifts, getLeaveShiftRange } from '@rotaline/domain';
+
+import {
+  createColleagueShiftQueries,
+  createMemberShiftsQuery,
+  createShiftIdQueries,
+} from '../../services/queries/requests';
+import { useLiveQuery } from '../useLiveQuery';
+import { useNow } from '../useNow';
+import { useShiftsWithDepartments } from '../useShiftsWithDepartments';
+import { useToday } from '../useToday';
+
+/** Returns `classifyLeaveShifts` of the member's published shifts for a request's period. */
+export function useLeaveShifts(memberId, period) {
+  const now = useNow();
+  const selection = { memberId, ...getLeaveShiftRange(period) };
+  const state = useShiftsWithDepartments(
+    useLiveQuery({
+      queryKey: ['leaveShifts', selection],
+      createQueries: (scope) => [createMemberShiftsQuery(scope, selection)],
+    }),
+  );
+  return { ...state, data: state.data && classifyLeaveShifts(period, state.data, now) };
+}
+
+/** Returns a colleague's next published shifts in the member's departments. */
+export function useColleagueShifts(colleagueId) {
+  const selection = { colleagueId, today: useToday() };
+  return useShiftsWithDepartments(
+    useLiveQuery({
+      queryKey: ['colleagueShifts', selection],
+      createQueries: (scope) => createColleagueShiftQueries(scope, selection),
+    }),
+  );
+}
+
+/** Returns the shifts that leave vacated. Workers may not call it, because some may be drafts. */
+export function useDisplacedShifts({ displacedShiftIds }) {
+  return useShiftsWithDepartments(
+    useLiveQuery({
+      queryKey: ['displacedShifts', displacedShiftIds],
+      createQueries: (scope) => createShiftIdQueries(scope, displacedShiftIds),
+    }),
+  );
+}

@@ -1,0 +1,50 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+
+import {
+  createLatestHistoryQueries,
+  createRequestHistoryQueries,
+} from '../../services/queries/requests';
+import { useLiveQuery } from '../useLiveQuery';
+import { usePagedQuery } from '../usePagedQuery';
+
+const LIVE_REQUEST_COUNT = 20;
+const PAGE_SIZE = 50;
+
+/**
+ * Returns decided requests, latest first. The latest are live; `loadMore` pages through the rest.
+ * @param {{ isOwn: boolean, type: ?string, status: ?string }} selection
+ */
+export function useRequestHistory(selection) {
+  const [isPaging, setIsPaging] = useState(false);
+  const latest = useLiveQuery({
+    queryKey: ['requests', 'latestHistory', selection],
+    createQueries: (scope) => createLatestHistoryQueries(scope, selection, LIVE_REQUEST_COUNT),
+  });
+  const hasOlderRequests = latest.data?.length >= LIVE_REQUEST_COUNT;
+  const pages = usePagedQuery({
+    queryKey: ['requests', 'history', selection],
+    createQueries: (scope) => createRequestHistoryQueries(scope, selection),
+    orderByField: 'decidedAt',
+    pageSize: PAGE_SIZE,
+    enabled: isPaging && hasOlderRequests,
+  });
+
+  const data = useMemo(() => {
+    if (!latest.data) return undefined;
+    const latestRequests = orderBy(latest.data, ['decidedAt', 'id'], ['desc']).slice(
+      0,
+      LIVE_REQUEST_COUNT,
+    );
+    return uniqBy([...latestRequests, ...(pages.data ?? [])], ({ id }) => id);
+  }, [latest.data, pages.data]);
+
+  return {
+    ...latest,
+    data,
+    isLoadingMore: pages.isLoading || pages.isLoadingMore,
+    pageError: pages.error,
+    retryPage: pages.retry,
+    loadMore: isPaging ? pages.loadMore : () => setIsPaging(hasOlderRequests),
+  };
+}

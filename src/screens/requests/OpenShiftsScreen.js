@@ -1,0 +1,3 @@
+export function OpenShiftsScreen() {
+  return null;
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { getRequestMessageParams } from '@rotaline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, ListRow } from '../../../components';
+import { useSession } from '../../../hooks';
+import { describeRequestKind, formatRequestSummary } from '../describeRequest';
+import { RequestStatusPill } from './RequestStatusPill';
+
+/** A row that opens the request. It is titled by type for the member's own, and otherwise by person. */
+export function RequestRow({ request }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member } = useSession();
+  const openRequest = () => navigation.navigate('RequestDetail', { requestId: request.id });
+  const statusPill = <RequestStatusPill request={request} />;
+
+  if (request.memberId === member.id) {
+    const { label, icon, tone } = describeRequestKind(request);
+    return (
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={label}
+        subtitle={formatRequestSummary(request)}
+        right={statusPill}
+        onPress={openRequest}
+      />
+    );
+  }
+
+  const isIncoming = request.coverMemberId === member.id && request.status === 'pending';
+  return (
+    <ListRow
+      left={<Avatar name={request.memberName} />}
+      title={request.memberName}
+      subtitle={t(
+        isIncoming ? 'requests.incomingSummary' : 'requests.summary',
+        getRequestMessageParams(request),
+      )}
+      right={isIncoming || request.status !== 'pending' ? statusPill : undefined}
+      onPress={openRequest}
+    />
+  );
+}
