@@ -5,8 +5,11 @@ import { useShiftsWithDepartments } from './useShiftsWithDepartments';
 import { useStableArray } from './useStableArray';
 import { useToday } from './useToday';
 
-/** Returns the member's running and upcoming published shifts in time order, at most 20. */
-export function useOwnShifts() {
+/**
+ * Returns the member's running and upcoming published shifts in time order, at most 20.
+ * `includeEnded` adds the finished shifts that started yesterday or today.
+ */
+export function useOwnShifts({ includeEnded = false } = {}) {
   const now = useNow();
   const today = useToday();
   const state = useLiveQuery({
@@ -14,6 +17,6 @@ export function useOwnShifts() {
     createQueries: (scope) => [createOwnShiftsQuery(scope, today)],
     offlineEntryName: 'ownShifts',
   });
-  const unfinishedShifts = useStableArray(state.data?.filter((shift) => shift.end > now));
-  return useShiftsWithDepartments({ ...state, data: unfinishedShifts });
+  const shifts = useStableArray(state.data?.filter((shift) => includeEnded || shift.end > now));
+  return useShiftsWithDepartments({ ...state, data: shifts });
 }

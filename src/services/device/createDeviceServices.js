@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 
 import { createCalendar } from './calendar';
+import { createDocumentPicker } from './documentPicker';
 import { createFiles } from './files';
 import { createLinks } from './links';
 import { createNetwork } from './network';
@@ -19,6 +20,7 @@ export function createDeviceServices(backend) {
     createId: () => randomUUID(),
     getDeviceTimeZone: () => getCalendars()[0].timeZone,
     DateTimePicker,
+    documentPicker: createDocumentPicker(),
     files: createFiles(),
     calendar: createCalendar(),
   };
