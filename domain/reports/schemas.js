@@ -5,7 +5,7 @@ import { addDateRangeFields, departmentIdsSchema, idSchema } from '../fields.js'
 export const EXPORT_SCOPES = ['mine', 'department', 'site'];
 export const EXPORT_FORMATS = ['ical', 'csv'];
 
-export const reportRangeSchema = addDateRangeFields(z.object({}));
+export const calendarEventsSchema = z.object({ shiftId: idSchema.optional() });
 
 export const reportSchema = addDateRangeFields(
   z.object({ departmentIds: departmentIdsSchema.min(1) }),

@@ -1,8 +1,14 @@
-import { exportShiftsSchema, memberReportSchema, reportSchema } from '@rotaline/domain';
+import {
+  calendarEventsSchema,
+  exportShiftsSchema,
+  memberReportSchema,
+  reportSchema,
+} from '@rotaline/domain';
 
 import { BULK_RUNTIME_OPTIONS } from '../core/index.js';
 import { exportShifts } from './exportShifts.js';
 import { getMemberReport, getReport } from './getReport.js';
+import { listCalendarEvents } from './listCalendarEvents.js';
 
 export const reportCallables = {
   getReport: {
@@ -17,5 +23,10 @@ export const reportCallables = {
     schema: exportShiftsSchema,
     handler: exportShifts,
     runtimeOptions: BULK_RUNTIME_OPTIONS,
+  },
+  listCalendarEvents: {
+    access: 'worker',
+    schema: calendarEventsSchema,
+    handler: listCalendarEvents,
   },
 };

@@ -1,17 +1,10 @@
 import { canReadShift, compareShiftsByStart, DomainError } from '@rotaline/domain';
-import { keyBy } from 'es-toolkit';
 
 import { listDepartmentShifts, listMemberShifts } from '../roster/index.js';
+import { loadExportRecords } from './exportRecords.js';
 import { createBaseName } from './fileNames.js';
 import { createIcalFile } from './icalFile.js';
 import { createShiftCsv } from './shiftCsv.js';
-
-/**
- * @typedef {object} ExportRecord
- * @property {import('@rotaline/domain/entities.js').Shift} shift
- * @property {import('@rotaline/domain/entities.js').Department} department
- * @property {import('@rotaline/domain/entities.js').Site} site
- */
 
 // A callable's response holds at most 32 MB, JSON escapes included.
 const MAX_FILE_MEGABYTES = 24;
@@ -35,23 +28,6 @@ async function loadScope(context, { scope, departmentId, siteId, fromDate, toDat
   const departmentIds = departments.map((department) => department.id);
   const shifts = await listDepartmentShifts(context, { departmentIds, fromDate, toDate });
   return { subjectName: site.name, shifts };
-}
-
-async function loadExportRecords(store, shifts) {
-  const departments = await store.getDocuments(
-    'departments',
-    shifts.map((shift) => shift.departmentId),
-  );
-  const sites = await store.getDocuments(
-    'sites',
-    departments.map((department) => department.siteId),
-  );
-  const departmentsById = keyBy(departments, (department) => department.id);
-  const sitesById = keyBy(sites, (site) => site.id);
-  return shifts.map((shift) => {
-    const department = departmentsById[shift.departmentId];
-    return { shift, department, site: sitesById[department.siteId] };
-  });
 }
 
 function assertFileSize({ fileName, text }) {

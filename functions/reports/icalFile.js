@@ -33,7 +33,7 @@ function createTimeZoneLines(timeZone) {
 
 /**
  * Returns an iCalendar file with one VEVENT per shift, in UTC, and a VTIMEZONE for `timeZone`.
- * @param {import('./exportShifts.js').ExportRecord[]} records At least one.
+ * @param {import('./exportRecords.js').ExportRecord[]} records At least one.
  * @param {{ baseName: string, timeZone: string, orgId: string, now: number }} options
  */
 export function createIcalFile(records, { baseName, timeZone, orgId, now }) {

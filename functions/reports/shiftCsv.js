@@ -38,7 +38,7 @@ function createRow({ shift, department, site }, timeZone) {
 
 /**
  * Returns a CSV file with one row per shift, in the local times of `timeZone`.
- * @param {import('./exportShifts.js').ExportRecord[]} records
+ * @param {import('./exportRecords.js').ExportRecord[]} records
  * @param {{ baseName: string, timeZone: string }} options
  */
 export function createShiftCsv(records, { baseName, timeZone }) {

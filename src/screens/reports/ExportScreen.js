@@ -1,0 +1,106 @@
+import { exportShiftsSchema } from '@rotaline/domain';
+import { isEqual } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Notice,
+  Screen,
+  SectionHeader,
+  Text,
+  useSchemaForm,
+} from '../../components';
+import { useCallable, useSession, useToday } from '../../hooks';
+import { useShareFile } from '../../hooks/reports/useShareFile';
+import { CalendarSyncButton } from './components/CalendarSyncButton';
+import { ExportFields } from './components/ExportFields';
+import { createRangePresets } from './rangePresets';
+
+const PRESET_NAMES = ['next90Days', 'thisWeek', 'nextWeek', 'lastMonth', 'thisMonth', 'nextMonth'];
+const EXPORT_TIMEOUT_MS = 300_000;
+
+function ExportResultNotice({ result: { shiftCount, draftCount } }) {
+  const { t } = useTranslation();
+  const draftMessage = draftCount > 0 && t('reports.draftsLeftOut', { count: draftCount });
+  return shiftCount > 0 ? (
+    <Notice
+      aria-live="polite"
+      tone="success"
+      title={t('export.exported', { count: shiftCount })}
+      message={draftMessage}
+    />
+  ) : (
+    <Notice
+      aria-live="polite"
+      tone="warning"
+      title={t('export.emptyTitle')}
+      message={draftMessage || t('export.emptyMessage')}
+    />
+  );
+}
+
+export function ExportScreen() {
+  const { t } = useTranslation();
+  const { member, isSupervisor, departments, sites } = useSession();
+  const presets = createRangePresets(PRESET_NAMES, useToday());
+  const ownDepartments = departments.filter(({ id }) => member.departmentIds.includes(id));
+  const readableDepartments = isSupervisor ? departments : ownDepartments;
+  const readableSites = sites.filter((site) =>
+    readableDepartments.some(({ siteId }) => siteId === site.id),
+  );
+  const defaultDepartment = ownDepartments[0] ?? readableDepartments[0];
+
+  const { control, handleSubmit } = useSchemaForm(exportShiftsSchema, {
+    scope: 'mine',
+    format: 'ical',
+    departmentId: defaultDepartment?.id ?? null,
+    siteId: defaultDepartment?.siteId ?? null,
+    fromDate: presets[0].fromDate,
+    toDate: presets[0].toDate,
+  });
+  const share = useShareFile();
+  const exportShifts = useCallable('exportShifts', {
+    timeoutMs: EXPORT_TIMEOUT_MS,
+    onMutate: share.reset,
+    onSuccess: ({ file }) => file && share.mutate(file),
+  });
+  const error = exportShifts.error ?? share.error;
+  const isResultCurrent = isEqual(useWatch({ control }), exportShifts.variables);
+
+  return (
+    <Screen
+      title={t('export.title')}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          {exportShifts.data && isResultCurrent && !error && (
+            <ExportResultNotice result={exportShifts.data} />
+          )}
+          <Button
+            requiresNetwork
+            icon="export-variant"
+            label={t('export.submit')}
+            isBusy={exportShifts.isPending || share.isPending}
+            onPress={handleSubmit((input) => exportShifts.mutate(input))}
+          />
+        </>
+      }
+    >
+      <SectionHeader title={t('calendar.title')} />
+      <Card>
+        <Text isMuted>{t('calendar.explanation')}</Text>
+        <CalendarSyncButton variant="tonal" label={t('calendar.addAll')} />
+      </Card>
+      <SectionHeader title={t('export.fileTitle')} />
+      <ExportFields
+        control={control}
+        departments={readableDepartments}
+        sites={readableSites}
+        presets={presets}
+      />
+    </Screen>
+  );
+}

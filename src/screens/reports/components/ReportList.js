@@ -1,0 +1,87 @@
+import { xor } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  NoMatchesState,
+  Notice,
+  RowGroupItem,
+  SearchField,
+  VirtualList,
+} from '../../../components';
+import { spacing } from '../../../constants/theme';
+import { createSearch, joinDetails } from '../../../utils';
+import { HoursBar } from './HoursBar';
+import { HoursTableRow } from './HoursTable';
+import { COLLAPSED_ROW_COUNT, listReportItems } from './listReportItems';
+import { MainFigures, SecondaryFigures } from './ReportFigures';
+import { ReportSectionFooter, ReportSectionHeader } from './ReportSection';
+
+export function ReportList({ report, onOpenMember, onRefresh }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [expandedSectionNames, setExpandedSectionNames] = useState([]);
+  const findRows = useMemo(
+    () => createSearch(report.rows, (row) => joinDetails(row.name, row.employeeNumber)),
+    [report.rows],
+  );
+  const items = useMemo(() => {
+    const rows = findRows(query);
+    return query && rows.length === 0 ? [] : listReportItems(rows, expandedSectionNames);
+  }, [findRows, query, expandedSectionNames]);
+
+  function renderContent({ type, section, row, isExpanded }) {
+    const openMember = () => onOpenMember(row);
+    const toggleSection = () => setExpandedSectionNames((names) => xor(names, [section.name]));
+    switch (type) {
+      case 'header':
+        return <ReportSectionHeader section={section} />;
+      case 'bar':
+        return <HoursBar row={row} maxHours={report.rows[0].rosteredHours} onPress={openMember} />;
+      case 'tableRow':
+        return <HoursTableRow row={row} columnNames={section.columnNames} onPress={openMember} />;
+      default:
+        return (
+          <ReportSectionFooter section={section} isExpanded={isExpanded} onToggle={toggleSection} />
+        );
+    }
+  }
+
+  return (
+    <VirtualList
+      data={items}
+      getItemType={(item) => item.type}
+      refreshing={false}
+      onRefresh={onRefresh}
+      renderItem={({ item, index }) => (
+        <View style={item.type === 'header' && index > 0 && styles.laterSection}>
+          <RowGroupItem
+            isFirst={item.type === 'header'}
+            isLast={item.type === 'footer'}
+            hasSeparator={false}
+          >
+            {renderContent(item)}
+          </RowGroupItem>
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {report.rows.length > COLLAPSED_ROW_COUNT && (
+            <SearchField label={t('reports.search')} onSearch={setQuery} />
+          )}
+          {!query && <MainFigures report={report} />}
+          {report.draftCount > 0 && (
+            <Notice message={t('reports.draftsLeftOut', { count: report.draftCount })} />
+          )}
+        </>
+      }
+      ListEmptyComponent={<NoMatchesState />}
+      ListFooterComponent={query ? null : <SecondaryFigures report={report} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  laterSection: { paddingTop: spacing.sm },
+});
