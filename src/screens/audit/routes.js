@@ -1,1 +1,5 @@
-export const auditRoutes = [];
+import { AuditLogScreen } from './AuditLogScreen';
+
+export const auditRoutes = [
+  { name: 'AuditLog', component: AuditLogScreen, minimumRole: 'supervisor' },
+];

@@ -1,0 +1,31 @@
+import { addDays, getInstant } from '@rotaline/domain';
+import { useEffect, useMemo } from 'react';
+
+import { createAuditQueries } from '../../services/queries/audit';
+import { usePagedQuery } from '../usePagedQuery';
+import { useSession } from '../useSession';
+
+/** Returns the audit entries that match every given filter, newest first, a page at a time. */
+export function useAuditEntries({ fromDate, toDate, memberId, shiftId }) {
+  const { timeZone } = useSession();
+  const from = fromDate && getInstant({ date: fromDate, time: '00:00', timeZone });
+  const to = toDate && getInstant({ date: addDays(toDate, 1), time: '00:00', timeZone });
+  const filters = { from, to, memberId, shiftId };
+  const state = usePagedQuery({
+    queryKey: ['auditEntries', filters],
+    createQueries: (scope) => createAuditQueries(scope, filters),
+    orderByField: 'at',
+  });
+
+  // With both filters, `memberId` is applied here, so the shift's whole history has to be loaded.
+  const needsNextPage = Boolean(memberId && shiftId) && state.hasMore && !state.error;
+  useEffect(() => {
+    if (needsNextPage) state.loadMore();
+  });
+
+  const data = useMemo(
+    () => state.data?.filter((entry) => !memberId || entry.memberIds.includes(memberId)),
+    [state.data, memberId],
+  );
+  return { ...state, data };
+}

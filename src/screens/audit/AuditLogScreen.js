@@ -1,0 +1,92 @@
+import { addDays } from '@rotaline/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  DateRangeChip,
+  EmptyState,
+  NoMatchesState,
+  QueryState,
+  Screen,
+  WrapRow,
+} from '../../components';
+import { useSession, useToday } from '../../hooks';
+import { useAuditEntries } from '../../hooks/audit/useAuditEntries';
+import { AuditEntryList } from './components/AuditEntryList';
+import { PersonFilter } from './components/PersonFilter';
+import { ShiftFilter } from './components/ShiftFilter';
+
+const NO_FILTERS = { memberId: null, shiftId: null };
+
+function getRecentRange(today, dayCount) {
+  return { fromDate: addDays(today, 1 - dayCount), toDate: today };
+}
+
+export function AuditLogScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const { isManager } = useSession();
+  const today = useToday();
+  // The history of one shift or person opens without a date limit.
+  const initialFilters = params?.shiftId || params?.memberId ? params : getRecentRange(today, 7);
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...initialFilters });
+  const { fromDate, toDate, memberId, shiftId } = filters;
+  const entriesQuery = useAuditEntries(filters);
+  const updateFilters = (changes) => setFilters({ ...filters, ...changes });
+
+  const presets = [
+    { label: t('common.today'), ...getRecentRange(today, 1) },
+    { label: t('audit.lastDays', { count: 7 }), ...getRecentRange(today, 7) },
+    { label: t('audit.lastDays', { count: 30 }), ...getRecentRange(today, 30) },
+    { label: t('audit.anyTime') },
+  ];
+  const selectedPreset = presets.find(
+    (preset) => preset.fromDate === fromDate && preset.toDate === toDate,
+  );
+
+  return (
+    <Screen
+      title={t('audit.title')}
+      subtitle={isManager ? undefined : t('audit.ownDepartments')}
+      isScrollable={false}
+      isRefreshing={entriesQuery.isRefreshing}
+      toolbar={
+        <WrapRow>
+          <DateRangeChip
+            value={{ fromDate, toDate }}
+            text={selectedPreset?.label}
+            presets={presets}
+            maxDate={today}
+            maxDayCount={Infinity}
+            onChange={updateFilters}
+          />
+          <PersonFilter memberId={memberId} onChange={(id) => updateFilters({ memberId: id })} />
+          <ShiftFilter shiftId={shiftId} onChange={(id) => updateFilters({ shiftId: id })} />
+        </WrapRow>
+      }
+    >
+      <QueryState
+        query={entriesQuery}
+        empty={
+          fromDate || memberId || shiftId ? (
+            <NoMatchesState message={t('audit.noMatchesMessage')}>
+              <Button
+                variant="tonal"
+                label={t('audit.clearFilters')}
+                onPress={() => setFilters(NO_FILTERS)}
+              />
+            </NoMatchesState>
+          ) : (
+            <EmptyState
+              icon="history"
+              title={t('audit.emptyTitle')}
+              message={t('audit.emptyMessage')}
+            />
+          )
+        }
+      >
+        <AuditEntryList entriesQuery={entriesQuery} />
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { getLocalDateTime } from '@rotaline/domain';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
+
+import { ListRow, Notice, Text } from '../../../components';
+import { useSession } from '../../../hooks';
+import { formatList, joinDetails } from '../../../utils';
+import { describeAuditChanges } from '../describeAuditChanges';
+import { getAuditIcon } from '../getAuditIcon';
+
+function OverrideNotice({ entry }) {
+  const { t } = useTranslation();
+  const ruleTexts = entry.overriddenViolations.map((violation) =>
+    t(`audit.overriddenRules.${violation.ruleName}`, violation),
+  );
+  return (
+    <Notice
+      tone="danger"
+      icon={null}
+      title={t('audit.overrode', { rules: formatList(ruleTexts) })}
+      message={t('audit.quotedReason', { reason: entry.overrideReason })}
+    />
+  );
+}
+
+function ChangeLine({ change }) {
+  const { t } = useTranslation();
+  const { label, beforeText, afterText } = change;
+  if (beforeText === null || afterText === null) {
+    return (
+      <Text isMuted>
+        {label} <Text variant="labelLarge">{afterText ?? beforeText}</Text>
+      </Text>
+    );
+  }
+  return (
+    <Text isMuted accessibilityLabel={t('audit.changeLabel', change)}>
+      {label}{' '}
+      <Text isMuted style={styles.before}>
+        {beforeText}
+      </Text>{' '}
+      → <Text variant="labelLarge">{afterText}</Text>
+    </Text>
+  );
+}
+
+/** An update always shows its changes. The fields of a creation or a deletion show on a press. */
+export function AuditEntryRow({ entry }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { timeZone } = useSession();
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [entry.id]);
+  const changes = describeAuditChanges(entry, timeZone);
+  const isExpandable = changes.length > 0 && !(entry.before && entry.after);
+  const areChangesVisible = isExpandable ? isExpanded : changes.length > 0;
+  const eventKey = `audit.events.${entry.eventName}`;
+
+  return (
+    <ListRow
+      {...getAuditIcon(entry)}
+      title={t(`${eventKey}.title`, entry.messageParams)}
+      subtitle={joinDetails(
+        t(`${eventKey}.detail`, entry.messageParams),
+        t('audit.byActor', { actorName: entry.actorName }),
+      )}
+      right={
+        <View style={styles.time}>
+          <Text variant="bodySmall" isMuted>
+            {getLocalDateTime(entry.at, timeZone).time}
+          </Text>
+          {isExpandable && (
+            <Icon
+              source={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={18}
+              color={colors.onSurfaceVariant}
+            />
+          )}
+        </View>
+      }
+      {...(isExpandable && {
+        'aria-expanded': isExpanded,
+        onPress: () => setIsExpanded(!isExpanded),
+      })}
+    >
+      {(entry.overrideReason || areChangesVisible) && (
+        <>
+          {entry.overrideReason && <OverrideNotice entry={entry} />}
+          {areChangesVisible && (
+            <Notice tone="neutral" icon={null}>
+              {changes.map((change) => (
+                <ChangeLine key={change.fieldName} change={change} />
+              ))}
+            </Notice>
+          )}
+        </>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { alignItems: 'flex-end' },
+  before: { textDecorationLine: 'line-through' },
+});
