@@ -20,13 +20,18 @@ export function OfflineBar() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isOffline, lastUpdatedAt } = useOfflineStatus();
+  const hasSession = Boolean(useSession());
   if (!isOffline) return null;
 
   return (
     <View aria-live="polite" style={[styles.bar, { backgroundColor: colors.track }]}>
       <Icon source="cloud-off-outline" size={18} color={colors.onSurface} />
       <Text variant="labelLarge" style={styles.text}>
-        {lastUpdatedAt ? <LastUpdateText lastUpdatedAt={lastUpdatedAt} /> : t('states.offline')}
+        {hasSession && lastUpdatedAt ? (
+          <LastUpdateText lastUpdatedAt={lastUpdatedAt} />
+        ) : (
+          t('states.offline')
+        )}
       </Text>
     </View>
   );
