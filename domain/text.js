@@ -1,11 +1,11 @@
 // Letters that Unicode normalisation does not split into a base letter and an accent.
 const BASE_LETTERS = { ı: 'i', ł: 'l', ø: 'o', đ: 'd', ð: 'd', ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th' };
 
-/** Returns `text` without case, accents or repeated spaces: " Çağrı" becomes "cagri". */
+/** Returns `text` without case, accents, apostrophes or repeated spaces: " Çağrı" becomes "cagri". */
 export function normaliseSearchText(text) {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase()
     .replace(/[ıłøđðßæœþ]/g, (letter) => BASE_LETTERS[letter])
     .replace(/\s+/g, ' ')

@@ -1,0 +1,52 @@
+import { groupBy } from 'es-toolkit';
+
+import { listDates } from '../time/index.js';
+import { findClosure, summariseStaffing } from './staffing.js';
+
+/**
+ * @typedef {object} RosterDay
+ * @property {string} date
+ * @property {object[]} shifts In time order.
+ * @property {Record<string, object[]>} shiftsByDepartmentId
+ * @property {object[]} closures Those that cover the date in one of the departments.
+ * @property {object[]} leave Approved leave that covers the date.
+ * @property {{ requiredCount: number, filledCount: number, vacancyCount: number }} staffing Without closed departments.
+ * @property {boolean} hasOverlap
+ * @property {boolean} hasOnlyDrafts
+ */
+
+function includesDate({ fromDate, toDate }, date) {
+  return fromDate <= date && date <= toDate;
+}
+
+/** Returns a RosterDay for each date in [fromDate, toDate]. */
+export function buildRosterDays({
+  fromDate,
+  toDate,
+  departmentIds,
+  shifts = [],
+  closures = [],
+  leave = [],
+}) {
+  const shiftsByDate = groupBy(shifts, (shift) => shift.startDate);
+  const departmentClosures = closures.filter((closure) =>
+    closure.departmentIds.some((id) => departmentIds.includes(id)),
+  );
+
+  return listDates(fromDate, toDate).map((date) => {
+    const dayShifts = shiftsByDate[date] ?? [];
+    const dayClosures = departmentClosures.filter((closure) => includesDate(closure, date));
+    return {
+      date,
+      shifts: dayShifts,
+      shiftsByDepartmentId: groupBy(dayShifts, (shift) => shift.departmentId),
+      closures: dayClosures,
+      leave: leave.filter((request) => includesDate(request, date)),
+      staffing: summariseStaffing(
+        dayShifts.filter((shift) => !findClosure(dayClosures, shift.departmentId, date)),
+      ),
+      hasOverlap: dayShifts.some((shift) => shift.overlappingMemberIds.length > 0),
+      hasOnlyDrafts: dayShifts.length > 0 && dayShifts.every((shift) => shift.status === 'draft'),
+    };
+  });
+}

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { isUnderstaffed } from '@rotaline/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Columns, RowGroup, SwitchRow } from '../../components';
+import { getErrorMessage, useCallable, useIsOffline, useNow } from '../../hooks';
+import { showSnackbar } from '../../stores/snackbarStore';
+import { AddPersonSheet } from './AddPersonSheet';
+
+function showError(error) {
+  showSnackbar(getErrorMessage(error));
+}
+
+/** The ways in which a supervisor fills the shift. */
+export function StaffingActions({ shift, onAssign }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const now = useNow();
+  const [isAdding, setIsAdding] = useState(false);
+  const opening = useCallable('setShiftOpen', { onError: showError });
+  const needsCover = isUnderstaffed(shift) && shift.end > now;
+
+  return (
+    <>
+      <Columns>
+        <Button
+          variant="outlined"
+          icon="account-plus-outline"
+          label={t('shifts.detail.addPerson')}
+          requiresNetwork
+          onPress={() => setIsAdding(true)}
+        />
+        {needsCover && (
+          <Button
+            variant="tonal"
+            icon="account-search-outline"
+            label={t('shifts.detail.findCover')}
+            requiresNetwork
+            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
+          />
+        )}
+      </Columns>
+      {needsCover && (
+        <RowGroup>
+          <SwitchRow
+            label={t('shifts.detail.openSwitch')}
+            description={t('shifts.detail.openHelp')}
+            value={opening.isPending ? opening.variables.isOpen : shift.isOpen}
+            disabled={isOffline || opening.isPending}
+            onChange={(isOpen) => opening.mutate({ shiftId: shift.id, isOpen })}
+          />
+        </RowGroup>
+      )}
+      {isAdding && (
+        <AddPersonSheet shift={shift} onSelect={onAssign} onDismiss={() => setIsAdding(false)} />
+      )}
+    </>
+  );
+}
+
+/** Edit, and for a draft Publish. */
+export function EditorActions({ shift }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const publication = useCallable('saveShift', {
+    onSuccess: () => showSnackbar(t('shifts.published')),
+    onError: showError,
+  });
+  const isDraft = shift.status === 'draft';
+
+  function publishShift() {
+    publication.mutate({
+      ...shift,
+      shiftId: shift.id,
+      expectedUpdatedAt: shift.updatedAt,
+      status: 'published',
+    });
+  }
+
+  return (
+    <Columns>
+      <Button
+        variant={isDraft ? 'outlined' : 'primary'}
+        icon="pencil-outline"
+        label={t('shifts.detail.edit')}
+        requiresNetwork
+        onPress={() => navigation.navigate('ShiftEdit', { shiftId: shift.id })}
+      />
+      {isDraft && (
+        <Button
+          icon="send"
+          label={t('shifts.publish')}
+          isBusy={publication.isPending}
+          requiresNetwork
+          onPress={publishShift}
+        />
+      )}
+    </Columns>
+  );
+}

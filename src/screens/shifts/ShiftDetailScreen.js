@@ -1,0 +1,93 @@
+import { canEditDepartment } from '@rotaline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Card, GroupedList, Screen, SectionHeader, StaffingPill, Text } from '../../components';
+import { useAssignmentMoves } from '../../components/shifts';
+import { useSession, useShift } from '../../hooks';
+import { useOverrideReasons } from '../../hooks/roster/useOverrideReasons';
+import { sortByName } from '../../hooks/sortByName';
+import { getDistinctNames } from '../../utils';
+import { EditorActions, StaffingActions } from './ShiftActions';
+import { ShiftFallbackScreen } from './ShiftFallbackScreen';
+import { ShiftMemberRow } from './ShiftMemberRow';
+import { ShiftMenu } from './ShiftMenu';
+import { ShiftSummary } from './ShiftSummary';
+import { ViewerActions } from './ViewerActions';
+
+function ShiftDetail({ storedShift, isRefreshing }) {
+  const { t } = useTranslation();
+  const { member } = useSession();
+  const { shifts, moveMember, overrideSheet } = useAssignmentMoves([storedShift]);
+  const [shift] = shifts;
+  const overrideReasons = useOverrideReasons(shift);
+  const isOwnDepartment = canEditDepartment(member, shift.departmentId);
+  const isEditable = isOwnDepartment && shift.status !== 'cancelled';
+  const people = sortByName(shift.memberIds.map((id) => ({ id, name: shift.memberNames[id] })));
+  const displayNames = getDistinctNames(people);
+
+  function renderPerson({ item: person }) {
+    return (
+      <ShiftMemberRow
+        person={person}
+        displayName={displayNames[person.id]}
+        hasOverlap={shift.overlappingMemberIds.includes(person.id)}
+        overrideReason={overrideReasons[person.id]}
+        onUnassign={isEditable ? () => moveMember({ member: person, fromShift: shift }) : undefined}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('shifts.detail.title')}
+      isScrollable={false}
+      isRefreshing={isRefreshing}
+      headerRight={isOwnDepartment && <ShiftMenu shift={shift} />}
+      footer={isEditable && <EditorActions shift={shift} />}
+    >
+      <GroupedList
+        data={people}
+        renderItem={renderPerson}
+        ListHeaderComponent={
+          <>
+            <ShiftSummary shift={shift} />
+            <SectionHeader
+              title={t('shifts.detail.people')}
+              right={
+                shift.status !== 'cancelled' && (
+                  <StaffingPill assignedCount={people.length} requiredCount={shift.requiredCount} />
+                )
+              }
+            />
+          </>
+        }
+        ListEmptyComponent={
+          <Card>
+            <Text isMuted isCentred>
+              {t('shifts.nobody')}
+            </Text>
+          </Card>
+        }
+        ListFooterComponent={
+          <>
+            {isEditable && (
+              <StaffingActions
+                shift={shift}
+                onAssign={(person) => moveMember({ member: person, toShift: shift })}
+              />
+            )}
+            <ViewerActions shift={shift} />
+          </>
+        }
+      />
+      {overrideSheet}
+    </Screen>
+  );
+}
+
+export function ShiftDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useShift(route.params.shiftId);
+  if (!query.data) return <ShiftFallbackScreen title={t('shifts.detail.title')} query={query} />;
+  return <ShiftDetail storedShift={query.data} isRefreshing={query.isRefreshing} />;
+}

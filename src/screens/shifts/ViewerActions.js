@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { canEditDepartment } from '@rotaline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ReadOnlyNote } from '../../components';
+import { useNow, useSession } from '../../hooks';
+import { AddToCalendarButton } from '../reports/components/AddToCalendarButton';
+import { OpenShiftOffer } from '../requests/components/OpenShiftOffer';
+
+/** What members can do about their own part in a shift, whatever their role. */
+export function ViewerActions({ shift }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member, isSupervisor, departmentsById } = useSession();
+  const now = useNow();
+  const canAskForCover =
+    shift.status === 'published' && shift.start > now && shift.memberIds.includes(member.id);
+  const readOnlyKey = isSupervisor
+    ? 'shifts.detail.otherDepartment'
+    : 'shifts.detail.workerReadOnly';
+
+  return (
+    <>
+      {canAskForCover && (
+        <Button
+          variant="outlined"
+          icon="account-switch"
+          label={t('shifts.detail.askForCover')}
+          requiresNetwork
+          onPress={() => navigation.navigate('RequestForm', { type: 'cover', shiftId: shift.id })}
+        />
+      )}
+      <OpenShiftOffer shift={shift} />
+      <AddToCalendarButton shift={shift} />
+      {!canEditDepartment(member, shift.departmentId) && (
+        <ReadOnlyNote
+          message={t(readOnlyKey, { departmentName: departmentsById[shift.departmentId].name })}
+        />
+      )}
+    </>
+  );
+}
