@@ -6,11 +6,17 @@ const DEFAULT_CALENDARS = [
 /** Returns an in-memory `calendar` service. `getEvents` returns the events of every calendar. */
 export function createFakeCalendar({ isGranted = true, calendars = DEFAULT_CALENDARS } = {}) {
   const events = new Set();
+  let hasPermission = isGranted;
 
   return {
     getEvents: () => [...events],
-    requestPermission: async () => isGranted,
+    requestPermission: async () => hasPermission,
     listWritableCalendars: async () => calendars,
+
+    /** Simulates a user who grants the permission in the system settings. */
+    async openSettings() {
+      hasPermission = true;
+    },
 
     async listEvents(calendarId, { from, to }) {
       return [...events]

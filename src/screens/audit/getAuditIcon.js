@@ -7,10 +7,9 @@ const ACTION_ICONS = {
 };
 
 const ENTITY_ICONS = {
-  availability: { icon: 'calendar-account', tone: 'early' },
+  closure: { icon: 'calendar-remove', tone: 'warning' },
   constraints: { icon: 'scale-balance', tone: 'neutral' },
   department: { icon: 'factory', tone: 'neutral' },
-  departmentClosure: { icon: 'calendar-remove', tone: 'warning' },
   member: { icon: 'account', tone: 'early' },
   organisation: { icon: 'domain', tone: 'neutral' },
   request: { icon: 'inbox', tone: 'early' },

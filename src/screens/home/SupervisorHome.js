@@ -5,10 +5,12 @@ import { Button, Columns, Notice, QueryState } from '../../components';
 import { useSession, useToday } from '../../hooks';
 import { useHasShifts } from '../../hooks/home/useHasShifts';
 import { useTodaySummary } from '../../hooks/home/useTodaySummary';
+import { usePendingRequests } from '../../hooks/requests';
 import { HomeFrame } from './components/HomeFrame';
 import { HomeSkeleton } from './components/HomeSkeleton';
 import { NextShiftSection } from './components/NextShiftSection';
 import { NoShiftsCard } from './components/NoShiftsCard';
+import { RequestsSection } from './components/RequestsSection';
 import { SetupChecklist } from './components/SetupChecklist';
 import { TodayCard } from './components/TodayCard';
 import { UnderstaffedSection } from './components/UnderstaffedSection';
@@ -39,6 +41,7 @@ export function SupervisorHome() {
   const departmentIds = editableDepartments.map((department) => department.id);
   const summaryQuery = useTodaySummary(departmentIds);
   const hasShiftsQuery = useHasShifts(departmentIds);
+  const requestsQuery = usePendingRequests();
   const openRoster = () => navigation.navigate('Roster', { date: today });
 
   return (
@@ -51,7 +54,11 @@ export function SupervisorHome() {
             ) : (
               <NoShiftsCard />
             )}
-            <NextShiftSection />
+            <RequestsSection
+              title={t('home.waitingForYou')}
+              actionLabel={t('home.seeAllCount', { count: requestsQuery.data?.length ?? 0 })}
+              requestsQuery={requestsQuery}
+            />
             {hasShifts && (
               <Columns minColumnWidth={156}>
                 <Button icon="calendar-month" label={t('home.openRoster')} onPress={openRoster} />
@@ -64,6 +71,7 @@ export function SupervisorHome() {
                 />
               </Columns>
             )}
+            <NextShiftSection />
             {isManager && <SetupChecklist />}
           </>
         )}

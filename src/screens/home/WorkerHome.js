@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Columns, QueryState } from '../../components';
 import { useNow, useOwnShifts } from '../../hooks';
+import { useOwnRequests } from '../../hooks/requests';
 import { ComingDaysSection } from './components/ComingDaysSection';
 import { HomeFrame } from './components/HomeFrame';
 import { HomeSkeleton } from './components/HomeSkeleton';
 import { NextShiftCard } from './components/NextShiftCard';
 import { NoShiftsCard } from './components/NoShiftsCard';
+import { OpenShiftsLink } from './components/OpenShiftsLink';
+import { RequestsSection } from './components/RequestsSection';
 
 export function WorkerHome() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const shiftsQuery = useOwnShifts({ includeEnded: true });
+  const requestsQuery = useOwnRequests();
   const nextShift = shiftsQuery.data?.find((shift) => shift.end > now);
 
   return (
@@ -41,6 +45,12 @@ export function WorkerHome() {
                 />
               )}
             </Columns>
+            <RequestsSection
+              title={t('home.yourRequests')}
+              actionLabel={t('common.seeAll')}
+              requestsQuery={requestsQuery}
+            />
+            <OpenShiftsLink />
           </>
         )}
       </QueryState>

@@ -1,4 +1,5 @@
 import { EntityTypes, ExpoCalendar, getCalendars, requestCalendarPermissions } from 'expo-calendar';
+import { openSettings } from 'expo-linking';
 
 function toNativeEvent({ title, location, notes, start, end, timeZone }) {
   return { title, location, notes, timeZone, startDate: new Date(start), endDate: new Date(end) };
@@ -27,6 +28,8 @@ export function createCalendar() {
       const { granted } = await requestCalendarPermissions();
       return granted;
     },
+
+    openSettings,
 
     /** Omits hidden calendars: Android lists no events for them, so a sync would add duplicates. */
     async listWritableCalendars() {

@@ -8,6 +8,7 @@ import { TouchableRipple, useTheme } from 'react-native-paper';
 import { Card, IconTile, SectionHeader, ShiftIcon, Text } from '../../../components';
 import { radii, spacing } from '../../../constants/theme';
 import { useToday } from '../../../hooks';
+import { useLeave } from '../../../hooks/requests';
 import {
   formatDayOfMonth,
   formatHours,
@@ -16,6 +17,7 @@ import {
   formatTimeRange,
   formatWeekday,
 } from '../../../utils';
+import { describeRequestKind } from '../../requests/describeRequest';
 
 const DAY_COUNT = 7;
 const ICON_SIZE = 32;
@@ -26,10 +28,17 @@ function CellText(textProps) {
   );
 }
 
-function DayCell({ date, shifts, isToday }) {
+function DayIcon({ shift, leave }) {
+  if (shift) return <ShiftIcon shift={shift} size={ICON_SIZE} />;
+  const { icon, tone } = leave ? describeRequestKind(leave) : { icon: 'minus', tone: 'neutral' };
+  return <IconTile icon={icon} tone={tone} size={ICON_SIZE} />;
+}
+
+function DayCell({ date, shifts, leave, isToday }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const offLabel = t(leave ? 'home.dayOnLeave' : 'home.dayOff');
   const shiftLabels = shifts.map((shift) => `${shift.name} ${formatTimeRange(shift)}`);
 
   function openDay() {
@@ -41,7 +50,7 @@ function DayCell({ date, shifts, isToday }) {
     <TouchableRipple
       borderless
       accessibilityRole="button"
-      accessibilityLabel={`${formatLongDate(date)}: ${formatList(shiftLabels) || t('home.dayOff')}`}
+      accessibilityLabel={`${formatLongDate(date)}: ${formatList(shiftLabels) || offLabel}`}
       onPress={openDay}
       style={[styles.cell, { borderColor: isToday ? colors.primary : colors.transparent }]}
     >
@@ -52,13 +61,9 @@ function DayCell({ date, shifts, isToday }) {
         <CellText variant="labelLarge" isBold>
           {formatDayOfMonth(date)}
         </CellText>
-        {shifts.length > 0 ? (
-          <ShiftIcon shift={shifts[0]} size={ICON_SIZE} />
-        ) : (
-          <IconTile icon="minus" tone="neutral" size={ICON_SIZE} />
-        )}
+        <DayIcon shift={shifts[0]} leave={leave} />
         <CellText isMuted style={styles.regular}>
-          {shifts[0]?.startTime ?? t('home.dayOff')}
+          {shifts[0]?.startTime ?? offLabel}
         </CellText>
         {shifts.length > 1 && (
           <CellText tone="info">{t('common.moreCount', { count: shifts.length - 1 })}</CellText>
@@ -71,7 +76,9 @@ function DayCell({ date, shifts, isToday }) {
 export function ComingDaysSection({ shifts }) {
   const { t } = useTranslation();
   const today = useToday();
-  const dates = listDates(today, addDays(today, DAY_COUNT - 1));
+  const toDate = addDays(today, DAY_COUNT - 1);
+  const dates = listDates(today, toDate);
+  const { data: leaveRequests } = useLeave({ fromDate: today, toDate });
   const paidHours = sumBy(
     shifts.filter((shift) => dates.includes(shift.startDate)),
     getPaidHours,
@@ -86,6 +93,7 @@ export function ComingDaysSection({ shifts }) {
             key={date}
             date={date}
             isToday={date === today}
+            leave={leaveRequests?.find((leave) => leave.fromDate <= date && date <= leave.toDate)}
             shifts={shifts.filter((shift) => shift.startDate === date)}
           />
         ))}

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { BottomSheet, Button, EmptyState, IconTile, PickerSheet } from '../../../components';
+import { useServices } from '../../../hooks';
 
 /** Lists the phone's calendars, or explains why there is none to choose from. */
 export function CalendarSheet({ access: { isGranted, calendars }, onSelect, onDismiss }) {
   const { t } = useTranslation();
+  const { calendar } = useServices();
 
   function openSettings() {
     onDismiss();
-    Linking.openSettings();
+    calendar.openSettings();
   }
 
   if (calendars.length === 0) {

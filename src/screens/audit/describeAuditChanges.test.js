@@ -1,0 +1,42 @@
+import '../../i18n';
+import { describeAuditChanges } from './describeAuditChanges';
+
+const describeChanges = (before, after) => describeAuditChanges({ before, after }, 'Europe/Vienna');
+
+it('lists only the fields that differ', () => {
+  const changes = describeChanges(
+    { name: 'Late', requiredSkills: ['Forklift'], notes: null },
+    { name: 'Night', requiredSkills: ['Forklift'], notes: '' },
+  );
+
+  expect(changes).toEqual([
+    { fieldName: 'name', label: 'Name', beforeText: 'Late', afterText: 'Night' },
+  ]);
+});
+
+it('omits the blank fields of a creation', () => {
+  expect(describeChanges(null, { name: 'Late', notes: '', requiredSkills: [] })).toMatchObject([
+    { beforeText: null, afterText: 'Late' },
+  ]);
+});
+
+it('has no afterText for a deletion', () => {
+  expect(describeChanges({ name: 'Late' }, null)).toMatchObject([
+    { beforeText: 'Late', afterText: null },
+  ]);
+});
+
+it.each([
+  ['startDate', '2027-03-10', 'Wed 10 Mar 2027'],
+  ['start', Date.parse('2027-03-10T05:00:00Z'), 'Wed 10 March, 06:00'],
+  ['isOpen', false, 'No'],
+  ['breakMinutes', 0, '0'],
+  ['requiredSkills', ['Forklift', 'Welding'], 'Forklift, Welding'],
+  ['status', 'pending', 'Waiting'],
+  ['appRole', 'supervisor', 'Supervisor'],
+  ['notes', '$t(common.save) {{name}}', '$t(common.save) {{name}}'],
+])('formats %s %j', (fieldName, value, afterText) => {
+  expect(describeChanges({}, { [fieldName]: value })).toMatchObject([
+    { beforeText: 'None', afterText },
+  ]);
+});
