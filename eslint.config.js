@@ -71,7 +71,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: APP_FILES,
+    files: [...APP_FILES, ...TEST_FILES],
     rules: { 'no-console': ['error', { allow: ['warn', 'error'] }] },
   },
   {
@@ -85,7 +85,7 @@ module.exports = defineConfig([
     rules: restrictImports(['node:*', 'firebase'], 'Screens get their data from hooks.'),
   },
   {
-    files: ['functions/**', 'dev/**', 'scripts/**', '*.config.js', ...TEST_FILES],
+    files: ['functions/**', 'dev/**', 'scripts/**', 'plugins/**', '*.config.js', ...TEST_FILES],
     languageOptions: { globals: globals.node },
   },
   {

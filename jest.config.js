@@ -2,10 +2,15 @@ const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 const SUPPORT_DIRECTORY = '<rootDir>/test/support/jest';
-const ES_MODULE_PACKAGES = ['p-map', '@formatjs', '@shopify/flash-list'];
+
+// Stops Expo from replacing Node's fetch, which the tests need to reach the emulators.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// setupTestingLibrary.js registers the clean-up.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  globals: { USES_FUNCTIONS_EMULATOR: false },
 };
 
 const nodeProject = {
@@ -16,29 +21,24 @@ const nodeProject = {
   transform: {
     '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/transform-modules-commonjs'] }],
   },
-  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  transformIgnorePatterns: ['/node_modules/(?!p-map)'],
   setupFiles: [`${SUPPORT_DIRECTORY}/setupEnvironment.js`],
   sandboxInjectedGlobals: ['Math'],
-  globals: { USES_FUNCTIONS_EMULATOR: false },
 };
 
-function createAppProject({ displayName, preset, testMatch, usesFunctionsEmulator }) {
+function createAppProject(preset, config) {
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
   return {
     ...sharedConfig,
-    displayName,
-    testMatch,
     preset: `jest-expo/${preset.haste.defaultPlatform}`,
     resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
-    transformIgnorePatterns: [
-      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
-      ...otherPatterns,
-    ],
+    transformIgnorePatterns: [packagePattern.replace('(?!(', '(?!(p-map|'), ...otherPatterns],
     setupFiles: [
       `${SUPPORT_DIRECTORY}/setupEnvironment.js`,
       `${SUPPORT_DIRECTORY}/setupNativeModules.js`,
     ],
-    globals: { USES_FUNCTIONS_EMULATOR: usesFunctionsEmulator },
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupTestingLibrary.js`],
+    ...config,
   };
 }
 
@@ -46,18 +46,17 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     nodeProject,
-    createAppProject({
+    createAppProject(iosPreset, { displayName: 'app', testMatch: ['<rootDir>/src/**/*.test.js'] }),
+    createAppProject(iosPreset, {
       displayName: 'screens',
-      preset: iosPreset,
-      testMatch: ['<rootDir>/{src,test/screens}/**/*.test.js'],
-      usesFunctionsEmulator: false,
+      testMatch: ['<rootDir>/test/screens/**/*.test.js'],
+      globalSetup: `${SUPPORT_DIRECTORY}/startCallableServer.js`,
     }),
     ...[iosPreset, androidPreset].map((preset) =>
-      createAppProject({
+      createAppProject(preset, {
         displayName: `acceptance-${preset.haste.defaultPlatform}`,
-        preset,
         testMatch: ['<rootDir>/test/acceptance/**/*.test.js'],
-        usesFunctionsEmulator: true,
+        globals: { USES_FUNCTIONS_EMULATOR: true },
       }),
     ),
   ],

@@ -1,6 +1,7 @@
 import { createMailer } from '../../functions/mail/createMailer.js';
 import { createPushGateway } from '../../functions/notifications/createPushGateway.js';
-import { getFunctionsEmulatorUrl, LOOPBACK_HOST } from './environments.js';
+import { connectAdmin } from './connectAdmin.js';
+import { getFunctionsEmulatorUrl, LOOPBACK_HOST, TEST_ENVIRONMENT } from './environments.js';
 
 /**
  * Returns the dependencies of the server's handlers for a local backend.
@@ -20,4 +21,9 @@ export function createDependencies(environment, { auth, firestore }, publicHost)
     pushGateway: createPushGateway({ firestore }),
     config: { signInPageUrl: `${getFunctionsEmulatorUrl(environment, publicHost)}/signInPage` },
   };
+}
+
+/** Returns the dependencies for a Firestore project of the test backend. */
+export function createTestDependencies(projectId) {
+  return createDependencies(TEST_ENVIRONMENT, connectAdmin(TEST_ENVIRONMENT, projectId));
 }

@@ -3,9 +3,6 @@
 /** The project of the Auth and Functions emulators. Its Firestore writes fire the triggers. */
 export const EMULATOR_PROJECT_ID = 'demo-rotaline';
 
-/** A second Firestore project in the same emulator. Its writes fire no trigger. */
-export const HANDLER_PROJECT_ID = 'demo-rotaline-handlers';
-
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /**
@@ -47,4 +44,13 @@ export const TEST_ENVIRONMENT = {
 /** Returns the URL under which the Functions emulator serves each function by name. */
 export function getFunctionsEmulatorUrl({ ports }, host = LOOPBACK_HOST) {
   return `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/us-central1`;
+}
+
+/** Returns the variables through which Google's Node libraries find the emulators. */
+export function getEmulatorVariables({ ports }) {
+  return {
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+    METADATA_SERVER_DETECTION: 'none',
+  };
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './pushMessages.js';
+export * from './reminders.js';

@@ -1,0 +1,67 @@
+import { DEFAULT_CONSTRAINTS } from '@rotaline/domain';
+
+import { callables } from '../../functions/callables.js';
+import {
+  createStore,
+  runCallable,
+  runTransaction,
+  saveMembership,
+} from '../../functions/core/index.js';
+import { chunkShiftsByWriteCount, writeShiftChanges } from '../../functions/roster/index.js';
+import { LOOPBACK_HOST } from './environments.js';
+import { getAuthData } from './memberTokens.js';
+
+function writeEntities(context, { organisation, sites, departments, members, constraints }) {
+  const { store, orgId } = context;
+  store.setReference(store.getRootCollection('orgs').doc(orgId), organisation);
+  store.setDocument('constraints', {
+    id: 'current',
+    orgId,
+    ...DEFAULT_CONSTRAINTS,
+    ...constraints,
+  });
+  for (const site of sites) store.setDocument('sites', site);
+  for (const department of departments) store.setDocument('departments', department);
+  for (const member of members) {
+    store.setDocument('members', member);
+    if (member.status === 'active' || member.invitedAt) saveMembership(context, member);
+  }
+}
+
+async function writeShifts(context, shifts) {
+  const storedShifts = [];
+  for (const shiftChunk of chunkShiftsByWriteCount(shifts)) {
+    const changes = shiftChunk.map((after) => ({ before: null, after }));
+    const storedChanges = await runTransaction(context, (transactionContext) =>
+      writeShiftChanges(transactionContext, changes, { nearbyShifts: [] }),
+    );
+    storedShifts.push(...storedChanges.map(({ after }) => after));
+  }
+  return storedShifts;
+}
+
+/**
+ * Stores a new organisation without audit entries or notifications.
+ * @param {import('../../functions/core/runCallable.js').Dependencies} dependencies
+ * @param {{ organisation, sites, departments, members, shifts?, constraints? }} entities
+ * @returns The entities, a handler context of the manager, and `callAs`, which runs a callable in
+ *   this process.
+ */
+export async function seedOrganisation(dependencies, entities) {
+  const orgId = entities.organisation.id;
+  const store = createStore(dependencies.firestore, orgId);
+  const manager = entities.members.find((member) => member.appRole === 'manager');
+  const context = { ...dependencies, orgId, store, caller: manager, now: dependencies.clock.now() };
+
+  await runTransaction(context, (transactionContext) =>
+    writeEntities(transactionContext, entities),
+  );
+  const shifts = await writeShifts(context, entities.shifts ?? []);
+
+  function callAs(member, name, data, { now = context.now } = {}) {
+    const request = { auth: getAuthData(member), data, ipAddress: LOOPBACK_HOST };
+    return runCallable(callables[name], { ...dependencies, clock: { now: () => now } }, request);
+  }
+
+  return { ...entities, shifts, orgId, manager, store, context, now: context.now, callAs };
+}

@@ -1,0 +1,28 @@
+import { createPushGateway } from '../../src/services/notifications/createPushGateway';
+import { createFakeLinks } from './createFakeLinks';
+import { createFakeNetwork } from './createFakeNetwork';
+import { createMemoryStorage } from './createMemoryStorage';
+import { createFakeCalendar } from './fakeCalendar';
+import { createFakeDocumentPicker } from './fakeDocumentPicker';
+import { createFakeFiles } from './fakeFiles';
+import { createFakeNotifier } from './fakeNotifier';
+
+/**
+ * Returns the `services` of App with a stand-in for each native module.
+ * @param {object} overrides At least `backend`, `clock` and `DateTimePicker`.
+ */
+export function createStandInServices(overrides) {
+  const services = {
+    storage: createMemoryStorage(),
+    network: createFakeNetwork(),
+    links: createFakeLinks(),
+    createId: () => crypto.randomUUID(),
+    getDeviceTimeZone: () => 'Europe/London',
+    files: createFakeFiles(),
+    documentPicker: createFakeDocumentPicker(),
+    calendar: createFakeCalendar(),
+    notifier: createFakeNotifier(),
+    ...overrides,
+  };
+  return { pushGateway: createPushGateway(services), ...services };
+}

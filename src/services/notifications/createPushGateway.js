@@ -1,0 +1,90 @@
+import { selectCurrentMessages } from '@rotaline/domain';
+import {
+  deleteDoc,
+  doc,
+  getDocsFromServer,
+  onSnapshot,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
+import { Platform } from 'react-native';
+
+import { createQueryScope } from '../documents';
+import { getIdentity } from '../identity';
+
+const INSTALLATION_ID_KEY = 'installationId';
+
+/**
+ * Returns the app's half of the PushGateway. The server's half writes a `pushMessages` document
+ * for each device token; this half reads and deletes them.
+ */
+export function createPushGateway({ backend, storage, clock, notifier, createId }) {
+  let registration = null;
+
+  async function getInstallationId() {
+    const installationId = (await storage.getItem(INSTALLATION_ID_KEY)) ?? createId();
+    await storage.setItem(INSTALLATION_ID_KEY, installationId);
+    return installationId;
+  }
+
+  function consumeDocuments(snapshots) {
+    for (const { ref } of snapshots) {
+      deleteDoc(ref).catch((error) => console.warn(`Deleting ${ref.path} failed`, error));
+    }
+    return selectCurrentMessages(
+      snapshots.map((snapshot) => snapshot.get('message')),
+      clock.now(),
+    );
+  }
+
+  return {
+    /** Stores and returns this device's token for the member. Offline, it waits for a connection. */
+    async register(memberId, deviceFields = {}) {
+      const { orgId } = await getIdentity(backend.auth.currentUser, storage);
+      const { getCollection } = createQueryScope(backend.firestore, { orgId });
+      const token = `${memberId}_${await getInstallationId()}`;
+      const tokenReference = doc(getCollection('deviceTokens'), token);
+      const messagesQuery = query(
+        getCollection('pushMessages'),
+        where('memberId', '==', memberId),
+        where('token', '==', token),
+      );
+      registration = { tokenReference, messagesQuery };
+      await setDoc(tokenReference, { ...deviceFields, memberId, token, platform: Platform.OS });
+      return token;
+    },
+
+    async unregister() {
+      if (!registration) return;
+      const { tokenReference } = registration;
+      registration = null;
+      await deleteDoc(tokenReference);
+    },
+
+    /** Calls `handler` with each message to the registered token. Returns the unsubscriber. */
+    onReceive(handler) {
+      return onSnapshot(
+        registration.messagesQuery,
+        (snapshot) => {
+          const additions = snapshot.docChanges().filter((change) => change.type === 'added');
+          consumeDocuments(additions.map((change) => change.doc)).forEach((message) =>
+            handler(message),
+          );
+        },
+        (error) => {
+          // The rules refuse the listener as soon as the member is removed or changes role.
+          if (error.code !== 'permission-denied') console.warn('The push listener failed', error);
+        },
+      );
+    },
+
+    /** Returns the waiting messages once, for a background task, which cannot keep a listener. */
+    async fetchMessages() {
+      const { docs } = await getDocsFromServer(registration.messagesQuery);
+      return consumeDocuments(docs);
+    },
+
+    permissionStatus: () => notifier.getPermissionStatus(),
+  };
+}

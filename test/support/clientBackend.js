@@ -1,0 +1,47 @@
+import { deleteApp } from 'firebase/app';
+import { signInWithCustomToken } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+
+import { createEmulatorBackend } from '../../dev/backend/connectClient';
+import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/backend/environments';
+import { loadRules } from '../../dev/backend/temporaryProjects';
+import { createMemberToken } from '../../functions/auth/users';
+import { serverDependencies, TEST_PROJECT_ID } from './emulators';
+import { createTestId } from './factories';
+
+export const TEST_PORTS = {
+  ...TEST_ENVIRONMENT.ports,
+  ...(!USES_FUNCTIONS_EMULATOR && { functions: Number(process.env.CALLABLE_SERVER_PORT) }),
+};
+
+// The SDK logs every refused or interrupted stream, which several tests cause on purpose.
+setLogLevel('silent');
+
+export async function signInAs({ auth }, member) {
+  await serverDependencies.auth.importUsers([
+    { uid: member.userId, email: member.email, emailVerified: true },
+  ]);
+  await signInWithCustomToken(auth, await createMemberToken(serverDependencies.auth, member));
+}
+
+/**
+ * Returns the app's `backend` service on the emulators.
+ * @param {{ member?: object, ports?: object, persistence?: object }} [options] Signs in as `member`.
+ */
+export async function createTestBackend({ member, ports, persistence } = {}) {
+  if (!USES_FUNCTIONS_EMULATOR) await loadRules(TEST_PROJECT_ID);
+  const backend = createEmulatorBackend({
+    projectId: TEST_PROJECT_ID,
+    host: LOOPBACK_HOST,
+    ports: { ...TEST_PORTS, ...ports },
+    // Auth stores its user under the app's name, so a restart needs the same name.
+    appName: persistence ? 'persistent' : createTestId(),
+    persistence,
+  });
+  if (member) await signInAs(backend, member);
+  return backend;
+}
+
+export function closeTestBackend({ auth }) {
+  return deleteApp(auth.app);
+}

@@ -1,0 +1,30 @@
+import { performance } from 'node:perf_hooks';
+
+import { cleanupAsync, configure } from '@testing-library/react-native';
+
+import { WAIT_TIMEOUT_MS } from '../waitUntil';
+
+const mockStores = new Set();
+
+// Zustand's stores are module state, so each is reset between tests.
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual('zustand');
+  function createTrackedStore(initialiser) {
+    const store = zustand.create(initialiser);
+    mockStores.add(store);
+    return store;
+  }
+  return { ...zustand, create: createTrackedStore };
+});
+
+// Firestore's listeners update the app at any time, as on a phone, so `act` cannot wrap them.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+// The preset's mock function would record each of React's calls.
+globalThis.performance.now = () => performance.now();
+
+configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+
+afterEach(async () => {
+  await cleanupAsync();
+  mockStores.forEach((store) => store.setState(store.getInitialState(), true));
+});
