@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii } from '../constants/theme';
 import { useSession } from '../hooks';
+import { useRequestBadgeCount } from '../hooks/requests';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OpenShiftsScreen } from '../screens/requests/OpenShiftsScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
@@ -43,7 +44,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isSupervisor } = useSession();
-  const requestCount = 0;
+  const requestCount = useRequestBadgeCount();
 
   function getTabOptions(tabName) {
     const label = t(`tabs.${tabName}`);

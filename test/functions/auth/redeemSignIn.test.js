@@ -9,7 +9,7 @@ import {
   createUnverifiedUser,
   requestCredential,
   signInByLink,
-} from './signInSupport.js';
+} from '../../support/signIn.js';
 
 const EXPIRES_AT = FROZEN_NOW + 15 * MINUTE_MS;
 

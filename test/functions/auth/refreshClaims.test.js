@@ -8,7 +8,7 @@ import {
   createUnverifiedUser,
   decodeCustomToken,
   signInByLink,
-} from './signInSupport.js';
+} from '../../support/signIn.js';
 
 const EXPIRED_INVITED_AT = FROZEN_NOW - 7 * DAY_MS;
 

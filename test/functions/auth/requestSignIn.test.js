@@ -7,7 +7,7 @@ import { createTestEmail, createTestId } from '../../support/factories.js';
 import { waitForMail } from '../../support/inbox.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
-import { parseSignInMail, requestCredential } from './signInSupport.js';
+import { parseSignInMail, requestCredential } from '../../support/signIn.js';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,7 +1,7 @@
 import { createStore } from '../../../functions/core/index.js';
 import { FROZEN_NOW, serverDependencies } from '../../support/emulators.js';
 import { callAs } from '../../support/server.js';
-import { decodeCustomToken, signInByLink } from '../auth/signInSupport.js';
+import { decodeCustomToken, signInByLink } from '../../support/signIn.js';
 
 const VALID_INPUT = {
   creationId: 'creation',

@@ -1,6 +1,6 @@
-import { FROZEN_NOW, serverDependencies } from '../../support/emulators.js';
-import { createTestEmail } from '../../support/factories.js';
-import { callAs } from '../../support/server.js';
+import { FROZEN_NOW, serverDependencies } from './emulators.js';
+import { createTestEmail } from './factories.js';
+import { callAs } from './server.js';
 
 /** Returns the link token and the code in a sign-in mail. */
 export function parseSignInMail({ text }) {
