@@ -1,1 +1,2 @@
-export {};
+export * from './autoFillShifts.js';
+export * from './schemas.js';

@@ -76,7 +76,10 @@ export function insertEntry(schedule, entry) {
 /** Removes `entry`, which must be in `schedule`. */
 export function removeEntry(schedule, entry) {
   const { entries } = schedule;
-  entries.splice(entries.indexOf(entry), 1);
+  for (let index = entries.indexOf(entry) + 1; index < entries.length; index += 1) {
+    entries[index - 1] = entries[index];
+  }
+  entries.pop();
   addWeekMinutes(schedule, entry.epochWeek, -entry.paidMinutes);
 }
 

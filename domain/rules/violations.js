@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 
 import { formatEpochDay } from '../time/index.js';
-import { RULES } from './rules.js';
+import { RULES, findAllViolations } from './rules.js';
 import { createSchedule, createScheduleEntry } from './schedule.js';
 
 /**
@@ -51,14 +51,7 @@ function serialiseViolation({ ruleName, severity, actualValue, limitValue, detai
  * @returns {Violation[]}
  */
 export function findScheduleViolations(schedule, shift) {
-  const entry = createScheduleEntry(shift);
-  const violations = [];
-  for (const checkRule of RULES) {
-    for (const violation of checkRule(schedule, entry)) {
-      violations.push(serialiseViolation(violation));
-    }
-  }
-  return violations;
+  return findAllViolations(RULES, schedule, createScheduleEntry(shift)).map(serialiseViolation);
 }
 
 /**

@@ -1,0 +1,95 @@
+// Local search with dynamic weights. A vacant position takes a candidate and ejects whatever blocks
+// it, so the vacancy moves between shifts until it reaches one that someone can take. Each attempt
+// raises its shift's weight, and only lighter positions can be ejected, which steers vacancies from
+// shifts that are hard to fill towards easy ones.
+
+import { findBlockingPosition, repeatUntilStalled, setCandidate, tryExchange } from './moves.js';
+import { sampleElement } from './random.js';
+
+const WEIGHT_TOLERANCE = 10;
+const SWAP_PERCENT = 30;
+const MAX_STALL_LIMIT = 4_000_000;
+
+// Ejecting two positions adds a vacancy. That escapes a local optimum but slows the descent, so it
+// starts only once single ejections have stalled.
+const SINGLE_EJECTION_STAGE = { maxEjectionCount: 1, stallLimitPerPosition: 500 };
+const DOUBLE_EJECTION_STAGE = { maxEjectionCount: 2, stallLimitPerPosition: 8_000 };
+
+// Returns the positions that were ejected in favour of `position`, or null when nothing changed.
+function tryInsertion(search, position, maxEjectionCount) {
+  const { demand } = position;
+  const candidate = sampleElement(search, demand.candidates);
+  const ejectedPositions = [];
+  let remainingWeight = demand.weight + WEIGHT_TOLERANCE;
+  let blockingPosition = findBlockingPosition(search, position, candidate);
+  while (blockingPosition && ejectedPositions.length < maxEjectionCount) {
+    remainingWeight -= blockingPosition.demand.weight;
+    if (remainingWeight < 0 || blockingPosition.demand === demand) break;
+    setCandidate(blockingPosition, null);
+    ejectedPositions.push(blockingPosition);
+    blockingPosition = findBlockingPosition(search, position, candidate);
+  }
+  if (blockingPosition) {
+    for (const ejectedPosition of ejectedPositions) setCandidate(ejectedPosition, candidate);
+    return null;
+  }
+  setCandidate(position, candidate);
+  return ejectedPositions;
+}
+
+function moveRandomVacancy(search, vacantPositions, maxEjectionCount) {
+  const index = search.getRandomIndex(vacantPositions.length);
+  const position = vacantPositions[index];
+  position.demand.weight += 1;
+  const ejectedPositions = tryInsertion(search, position, maxEjectionCount);
+  if (!ejectedPositions) return;
+  for (const ejectedPosition of ejectedPositions) vacantPositions.push(ejectedPosition);
+  vacantPositions[index] = vacantPositions[vacantPositions.length - 1];
+  vacantPositions.pop();
+}
+
+// Keeps the vacancy count, and varies the schedules that no vacancy reaches.
+function swapRandomPositions(search) {
+  const position = sampleElement(search, search.positions);
+  const candidate = sampleElement(search, position.demand.candidates);
+  const recipient = position.candidate;
+  if (!recipient || recipient === candidate) return;
+  const ejectedPosition = findBlockingPosition(search, position, candidate);
+  if (ejectedPosition) tryExchange(search, { position, candidate, ejectedPosition, recipient });
+  else setCandidate(position, candidate);
+}
+
+function runStage(search, { maxEjectionCount, stallLimitPerPosition, hasTimedOut, onImprovement }) {
+  const vacantPositions = search.positions.filter((position) => !position.candidate);
+  let lowestVacancyCount = vacantPositions.length;
+
+  function tryImprovement() {
+    if (vacantPositions.length === 0) return false;
+    if (search.getRandomIndex(100) < SWAP_PERCENT) swapRandomPositions(search);
+    else moveRandomVacancy(search, vacantPositions, maxEjectionCount);
+    if (vacantPositions.length >= lowestVacancyCount) return false;
+    lowestVacancyCount = vacantPositions.length;
+    onImprovement?.();
+    return true;
+  }
+
+  repeatUntilStalled({
+    tryImprovement,
+    stallLimit: Math.min(stallLimitPerPosition * search.positions.length, MAX_STALL_LIMIT),
+    shouldStop: () => lowestVacancyCount === 0 || hasTimedOut(),
+  });
+}
+
+/** Leaves `search` with the fewest vacancies found before it stalls or `hasTimedOut()`. */
+export function reduceVacancies(search, hasTimedOut) {
+  const { positions } = search;
+  runStage(search, { ...SINGLE_EJECTION_STAGE, hasTimedOut });
+
+  let bestCandidates;
+  function saveBestCandidates() {
+    bestCandidates = positions.map((position) => position.candidate);
+  }
+  saveBestCandidates();
+  runStage(search, { ...DOUBLE_EJECTION_STAGE, hasTimedOut, onImprovement: saveBestCandidates });
+  positions.forEach((position, index) => setCandidate(position, bestCandidates[index]));
+}
