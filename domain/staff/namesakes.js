@@ -19,17 +19,17 @@ export function groupByName(items) {
 }
 
 /**
- * Returns, by member id, a label that tells apart people who share a name: the employee number
- * ("#1042"), else the e-mail address, else the person's position among the namesakes ("(2)").
- * @param {import('../entities.js').Member[]} members
+ * Returns, by member id, a label that tells apart people who share a name: the employee number,
+ * as in "(1042)", or else the person's position among the namesakes in id order.
+ * @param {{ id: string, name: string, employeeNumber?: ?string }[]} members
  * @returns {Map<string, string>} Has no entry for a person whose name is unique.
  */
 export function getNamesakeLabels(members) {
   const labels = new Map();
   for (const namesakes of groupByName(members).values()) {
     if (namesakes.length === 1) continue;
-    sortBy(namesakes, ['id']).forEach(({ id, employeeNumber, email }, index) => {
-      labels.set(id, employeeNumber ? `#${employeeNumber}` : (email ?? `(${index + 1})`));
+    sortBy(namesakes, ['id']).forEach(({ id, employeeNumber }, index) => {
+      labels.set(id, `(${employeeNumber ?? index + 1})`);
     });
   }
   return labels;

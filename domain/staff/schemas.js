@@ -10,7 +10,7 @@ import {
   timeSchema,
 } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { AVAILABILITY_MODES, MAX_PERIODS_PER_DAY } from './weeklyAvailability.js';
+import { MAX_PERIODS_PER_DAY } from './weeklyAvailability.js';
 
 /** How many people one `inviteMembers` call mails. */
 export const INVITE_BATCH_SIZE = 20;
@@ -72,10 +72,13 @@ const availabilityPeriodSchema = z
     params: { code: 'emptyPeriod' },
   });
 
-const dayAvailabilitySchema = z.object({
-  mode: z.enum(AVAILABILITY_MODES),
-  periods: z.array(availabilityPeriodSchema).min(1).max(MAX_PERIODS_PER_DAY),
-});
+const dayAvailabilitySchema = z.discriminatedUnion('mode', [
+  z.object({ mode: z.enum(['any', 'none']) }),
+  z.object({
+    mode: z.enum(['only', 'except']),
+    periods: z.array(availabilityPeriodSchema).min(1).max(MAX_PERIODS_PER_DAY),
+  }),
+]);
 
 export const saveAvailabilitySchema = z.object({
   memberId: idSchema,

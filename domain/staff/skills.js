@@ -22,22 +22,29 @@ export function createSkillNormaliser(knownSkillTags) {
 }
 
 /**
- * Returns how many holders each skill gains or loses. A removed member holds none.
+ * Returns the skills that the changed members held or now hold, with their new `memberCount`, which
+ * may be 0. A skill keeps its spelling for as long as a member outside `memberChanges` holds it.
+ * @param {Skill[]} skills The stored entries for those skills.
  * @param {{ before: ?object, after: object }[]} memberChanges
- * @returns {{ name: string, delta: number }[]} Without the skills whose count stays the same.
+ * @returns {{ name: string, memberCount: number }[]}
  */
-export function getSkillCountDeltas(memberChanges) {
-  const deltas = new Map();
-  const addHolder = (member, increment) => {
-    if (member === null || member.status === 'removed') return;
-    for (const name of member.skillTags) {
-      const skillKey = getSkillKey(name);
-      deltas.set(skillKey, { name, delta: (deltas.get(skillKey)?.delta ?? 0) + increment });
-    }
-  };
-  for (const { before, after } of memberChanges) {
-    addHolder(before, -1);
-    addHolder(after, 1);
+export function recountSkills(skills, memberChanges) {
+  const skillsByKey = new Map(
+    skills.map(({ name, memberCount }) => [getSkillKey(name), { name, memberCount }]),
+  );
+
+  for (const skillTag of memberChanges.flatMap(({ before }) => getHeldSkillTags(before))) {
+    const skill = skillsByKey.get(getSkillKey(skillTag));
+    if (skill?.memberCount > 0) skill.memberCount -= 1;
   }
-  return [...deltas.values()].filter(({ delta }) => delta !== 0);
+  for (const skillTag of memberChanges.flatMap(({ after }) => getHeldSkillTags(after))) {
+    const skill = skillsByKey.get(getSkillKey(skillTag));
+    if (skill?.memberCount > 0) skill.memberCount += 1;
+    else skillsByKey.set(getSkillKey(skillTag), { name: skillTag, memberCount: 1 });
+  }
+  return [...skillsByKey.values()];
+}
+
+function getHeldSkillTags(member) {
+  return member && member.status !== 'removed' ? member.skillTags : [];
 }

@@ -83,7 +83,7 @@ function getConfirmedFields({ updates, roleChanges }, roleChangeMemberIds) {
 /**
  * Adds and updates the people in `text`, and skips the rows that have errors. It mails nobody. A
  * repeated call finishes an interrupted one, because committed rows then compare as unchanged.
- * @returns {Promise<{ addedCount: number, updatedCount: number, errorCount: number }>}
+ * @returns {Promise<{ addedCount: number, updatedCount: number }>}
  */
 export async function importStaff(callContext, { roleChangeMemberIds, ...input }) {
   const plan = await loadImportPlan(callContext, input);
@@ -105,6 +105,5 @@ export async function importStaff(callContext, { roleChangeMemberIds, ...input }
   return {
     addedCount: newMembers.length,
     updatedCount: fieldsById.size,
-    errorCount: plan.errors.length,
   };
 }

@@ -37,7 +37,8 @@ async function saveInvitee(context, { memberId, name, ...fields }) {
   const before = holder ?? (await context.store.findDocument('members', memberId));
   assertNotActive(before);
   const member = before ?? createMember({ id: memberId, orgId: context.orgId });
-  const memberName = holder?.name ?? (name || deriveNameFromEmail(fields.email));
+  const memberName =
+    member.id === memberId ? name || deriveNameFromEmail(fields.email) : member.name;
   return commitProfileChange(context, {
     before,
     after: applyProfileChanges(member, { ...fields, name: memberName }),

@@ -3,14 +3,7 @@ import { keyBy, sortBy } from 'es-toolkit';
 
 import { assertSiteActive } from '../settings/sitesAndDepartments.js';
 
-const ADDITION_FIELD_NAMES = [
-  'name',
-  'jobTitle',
-  'employeeNumber',
-  'email',
-  'appRole',
-  'departmentIds',
-];
+const ADDITION_FIELD_NAMES = ['name', 'jobTitle', 'email', 'appRole', 'departmentIds'];
 
 /**
  * Parses `text` and compares it with the stored organisation.

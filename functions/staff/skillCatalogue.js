@@ -1,5 +1,5 @@
-import { createSkillNormaliser, getSkillCountDeltas, getSkillKey } from '@rotaline/domain';
-import { keyBy, uniq } from 'es-toolkit';
+import { createSkillNormaliser, getSkillKey, recountSkills } from '@rotaline/domain';
+import { isEqual, keyBy, uniq } from 'es-toolkit';
 
 import { hashText } from '../auth/hashText.js';
 
@@ -19,20 +19,20 @@ export async function updateSkillCatalogue({ store }, changes) {
     ...(before?.skillTags ?? []),
     ...after.skillTags,
   ]);
-  const skills = await store.getDocuments('skills', uniq(skillTags).map(getSkillId));
-  const skillsById = keyBy(skills, (skill) => skill.id);
+  const storedSkills = await store.getDocuments('skills', uniq(skillTags).map(getSkillId));
+  const storedSkillsById = keyBy(storedSkills, (skill) => skill.id);
+  const skills = recountSkills(storedSkills, changes).map((skill) => ({
+    ...skill,
+    id: getSkillId(skill.name),
+  }));
+
+  for (const skill of skills) {
+    if (skill.memberCount === 0) store.deleteDocument('skills', skill.id);
+    else if (!isEqual(skill, storedSkillsById[skill.id])) store.setDocument('skills', skill);
+  }
   const normaliseSkill = createSkillNormaliser(skills.map((skill) => skill.name));
-  const normalisedChanges = changes.map(({ before, after }) => ({
+  return changes.map(({ before, after }) => ({
     before,
     after: { ...after, skillTags: after.skillTags.map(normaliseSkill) },
   }));
-
-  for (const { name, delta } of getSkillCountDeltas(changes)) {
-    const id = getSkillId(name);
-    const memberCount = (skillsById[id]?.memberCount ?? 0) + delta;
-    if (memberCount > 0)
-      store.setDocument('skills', { id, name: normaliseSkill(name), memberCount });
-    else store.deleteDocument('skills', id);
-  }
-  return normalisedChanges;
 }

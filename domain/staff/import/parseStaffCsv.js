@@ -120,7 +120,12 @@ function parseRecord({ rowNumber, cells, hasQuoteError }, { headers, columnIndex
     row[fieldName] = value;
     if (errorCode) {
       const columnName = headers[columnIndexes[fieldName] ?? columnIndexes.firstName];
-      rowErrors.push({ code: errorCode, rowNumber, columnName, value: cell });
+      rowErrors.push({
+        code: errorCode,
+        rowNumber,
+        columnName,
+        value: cell.slice(0, LIMITS.nameLength),
+      });
     }
   }
   return { row, rowErrors };
