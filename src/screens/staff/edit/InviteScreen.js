@@ -1,0 +1,80 @@
+import { INVITE_EXPIRY_DAYS, sendInviteSchema } from '@rotaline/domain';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Notice, Screen, Text, useSchemaForm } from '../../../components';
+import { useMembers, useServices } from '../../../hooks';
+import { SubmitFooter } from '../SubmitFooter';
+import { AppRoleField, DepartmentsField, EmailField, NameField } from './memberFields';
+import { useFormCallable } from './useFormCallable';
+
+/**
+ * Returns the person on the staff list who has the typed address and has not signed in. The form
+ * holds their role and departments while the address matches, so that inviting them keeps both.
+ */
+function useListedInvitee({ control, getValues, setValue }) {
+  const email = useWatch({ control, name: 'email' }).trim().toLowerCase();
+  const { data: members } = useMembers();
+  const invitee = members?.find(
+    (member) =>
+      member.email === email && member.status === 'invited' && member.id !== getValues('memberId'),
+  );
+
+  useEffect(() => {
+    if (!invitee) return undefined;
+    const setAccess = ({ appRole, departmentIds }) => {
+      setValue('appRole', appRole);
+      setValue('departmentIds', departmentIds);
+    };
+    const typedValues = getValues();
+    setAccess(invitee);
+    return () => setAccess(typedValues);
+  }, [invitee, getValues, setValue]);
+
+  return invitee;
+}
+
+export function InviteScreen() {
+  const { t } = useTranslation();
+  const [memberId] = useState(useServices().createId);
+  const form = useSchemaForm(sendInviteSchema, {
+    memberId,
+    email: '',
+    name: '',
+    appRole: 'worker',
+    departmentIds: [],
+  });
+  const { submitForm, ...callState } = useFormCallable('sendInvite', form);
+  const invitee = useListedInvitee(form);
+  const { control } = form;
+  const sendInvite = form.handleSubmit((values) =>
+    submitForm(values, t('staff.invite.sent', { email: values.email })),
+  );
+
+  return (
+    <Screen
+      title={t('staff.invite.title')}
+      footer={
+        <SubmitFooter
+          {...callState}
+          icon="send-outline"
+          label={t('staff.invite.send')}
+          onPress={sendInvite}
+        />
+      }
+    >
+      <Card>
+        <Text isMuted>{t('staff.invite.intro', { dayCount: INVITE_EXPIRY_DAYS })}</Text>
+        <EmailField control={control} />
+        {invitee ? (
+          <Notice message={t('staff.invite.alreadyListed', { name: invitee.name })} />
+        ) : (
+          <NameField control={control} label={t('staff.invite.optionalName')} />
+        )}
+        <DepartmentsField control={control} storedIds={invitee?.departmentIds} />
+      </Card>
+      <AppRoleField control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, ListRow, Notice, OptionRow, Pill, Text } from '../../../components';
+import { formatList, joinDetails } from '../../../utils';
+import { RolePill } from '../MemberPills';
+
+export function ErrorRow({ item: { code, ...details } }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="alert-circle-outline"
+      tone="danger"
+      title={joinDetails(t('staff.import.rowNumber', details), details.columnName)}
+      subtitle={t(`staff.import.errors.${code}`, details)}
+    />
+  );
+}
+
+export function RoleChangeRow({ item: { name, before, after }, isChecked, onPress }) {
+  const { t } = useTranslation();
+  const description = t('staff.import.roleChange', {
+    before: t(`staff.roles.${before}.label`),
+    after: t(`staff.roles.${after}.label`),
+  });
+  return (
+    <OptionRow
+      role="checkbox"
+      label={name}
+      description={description}
+      isChecked={isChecked}
+      onPress={onPress}
+    />
+  );
+}
+
+export function NewDepartmentRow({ item: { name, siteName, isNewSite } }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="factory"
+      title={name}
+      subtitle={siteName}
+      right={isNewSite && <Pill tone="info" label={t('staff.import.newSite')} />}
+    />
+  );
+}
+
+export function UpdateRow({ item: { name, rowNumber, before, after } }) {
+  const { t } = useTranslation();
+  const formatValue = (value) => formatList([value ?? []].flat()) || t('common.none');
+  return (
+    <ListRow
+      left={<Avatar name={name} />}
+      title={name}
+      subtitle={t('staff.import.rowNumber', { rowNumber })}
+    >
+      <Notice tone="neutral" icon={null}>
+        {Object.keys(after).map((fieldName) => (
+          <Text key={fieldName} variant="bodySmall" isMuted>
+            {t(`fields.${fieldName}`)}{' '}
+            <Text variant="bodySmall" isMuted style={styles.oldValue}>
+              {formatValue(before[fieldName])}
+            </Text>
+            {' → '}
+            <Text variant="bodySmall" isBold>
+              {formatValue(after[fieldName])}
+            </Text>
+          </Text>
+        ))}
+      </Notice>
+    </ListRow>
+  );
+}
+
+export function AdditionRow({
+  item: { name, jobTitle, departments, email, appRole, hasNamesake },
+}) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      left={<Avatar name={name} />}
+      title={name}
+      titleAccessory={appRole !== 'worker' && <RolePill appRole={appRole} />}
+      subtitle={joinDetails(jobTitle, formatList(departments), email)}
+    >
+      {hasNamesake && <Notice tone="warning" icon={null} message={t('staff.import.namesake')} />}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  oldValue: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowGroup } from '../../../components';
+import { useSession } from '../../../hooks';
+import { composeEmail, dialPhoneNumber } from '../../../hooks/staff/contactLinks';
+import { formatList } from '../../../utils';
+
+export function ProfileDetails({ member }) {
+  const { t } = useTranslation();
+  const { departmentsById } = useSession();
+  const { phone, email, departmentIds, skillTags, contractHoursWeek } = member;
+  const departmentNames = departmentIds.map((id) => departmentsById[id]?.name);
+
+  return (
+    <>
+      {(phone || email) && (
+        <RowGroup>
+          {phone && (
+            <ListRow
+              icon="phone-outline"
+              tone="success"
+              title={t('staff.profile.call')}
+              subtitle={phone}
+              onPress={() => dialPhoneNumber(phone)}
+            />
+          )}
+          {email && (
+            <ListRow
+              icon="email-outline"
+              title={t('staff.profile.email')}
+              subtitle={email}
+              onPress={() => composeEmail(email)}
+            />
+          )}
+        </RowGroup>
+      )}
+      <RowGroup>
+        <ListRow
+          icon="factory"
+          tone="neutral"
+          title={t('fields.departmentIds')}
+          subtitle={formatList(departmentNames) || t('common.none')}
+        />
+        <ListRow
+          icon="file-clock-outline"
+          tone="neutral"
+          title={t('staff.profile.contract')}
+          subtitle={t('staff.profile.contractHours', { contractHoursWeek })}
+        />
+        <ListRow
+          icon="certificate-outline"
+          tone="neutral"
+          title={t('fields.skillTags')}
+          subtitle={formatList(skillTags) || t('common.none')}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, Notice, Skeleton, SkeletonBlock } from '../../../components';
+import { radii, sizes } from '../../../constants/theme';
+import { useCallable, useCallableQuery } from '../../../hooks';
+import { showSnackbar } from '../../../stores/snackbarStore';
+
+export function RemoveMemberDialog({ member: { id: memberId, name }, onRemoved, onDismiss }) {
+  const { t } = useTranslation();
+  const preview = useCallableQuery('previewMemberRemoval', { memberId }, { gcTime: 0 });
+  const removal = useCallable('removeMember');
+
+  function reportRemoval({ shiftCount }) {
+    showSnackbar(t('staff.removal.done', { name, count: shiftCount }));
+    onRemoved();
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('staff.removal.title', { name })}
+      message={t('staff.removal.message')}
+      confirmLabel={t('common.remove')}
+      isDestructive
+      isBusy={removal.isPending}
+      isConfirmDisabled={!preview.data}
+      error={removal.error ?? preview.error}
+      onConfirm={() => removal.mutate({ memberId }, { onSuccess: reportRemoval })}
+      onDismiss={onDismiss}
+    >
+      {preview.isLoading && (
+        <Skeleton>
+          <SkeletonBlock width="100%" height={sizes.touchTarget} radius={radii.control} />
+        </Skeleton>
+      )}
+      {preview.data && (
+        <Notice
+          tone={preview.data.shiftCount > 0 ? 'warning' : 'neutral'}
+          message={t('staff.removal.shifts', { count: preview.data.shiftCount })}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}
