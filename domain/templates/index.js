@@ -8,5 +8,6 @@ export {
   getPatternStatistics,
 } from './patternStatistics.js';
 export * from './presets.js';
+export * from './runSettings.js';
 export * from './schemas.js';
 export * from './teams.js';

@@ -29,6 +29,8 @@ export const teamSchema = z.object({
   memberIds: teamMemberIdsSchema,
 });
 
+export const individualStaffSchema = z.object({ memberIds: teamMemberIdsSchema.min(1) });
+
 export const saveTeamsSchema = z.object({
   teams: z.array(teamSchema).min(1).max(TEMPLATE_LIMITS.teamCount),
 });
@@ -103,7 +105,6 @@ export function getCrewKey({ teamId, memberIds }) {
 
 export const templateRunSchema = addDateRangeFields(
   z.object({
-    runId: idSchema,
     templateId: idSchema,
     departmentId: idSchema,
     anchorDate: dateSchema.nullable().default(null),
@@ -130,11 +131,13 @@ export const weekCopySchema = z
 
 const keysSchema = z.array(z.string().max(300)).max(LIMITS.memberCount * 10);
 
+export const groupOverrideSchema = z.object({
+  reason: noteSchema.min(1),
+  groupKeys: keysSchema.min(1),
+});
+
 const previewFields = {
-  overrides: z
-    .array(z.object({ reason: noteSchema.min(1), groupKeys: keysSchema }))
-    .max(LIMITS.shiftMemberCount)
-    .default([]),
+  overrides: z.array(groupOverrideSchema).max(LIMITS.shiftMemberCount).default([]),
 };
 
 // `conflictDigests` come from the preview, and state which conflicts the supervisor saw.
@@ -144,8 +147,14 @@ const commitFields = {
   acceptsEmptiedShifts: z.boolean().default(false),
 };
 
-export const previewTemplateRunSchema = templateRunSchema.safeExtend(previewFields);
-export const applyTemplateSchema = templateRunSchema.safeExtend(commitFields);
+export const previewTemplateRunSchema = templateRunSchema.safeExtend({
+  runId: idSchema,
+  ...previewFields,
+});
+export const applyTemplateSchema = templateRunSchema.safeExtend({
+  runId: idSchema,
+  ...commitFields,
+});
 export const previewWeekCopySchema = weekCopySchema.safeExtend(previewFields);
 export const copyWeekSchema = weekCopySchema.safeExtend(commitFields);
 

@@ -34,7 +34,7 @@ describe('templateSchema', () => {
 describe('templateRunSchema', () => {
   const crew = { teamIndex: 0, teamId: 'a' };
   const range = { fromDate: '2027-04-01', toDate: '2028-03-31' };
-  const run = { runId: 'r', templateId: 't', departmentId: 'd', crews: [crew], ...range };
+  const run = { templateId: 't', departmentId: 'd', crews: [crew], ...range };
 
   it('accepts a range of 366 days', () => {
     expect(templateRunSchema.safeParse(run).success).toBe(true);

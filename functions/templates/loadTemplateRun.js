@@ -92,7 +92,7 @@ function listRemainingDrafts(run, timeZone) {
  * Returns the stored run with `input.runId`, or else a new one built from `input`, together with
  * the drafts that it has yet to commit.
  * @param {import('../core/runCallable.js').Context} context
- * @param {object} input Parsed by `templateRunSchema`.
+ * @param {object} input Parsed by `previewTemplateRunSchema` or `applyTemplateSchema`.
  * @returns {Promise<{ run: object, draftSet: import('./planDrafts.js').DraftSet }>}
  */
 export async function loadTemplateRun(context, input) {

@@ -16,7 +16,7 @@ async function recordTeamChange(context, { before, after, action, eventName }) {
     entityId: team.id,
     action,
     eventName,
-    messageParams: { teamName: team.name, count: team.memberIds.length },
+    messageParams: { teamName: team.name },
     before: await getAuditFields(context.store, before),
     after: await getAuditFields(context.store, after),
     departmentId: team.departmentId,

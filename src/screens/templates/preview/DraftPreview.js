@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, CardSkeleton, ErrorNotice, QueryState, Screen, Text } from '../../../components';
+import { useDraftPreview } from '../../../hooks/templates/useDraftPreview';
+import { requestConfirmation } from '../../../stores/confirmationStore';
+import { showSnackbar } from '../../../stores/snackbarStore';
+import { RunProgress } from '../runs/RunProgress';
+import { PreviewContent } from './PreviewContent';
+
+function CommitFooter({ draftPreview, run, onCommitted }) {
+  const { t } = useTranslation();
+  const { previewState, choice, isDecided, isCommitting, commitError, commitDrafts } = draftPreview;
+  const { newShiftCount, emptiedShiftCount } = previewState.data;
+  const isPreviewCurrent = !previewState.isRefreshing && !previewState.error;
+  const onlyCompletesRun = newShiftCount === 0 && Boolean(run);
+
+  function confirmEmptiedShifts() {
+    return requestConfirmation({
+      title: t('templates.preview.emptiedTitle', { count: emptiedShiftCount }),
+      message: t('templates.preview.emptiedConfirmation'),
+      confirmLabel: t('templates.preview.createAnyway'),
+    });
+  }
+
+  async function createShifts() {
+    if (choice === 'override' && emptiedShiftCount > 0 && !(await confirmEmptiedShifts())) return;
+    commitDrafts(({ committedShiftCount }) => {
+      showSnackbar(t('templates.preview.created', { count: committedShiftCount }));
+      onCommitted(committedShiftCount);
+    });
+  }
+
+  return (
+    <>
+      <ErrorNotice error={commitError} />
+      {isCommitting && run !== undefined && (
+        <RunProgress
+          committedShiftCount={run?.committedShiftCount ?? 0}
+          plannedShiftCount={run?.plannedShiftCount ?? newShiftCount}
+        />
+      )}
+      {!isDecided && (
+        <Text variant="bodySmall" isMuted isCentred>
+          {t('templates.preview.chooseFirst')}
+        </Text>
+      )}
+      <Button
+        label={
+          onlyCompletesRun
+            ? t('templates.runs.finish')
+            : t('templates.preview.create', { count: newShiftCount })
+        }
+        isBusy={isCommitting}
+        disabled={!isDecided || !isPreviewCurrent || (newShiftCount === 0 && !onlyCompletesRun)}
+        requiresNetwork
+        onPress={createShifts}
+      />
+    </>
+  );
+}
+
+/**
+ * The preview that a template run and a week copy share. `run` is the stored run, null before its
+ * first commit, and undefined for a week copy.
+ */
+export function DraftPreview({ subtitle, run, onCommitted, ...previewOptions }) {
+  const { t } = useTranslation();
+  const draftPreview = useDraftPreview(previewOptions);
+  const { previewState } = draftPreview;
+  return (
+    <Screen
+      title={t('templates.preview.title')}
+      subtitle={subtitle}
+      isRefreshing={previewState.isRefreshing}
+      footer={
+        previewState.data && (
+          <CommitFooter draftPreview={draftPreview} run={run} onCommitted={onCommitted} />
+        )
+      }
+    >
+      <QueryState query={previewState} skeleton={<CardSkeleton cardCount={3} />}>
+        {(preview) => <PreviewContent preview={preview} draftPreview={draftPreview} />}
+      </QueryState>
+    </Screen>
+  );
+}

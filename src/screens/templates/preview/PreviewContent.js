@@ -1,0 +1,50 @@
+import { countDays } from '@rotaline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, FigureTiles, Notice } from '../../../components';
+import { formatNumber } from '../../../utils';
+import { Conflicts } from './Conflicts';
+import { PreviewChart } from './PreviewChart';
+
+export function PreviewContent({ preview, draftPreview }) {
+  const { t } = useTranslation();
+  const { existingShiftCount, closedShiftCount, closureNames } = preview;
+  const conflictCount = preview.vacancyCount + preview.overrideCount;
+  const createFigure = (key, count, tone) => ({
+    value: formatNumber(count),
+    label: t(`templates.preview.${key}`, { count }),
+    tone,
+  });
+  return (
+    <>
+      <FigureTiles
+        figures={[
+          createFigure('days', countDays(preview.fromDate, preview.toDate)),
+          createFigure('draftShifts', preview.newShiftCount),
+          createFigure('conflicts', conflictCount, conflictCount > 0 ? 'danger' : 'success'),
+        ]}
+      />
+      {existingShiftCount > 0 && (
+        <Notice message={t('templates.preview.existing', { count: existingShiftCount })} />
+      )}
+      {closedShiftCount > 0 && (
+        <Notice
+          icon="calendar-remove-outline"
+          message={t('templates.preview.closed', { count: closedShiftCount, closureNames })}
+        />
+      )}
+      {preview.rows.length > 0 ? (
+        <PreviewChart preview={preview} />
+      ) : (
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('templates.preview.noShiftsTitle')}
+          message={t('templates.preview.noShiftsMessage')}
+        />
+      )}
+      {preview.conflictGroups.length > 0 && (
+        <Conflicts preview={preview} draftPreview={draftPreview} />
+      )}
+    </>
+  );
+}

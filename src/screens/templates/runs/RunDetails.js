@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  CardSkeleton,
+  FigureTiles,
+  ListRow,
+  Notice,
+  QueryState,
+  ReadOnlyNote,
+  RowGroup,
+  SectionHeader,
+} from '../../../components';
+import { useSession } from '../../../hooks';
+import { formatNumber } from '../../../utils';
+import { CrewRow } from '../apply/CrewsField';
+import { DeleteRunDialog } from './DeleteRunDialog';
+import { RunRow } from './RunList';
+import { RunProgress } from './RunProgress';
+
+function RunFigures({ draftCount, publishedCount, understaffedCount }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FigureTiles
+        figures={[
+          {
+            value: formatNumber(draftCount),
+            label: t('templates.runs.drafts', { count: draftCount }),
+          },
+          { value: formatNumber(publishedCount), label: t('templates.runs.published') },
+          {
+            value: formatNumber(understaffedCount),
+            label: t('templates.runs.understaffed'),
+            tone: understaffedCount > 0 ? 'danger' : undefined,
+          },
+        ]}
+      />
+      {draftCount > 0 && <Notice icon="eye-off-outline" message={t('templates.runs.draftsHelp')} />}
+    </>
+  );
+}
+
+export function RunDetails({ run, summaryQuery, isEditable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { departmentsById } = useSession();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { id: runId, templateId, departmentId } = run;
+
+  function openDeleteDialog() {
+    summaryQuery.retry();
+    setIsDialogOpen(true);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <RunRow run={run} />
+      </RowGroup>
+      {!isEditable && (
+        <ReadOnlyNote
+          message={t('templates.runs.readOnly', { name: departmentsById[departmentId].name })}
+        />
+      )}
+      {run.resumeDate !== null && (
+        <Notice tone="warning" title={t('templates.runs.unfinishedTitle')}>
+          <RunProgress
+            committedShiftCount={run.committedShiftCount}
+            plannedShiftCount={run.plannedShiftCount}
+            tone="warning"
+          />
+        </Notice>
+      )}
+      <QueryState query={summaryQuery} skeleton={<CardSkeleton cardCount={1} />}>
+        {(summary) => <RunFigures {...summary} />}
+      </QueryState>
+      <RowGroup>
+        <ListRow
+          icon="calendar-month-outline"
+          title={t('templates.runs.openRoster')}
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'Roster',
+              params: { date: run.fromDate, departmentId },
+            })
+          }
+        />
+        {isEditable && (
+          <ListRow
+            icon="calendar-arrow-right"
+            title={t('templates.runs.extend')}
+            subtitle={t('templates.runs.extendHelp', { toDate: run.toDate })}
+            requiresNetwork
+            onPress={() =>
+              navigation.navigate('TemplateApply', { templateId, departmentId, runId })
+            }
+          />
+        )}
+        {isEditable && (
+          <ListRow
+            icon="delete-outline"
+            tone="danger"
+            titleTone="danger"
+            title={t('templates.runs.delete')}
+            right={null}
+            disabled={!summaryQuery.data}
+            requiresNetwork
+            onPress={openDeleteDialog}
+          />
+        )}
+      </RowGroup>
+      <SectionHeader title={t('templates.apply.crewsTitle')} />
+      <RowGroup>
+        {run.crews.map((crew) => (
+          <CrewRow
+            key={crew.teamIndex}
+            offset={run.template.teamOffsets[crew.teamIndex]}
+            crew={crew}
+          />
+        ))}
+      </RowGroup>
+      {isDialogOpen && (
+        <DeleteRunDialog
+          runId={runId}
+          summaryQuery={summaryQuery}
+          onDeleted={() => navigation.goBack()}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { groupBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CreateFab,
+  EmptyState,
+  GroupedList,
+  ListRow,
+  QueryState,
+  Screen,
+  useDepartmentOptions,
+} from '../../../components';
+import { useSession } from '../../../hooks';
+import { useTeams } from '../../../hooks/templates/useTemplates';
+import { joinDetails } from '../../../utils';
+import { NoDepartmentState } from '../NoDepartmentState';
+import { TeamSheet } from './TeamSheet';
+
+function TeamList({ teams, onSelect }) {
+  const { t } = useTranslation();
+  const departmentOptions = useDepartmentOptions(useSession().editableDepartments);
+  const teamsByDepartmentId = groupBy(teams, ({ departmentId }) => departmentId);
+  const sections = departmentOptions.map(({ value, label, description }) => ({
+    key: value,
+    title: joinDetails(label, description),
+    data: teamsByDepartmentId[value] ?? [],
+  }));
+  return (
+    <GroupedList
+      sections={sections}
+      hasFab
+      renderItem={({ item: team }) => (
+        <ListRow
+          icon="account-group-outline"
+          title={team.name}
+          subtitle={
+            team.memberIds.length > 0
+              ? t('units.people', { count: team.memberIds.length })
+              : t('teams.nobody')
+          }
+          requiresNetwork
+          onPress={() => onSelect(team)}
+        />
+      )}
+    />
+  );
+}
+
+export function TeamsScreen() {
+  const { t } = useTranslation();
+  const { editableDepartments } = useSession();
+  const teamsQuery = useTeams(editableDepartments.map(({ id }) => id));
+  const [editedTeam, setEditedTeam] = useState(null);
+  const createTeam = () => setEditedTeam({ departmentId: editableDepartments[0].id });
+  const emptyState =
+    editableDepartments.length === 0 ? (
+      <NoDepartmentState />
+    ) : (
+      <EmptyState
+        icon="account-group-outline"
+        title={t('teams.emptyTitle')}
+        message={t('teams.emptyMessage')}
+      >
+        <Button icon="plus" label={t('teams.create')} requiresNetwork onPress={createTeam} />
+      </EmptyState>
+    );
+  return (
+    <Screen
+      title={t('teams.title')}
+      isScrollable={false}
+      isRefreshing={teamsQuery.isRefreshing}
+      fab={
+        teamsQuery.data?.length > 0 && <CreateFab label={t('teams.create')} onPress={createTeam} />
+      }
+    >
+      <QueryState query={teamsQuery} empty={emptyState}>
+        {(teams) => <TeamList teams={teams} onSelect={setEditedTeam} />}
+      </QueryState>
+      {editedTeam && (
+        <TeamSheet
+          team={editedTeam}
+          departments={editableDepartments}
+          onDismiss={() => setEditedTeam(null)}
+        />
+      )}
+    </Screen>
+  );
+}
