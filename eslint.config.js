@@ -85,7 +85,15 @@ module.exports = defineConfig([
     rules: restrictImports(['node:*', 'firebase'], 'Screens get their data from hooks.'),
   },
   {
-    files: ['functions/**', 'dev/**', 'scripts/**', 'plugins/**', '*.config.js', ...TEST_FILES],
+    files: [
+      'functions/**',
+      'dev/**',
+      'scripts/**',
+      'plugins/**',
+      '.ci/**',
+      '*.config.js',
+      ...TEST_FILES,
+    ],
     languageOptions: { globals: globals.node },
   },
   {

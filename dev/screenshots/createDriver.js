@@ -1,0 +1,124 @@
+import { TEST_ENVIRONMENT } from '../backend/environments.js';
+import { loadRules } from '../backend/temporaryProjects.js';
+import { scaleText, waitForStableDom } from './pageScripts.js';
+
+const BUSY_SELECTOR =
+  ':is([role=progressbar]:not([aria-valuenow]), [aria-busy=true]):not([aria-hidden=true] *)';
+const ACCESSIBLE_SELECTOR = ':visible:not([aria-hidden=true] *)';
+const CALLABLE_PATH = '/us-central1/';
+
+function createRulesDenying(collectionName) {
+  return `rules_version = '2';
+service cloud.firestore {
+  match /databases/{database}/documents/orgs/{orgId} {
+    allow read;
+    match /{collectionName}/{id} { allow read, write: if collectionName != '${collectionName}'; }
+  }
+}`;
+}
+
+/**
+ * Returns the `app` argument of a scenario.
+ * @param {import('playwright-core').Page} page
+ * @param {{ projectId: string, getImagePath: Function, textScale: number }} options
+ */
+export function createDriver(page, { projectId, getImagePath, textScale }) {
+  const pendingCalls = [];
+  let isLoadingExpected = false;
+  page.on('request', (request) => {
+    if (request.url().includes(CALLABLE_PATH)) pendingCalls.push(request);
+  });
+
+  const selectAccessible = (locator, index = -1) =>
+    locator.and(page.locator(ACCESSIBLE_SELECTOR)).nth(index);
+  const locateElement = (name, { index } = {}) =>
+    selectAccessible(
+      page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true })),
+      index,
+    );
+  const waitForRender = (quietMs = 200) =>
+    page.evaluate(waitForStableDom, { quietMs, timeoutMs: 2_500 });
+
+  async function waitUntilIdle() {
+    await waitForRender();
+    if (isLoadingExpected) return;
+    const busyElements = page.locator(BUSY_SELECTOR).filter({ visible: true });
+    if (pendingCalls.length === 0 && (await busyElements.count()) === 0) return;
+    await Promise.all(pendingCalls.splice(0).map((request) => request.response()));
+    await busyElements.first().waitFor({ state: 'detached' });
+    await waitUntilIdle();
+  }
+
+  async function stallRequests(urlPart) {
+    await waitUntilIdle();
+    isLoadingExpected = true;
+    await page.route(
+      (url) => url.href.includes(urlPart),
+      () => {},
+    );
+  }
+
+  return {
+    page,
+    locateElement,
+    waitUntilIdle,
+    waitForText: (text) => selectAccessible(page.getByText(text)).waitFor(),
+    async navigate(name, params) {
+      await page.evaluate(
+        (route) => window.rotaline.navigationRef.navigate(route.name, route.params, { pop: true }),
+        { name, params },
+      );
+      await waitForRender();
+    },
+    async goBack() {
+      await page.evaluate(() => window.rotaline.navigationRef.goBack());
+      await waitForRender();
+    },
+    press: (name, options) => locateElement(name, options).click(),
+    typeText: (label, text) =>
+      selectAccessible(
+        page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')),
+      ).fill(text),
+    /** Picks a `yyyy-MM-dd` date or an `HH:mm` time in the field with the label. */
+    async pickValue(label, value) {
+      await selectAccessible(page.getByLabel(label, { exact: true })).click();
+      await page.getByTestId('date-time-picker').fill(value);
+      await locateElement('Done').click();
+    },
+    async scrollBy(deltaY) {
+      await waitUntilIdle();
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width / 2, height * 0.6);
+      await page.mouse.wheel(0, deltaY);
+      await waitForRender();
+    },
+    async goOffline() {
+      await stallRequests(`:${TEST_ENVIRONMENT.ports.firestore}/`);
+      await page.evaluate(() => window.rotaline.services.network.setConnected(false));
+    },
+    /** Leaves later Firestore queries unanswered, for a loading state. */
+    stallQueries: () => stallRequests(`:${TEST_ENVIRONMENT.ports.firestore}/`),
+    /** Leaves the callable unanswered, for a loading or saving state. */
+    stallCallable: (name) => stallRequests(CALLABLE_PATH + name),
+    failQueries: (collectionName) => loadRules(projectId, createRulesDenying(collectionName)),
+    failCallable: (name, details = { code: 'unexpected' }) =>
+      page.route(`**${CALLABLE_PATH}${name}`, (route) =>
+        route.fulfill({
+          status: 400,
+          json: { error: { status: 'FAILED_PRECONDITION', message: name, details } },
+        }),
+      ),
+    /** Saves the screen in light and in dark. */
+    async capture(name, { isPointerKept = false } = {}) {
+      if (!isPointerKept) await page.mouse.move(0, 0);
+      await waitUntilIdle();
+      for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        if (textScale !== 1) await page.evaluate(scaleText, textScale);
+        await waitForRender(120);
+        await page.screenshot({ path: getImagePath(`${name}-${colorScheme}`) });
+      }
+      await page.emulateMedia({ colorScheme: 'light' });
+    },
+  };
+}

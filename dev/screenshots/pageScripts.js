@@ -1,0 +1,39 @@
+// These functions run in the browser.
+
+/** Resolves once the DOM has not changed for `quietMs`, or after `timeoutMs`. */
+export function waitForStableDom({ quietMs, timeoutMs }) {
+  return new Promise((resolve) => {
+    let quietTimer = setTimeout(stopObserving, quietMs);
+    const observer = new MutationObserver(() => {
+      clearTimeout(quietTimer);
+      quietTimer = setTimeout(stopObserving, quietMs);
+    });
+    function stopObserving() {
+      observer.disconnect();
+      resolve();
+    }
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+    setTimeout(stopObserving, timeoutMs);
+  });
+}
+
+/** Approximates the system's text size setting. Icons keep their size, as they do on a phone. */
+export function scaleText(textScale) {
+  const measurements = [...document.querySelectorAll('[dir=auto], input, textarea')]
+    .filter((element) => !element.dataset.isScaled)
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    });
+  for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
+    if (/material/i.test(fontFamily)) continue;
+    element.dataset.isScaled = 'true';
+    element.style.fontSize = `calc(${fontSize} * ${textScale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${textScale})`;
+  }
+}
