@@ -1,10 +1,15 @@
 import { mapValues } from 'es-toolkit';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 
 import { serveSignInPage } from './auth/signInPage.js';
 import { callables } from './callables.js';
 import { toHttpsError } from './core/httpsErrors.js';
-import { runCallable } from './core/index.js';
+import { BULK_RUNTIME_OPTIONS, runCallable } from './core/index.js';
+import { deliverNotification } from './notifications/deliverNotification.js';
+import { sendDueReminders } from './notifications/sendDueReminders.js';
+import { finishOrganisationDeletions } from './settings/deleteOrganisation.js';
 
 // Google's front end appends the peer address to X-Forwarded-For; the client controls the rest.
 function getIpAddress(rawRequest) {
@@ -37,5 +42,16 @@ export function createFunctions(getDependencies) {
       createCallableFunction(name, callable, getDependencies),
     ),
     signInPage: onRequest(serveSignInPage),
+    deliverNotification: onDocumentCreated(
+      'orgs/{orgId}/notifications/{notificationId}',
+      ({ params }) => deliverNotification(getDependencies(), params),
+    ),
+    sendDueReminders: onSchedule({ schedule: '* * * * *', memory: '1GiB' }, () =>
+      sendDueReminders(getDependencies()),
+    ),
+    finishOrganisationDeletions: onSchedule(
+      { schedule: 'every 15 minutes', ...BULK_RUNTIME_OPTIONS },
+      () => finishOrganisationDeletions(getDependencies()),
+    ),
   };
 }
