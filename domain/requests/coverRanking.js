@@ -1,4 +1,4 @@
-import { pick, sortBy } from 'es-toolkit';
+import { compact, pick, sortBy } from 'es-toolkit';
 
 import { indexTimeEntries, sumTimeEntries } from '../reports/timeEntries.js';
 import { findViolations } from '../rules/index.js';
@@ -12,7 +12,7 @@ const RECENT_DAY_COUNT = 28;
  * @typedef {object} CoverCandidate
  * @property {string} id The member's.
  * @property {string} name
- * @property {?string} namesakeLabel
+ * @property {string} distinctName `name`, with a suffix when another member shares it.
  * @property {?string} phone
  * @property {string[]} departmentIds
  * @property {boolean} isOwnDepartment
@@ -65,7 +65,7 @@ export function buildCoverCandidates(shift, schedules) {
       return {
         ...pick(member, ['id', 'name', 'phone', 'departmentIds']),
         ...workload,
-        namesakeLabel: namesakeLabels.get(member.id) ?? null,
+        distinctName: compact([member.name, namesakeLabels.get(member.id)]).join(' '),
         isOwnDepartment,
         isAvailable: !violations.some(({ ruleName }) => ruleName === 'availability'),
         canOffer: isOwnDepartment && errors.length === 0 && member.status === 'active',

@@ -1,3 +1,4 @@
+export * from './absenceCandidates.js';
 export * from './coverRanking.js';
 export * from './leave.js';
 export * from './request.js';

@@ -1,6 +1,7 @@
 import { doIntervalsOverlap } from '../time/index.js';
 
 export const REQUEST_TYPES = ['holiday', 'absence', 'cover', 'overtime', 'offer'];
+export const DECIDED_STATUSES = ['approved', 'declined', 'cancelled'];
 export const LEAVE_TYPES = ['holiday', 'absence'];
 export const ABSENCE_KINDS = ['sickness', 'other'];
 

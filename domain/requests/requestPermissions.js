@@ -44,3 +44,13 @@ export function canCancelRequest(member, request, now) {
     return true;
   return isRequester && isLeaveRequest(request) && request.from > now;
 }
+
+/** Returns whether `member` can put the requester of cancelled `leave` back on a shift that it displaced. */
+export function canRestoreShift(member, leave, shift) {
+  return (
+    leave.status === 'cancelled' &&
+    shift.status !== 'cancelled' &&
+    !shift.memberIds.includes(leave.memberId) &&
+    canEditDepartment(member, shift.departmentId)
+  );
+}

@@ -1,4 +1,5 @@
-import { buildAssignmentChange, canEditDepartment, compareShiftsByStart } from '@rotaline/domain';
+import { buildAssignmentChange, canRestoreShift } from '@rotaline/domain';
+import { intersection } from 'es-toolkit';
 
 import { runTransaction } from '../core/index.js';
 import {
@@ -9,29 +10,21 @@ import {
 } from '../roster/index.js';
 import { getReviewableRequest } from './requestGuards.js';
 
-/** Returns the shifts that cancelled leave displaced and that the caller can put the member back on. */
-async function listRestorableShifts({ store, caller }, request) {
-  if (request.status !== 'cancelled') return [];
-  const shifts = await store.getDocuments('shifts', request.displacedShiftIds);
-  return shifts
-    .filter((shift) => shift.status !== 'cancelled' && !shift.memberIds.includes(request.memberId))
-    .filter((shift) => canEditDepartment(caller, shift.departmentId))
-    .sort(compareShiftsByStart);
-}
-
 /**
- * Puts a member back on those of `shiftIds` that their cancelled leave displaced, after the constraint check.
+ * Puts a member back on those of `shiftIds` that their cancelled leave displaced, after the
+ * constraint check.
  * @returns {Promise<{ restoredCount: number }>}
  */
 export function restoreLeaveShifts(callContext, { requestId, shiftIds, override }) {
   return runTransaction(callContext, async (context) => {
+    const { store, caller } = context;
     const request = await getReviewableRequest(context, requestId);
     const [member, shifts] = await Promise.all([
-      context.store.getDocument('members', request.memberId),
-      listRestorableShifts(context, request),
+      store.getDocument('members', request.memberId),
+      store.getDocuments('shifts', intersection(request.displacedShiftIds, shiftIds)),
     ]);
     const additions = shifts
-      .filter(({ id }) => shiftIds.includes(id))
+      .filter((shift) => canRestoreShift(caller, request, shift))
       .map((shift) => buildAssignmentChange(shift, member));
 
     const { changes } = await checkAssignments(context, additions, override);

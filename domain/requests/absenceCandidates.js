@@ -1,0 +1,68 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+
+import { getLocalDateTime, HOUR_MS } from '../time/index.js';
+
+// Someone reported absent this soon after their shift's start most likely never arrived.
+const NO_SHOW_WINDOW_MS = 2 * HOUR_MS;
+
+/**
+ * Lists the people whose absence a supervisor might record. Those on today's shifts, borrowed people
+ * included, come first: those whose shift starts closest to `now` lead, and ended shifts follow.
+ * @param {{ members: object[], shifts: object[], today: string, now: number }} input
+ * @returns {{ id: string, name: string, shift?: object }[]}
+ */
+export function listAbsenceCandidates({ members, shifts, today, now }) {
+  const todayShifts = shifts.filter(
+    ({ status, startDate, end }) => status === 'published' && (startDate === today || end > now),
+  );
+  const rankedShifts = sortBy(todayShifts, [
+    ({ end }) => end <= now,
+    ({ start }) => Math.abs(start - now),
+  ]);
+  const membersById = new Map(members.map((member) => [member.id, member]));
+
+  const rosteredPeople = rankedShifts.flatMap((shift) =>
+    sortBy(
+      shift.memberIds.map((id) => ({
+        id,
+        name: shift.memberNames[id],
+        ...membersById.get(id),
+        shift,
+      })),
+      ['name'],
+    ),
+  );
+  return uniqBy([...rosteredPeople, ...members], ({ id }) => id);
+}
+
+/**
+ * Returns the periods to offer for an absence reported at `now`, as leave form values.
+ * @param {{ shift: ?object, now: number, timeZone: string }} input `shift` is the person's today.
+ * @returns {{ wholeDay: object, wentHome: ?object, initial: object }} `wentHome` needs a running shift.
+ */
+export function suggestAbsencePeriods({ shift, now, timeZone }) {
+  const { date, time } = getLocalDateTime(now, timeZone);
+  const shiftDate = shift?.startDate ?? date;
+  const wholeDay = {
+    isAllDay: true,
+    fromDate: shiftDate,
+    toDate: shiftDate,
+    fromTime: null,
+    toTime: null,
+  };
+  if (!shift || now <= shift.start || now >= shift.end)
+    return { wholeDay, wentHome: null, initial: wholeDay };
+
+  const wentHome = {
+    isAllDay: false,
+    fromDate: date,
+    toDate: date,
+    fromTime: time,
+    toTime: shift.endTime,
+  };
+  return {
+    wholeDay,
+    wentHome,
+    initial: now - shift.start < NO_SHOW_WINDOW_MS ? wholeDay : wentHome,
+  };
+}
