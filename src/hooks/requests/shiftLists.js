@@ -10,14 +10,15 @@ import { useNow } from '../useNow';
 import { useShiftsWithDepartments } from '../useShiftsWithDepartments';
 import { useToday } from '../useToday';
 
-/** Returns `classifyLeaveShifts` of the member's published shifts for a request's period. */
+/** Returns `classifyLeaveShifts` of the member's published shifts for `period`, unless it is null. */
 export function useLeaveShifts(memberId, period) {
   const now = useNow();
-  const selection = { memberId, ...getLeaveShiftRange(period) };
+  const selection = period && { memberId, ...getLeaveShiftRange(period) };
   const state = useShiftsWithDepartments(
     useLiveQuery({
       queryKey: ['leaveShifts', selection],
       createQueries: (scope) => [createMemberShiftsQuery(scope, selection)],
+      enabled: period !== null,
     }),
   );
   return { ...state, data: state.data && classifyLeaveShifts(period, state.data, now) };

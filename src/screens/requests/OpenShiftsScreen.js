@@ -1,3 +1,45 @@
-export function OpenShiftsScreen() {
-  return null;
+import { MAX_CHECKED_SHIFT_COUNT } from '@rotaline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button, CardSkeleton, EmptyState, QueryState, Screen, Text } from '../../components';
+import { useSession } from '../../hooks';
+import { useOpenShifts } from '../../hooks/requests';
+import { SupervisorOpenShiftList, WorkerOpenShiftList } from './components/openShiftLists';
+
+export function OpenShiftsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { isSupervisor } = useSession();
+  const shiftsQuery = useOpenShifts({ limitCount: MAX_CHECKED_SHIFT_COUNT });
+  const OpenShiftList = isSupervisor ? SupervisorOpenShiftList : WorkerOpenShiftList;
+
+  const empty = (
+    <EmptyState
+      icon="hand-back-right-outline"
+      title={t('openShifts.emptyTitle')}
+      message={t(isSupervisor ? 'openShifts.supervisorEmptyMessage' : 'openShifts.emptyMessage')}
+    >
+      <Button
+        variant="outlined"
+        label={t('openShifts.openRoster')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Roster' })}
+      />
+    </EmptyState>
+  );
+  const footer = shiftsQuery.hasMore ? (
+    <Text isMuted isCentred>
+      {t('openShifts.limited')}
+    </Text>
+  ) : null;
+
+  return (
+    <Screen
+      title={t('openShifts.title')}
+      isScrollable={false}
+      isRefreshing={shiftsQuery.isRefreshing}
+    >
+      <QueryState query={shiftsQuery} skeleton={<CardSkeleton />} empty={empty}>
+        {(shifts) => <OpenShiftList shifts={shifts} ListFooterComponent={footer} />}
+      </QueryState>
+    </Screen>
+  );
 }

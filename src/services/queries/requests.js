@@ -1,10 +1,9 @@
-import { addDays, LEAVE_TYPES, REQUEST_TYPES } from '@rotaline/domain';
+import { addDays, DECIDED_STATUSES, LEAVE_TYPES, REQUEST_TYPES } from '@rotaline/domain';
 import { chunk } from 'es-toolkit';
 import { documentId, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { createChunkedQueries } from '../documents';
 
-const DECIDED_STATUSES = ['approved', 'declined', 'cancelled'];
 // Firestore allows 30 disjunctions in a query: 2 departments × 5 types × 3 statuses.
 const HISTORY_DEPARTMENT_CHUNK_SIZE = 2;
 const SWAP_SHIFT_LIMIT = 40;

@@ -1,0 +1,90 @@
+import { isUnderstaffed } from '@rotaline/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, IconButton, QueryState, Screen, SearchField } from '../../components';
+import { useNow } from '../../hooks';
+import { useCoverCandidates, useRequest } from '../../hooks/requests';
+import { AnnounceButton } from './cover/AnnounceButton';
+import { CandidateList } from './cover/CandidateList';
+import { CoverShiftCard } from './cover/CoverShiftCard';
+import { ShiftCoveredState } from './cover/ShiftCoveredState';
+import { useCoverAssignment } from './cover/useCoverAssignment';
+
+/** With `requestId`, the chosen person replaces that cover request's requester, and `note` goes with the approval. */
+export function FindCoverScreen({ route }) {
+  const { shiftId, nextShiftIds = [], requestId, note } = route.params;
+  const { t } = useTranslation();
+  const now = useNow();
+  const { shift, candidates, displacingLeave, queries } = useCoverCandidates(shiftId);
+  const requestQuery = useRequest(requestId);
+  const assignment = useCoverAssignment({ shift, coverRequest: requestQuery.data, note });
+  const [searchText, setSearchText] = useState(null);
+
+  if (shift === null || shift?.status === 'cancelled') {
+    return (
+      <Screen title={t('findCover.title')}>
+        <EmptyState
+          icon="calendar-remove"
+          tone="neutral"
+          title={t('findCover.missingTitle')}
+          message={t('findCover.missingMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  const shiftCard = shift && (
+    <CoverShiftCard
+      shift={shift}
+      displacingLeave={displacingLeave}
+      coverRequest={requestQuery.data}
+    />
+  );
+  if (shift && !isUnderstaffed(shift) && !requestId) {
+    return (
+      <Screen title={t('findCover.title')}>
+        {shiftCard}
+        <ShiftCoveredState shift={shift} nextShiftIds={nextShiftIds} />
+      </Screen>
+    );
+  }
+
+  const isSearching = searchText !== null;
+  const recipientCount = candidates.filter(({ canOffer }) => canOffer).length;
+  const canAnnounce =
+    recipientCount > 0 && !requestId && shift.status === 'published' && shift.end > now;
+
+  return (
+    <Screen
+      title={t('findCover.title')}
+      isScrollable={false}
+      headerRight={
+        <IconButton
+          icon={isSearching ? 'close' : 'magnify'}
+          label={t(isSearching ? 'findCover.closeSearch' : 'common.search')}
+          onPress={() => setSearchText(isSearching ? null : '')}
+        />
+      }
+      toolbar={
+        isSearching && (
+          <SearchField autoFocus label={t('findCover.search')} onSearch={setSearchText} />
+        )
+      }
+      footer={
+        canAnnounce &&
+        !isSearching && <AnnounceButton shiftId={shiftId} recipientCount={recipientCount} />
+      }
+    >
+      <QueryState query={requestId ? [...queries, requestQuery] : queries}>
+        <CandidateList
+          candidates={candidates}
+          searchText={searchText ?? ''}
+          assignment={assignment}
+          header={shiftCard}
+        />
+      </QueryState>
+      {assignment.overrideSheet}
+    </Screen>
+  );
+}

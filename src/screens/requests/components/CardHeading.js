@@ -1,0 +1,51 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components';
+import { opacities, spacing } from '../../../constants/theme';
+
+/** The first row of a card. `pill` wraps under a long title, so that the title keeps its width. */
+export function CardHeading({ left, title, subtitle, pill }) {
+  return (
+    <View style={styles.heading}>
+      {left}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="titleMedium" style={styles.title}>
+            {title}
+          </Text>
+          {pill}
+        </View>
+        <Text variant="bodySmall" isMuted>
+          {subtitle}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function PressableCardHeading({ onPress, ...headingProps }) {
+  return (
+    <Pressable
+      accessibilityRole="button"
+      hitSlop={spacing.sm}
+      onPress={onPress}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <CardHeading {...headingProps} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  pressed: { opacity: opacities.pressed },
+});

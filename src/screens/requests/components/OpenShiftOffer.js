@@ -1,0 +1,109 @@
+import { hasErrors } from '@rotaline/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Notice } from '../../../components';
+import { describeViolation } from '../../../components/shifts';
+import { useCallable, useNow, useServices, useSession } from '../../../hooks';
+import { useOwnPendingRequests, useShiftAssessments } from '../../../hooks/requests';
+import { showSnackbar } from '../../../stores/snackbarStore';
+import { joinDetails } from '../../../utils';
+import { describeWorkload, joinSentences } from '../describeEffect';
+import { showErrorSnackbar } from '../showErrorSnackbar';
+import { NoticePlaceholder } from './NoticePlaceholder';
+
+function WithdrawControls({ offer }) {
+  const { t } = useTranslation();
+  const cancellation = useCallable('cancelRequest', {
+    onSuccess: () => showSnackbar(t('openShifts.withdrawn')),
+    onError: showErrorSnackbar,
+  });
+  return (
+    <>
+      <Notice icon="clock-outline" message={t('openShifts.offered')} />
+      <Button
+        requiresNetwork
+        variant="outlined"
+        label={t('openShifts.withdraw')}
+        isBusy={cancellation.isPending}
+        onPress={() => cancellation.mutate({ requestId: offer.id })}
+      />
+    </>
+  );
+}
+
+function BlockedNotice({ violations }) {
+  const { t } = useTranslation();
+  const descriptions = violations
+    .filter(({ severity }) => severity === 'error')
+    .map(describeViolation);
+  const message = descriptions
+    .map(({ title, shortText }) => joinDetails(title, shortText))
+    .join('\n');
+  return (
+    <Notice
+      tone="danger"
+      icon={descriptions[0].icon}
+      title={t('openShifts.blocked')}
+      message={message}
+    />
+  );
+}
+
+/** The verdict on an open shift, with Offer or Withdraw. `assessmentsQuery` is from `useShiftAssessments`. */
+export function OfferControls({ shift, assessmentsQuery }) {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const { data: pendingRequests } = useOwnPendingRequests();
+  const submission = useCallable('submitRequest', {
+    onSuccess: () => showSnackbar(t('openShifts.offerSent')),
+    onError(error) {
+      showErrorSnackbar(error);
+      assessmentsQuery.retry();
+    },
+  });
+  const offer = pendingRequests?.find(
+    ({ type, shiftId }) => type === 'offer' && shiftId === shift.id,
+  );
+  const assessment = assessmentsQuery.data?.[shift.id];
+
+  if (offer) return <WithdrawControls offer={offer} />;
+  if (!assessment) return <NoticePlaceholder query={assessmentsQuery} />;
+  if (hasErrors(assessment.violations)) return <BlockedNotice violations={assessment.violations} />;
+
+  const isAvailable = assessment.violations.length === 0;
+  return (
+    <>
+      <Notice
+        tone={isAvailable ? 'success' : 'warning'}
+        message={joinSentences(
+          t(isAvailable ? 'openShifts.fits' : 'openShifts.outsideAvailability'),
+          describeWorkload(assessment),
+        )}
+      />
+      <Button
+        requiresNetwork
+        icon="hand-back-right"
+        label={t('openShifts.offer')}
+        isBusy={submission.isPending}
+        onPress={() =>
+          submission.mutate({ requestId: createId(), type: 'offer', shiftId: shift.id })
+        }
+      />
+    </>
+  );
+}
+
+/** `OfferControls` on a card of their own. Renders nothing unless `shift` is open to this worker. */
+export function OpenShiftOffer({ shift }) {
+  const { member, isSupervisor } = useSession();
+  const now = useNow();
+  const isOpenToMember =
+    !isSupervisor && shift.isOpen && shift.end > now && !shift.memberIds.includes(member.id);
+  const assessmentsQuery = useShiftAssessments([shift], { enabled: isOpenToMember });
+  if (!isOpenToMember) return null;
+  return (
+    <Card>
+      <OfferControls shift={shift} assessmentsQuery={assessmentsQuery} />
+    </Card>
+  );
+}

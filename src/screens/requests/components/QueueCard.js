@@ -1,0 +1,36 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+
+import { Avatar, Card, Pill, Text } from '../../../components';
+import { useRequestPreview } from '../../../hooks/requests';
+import { describeHandover } from '../describeEffect';
+import { describeRequestKind, formatRequestSummary } from '../describeRequest';
+import { PressableCardHeading } from './CardHeading';
+import { DecisionControls } from './DecisionControls';
+import { RequestEffect } from './RequestEffect';
+import { RequestReason } from './RequestReason';
+
+export function QueueCard({ request, note, onChangeNote }) {
+  const navigation = useNavigation();
+  const previewQuery = useRequestPreview(request.id, { enabled: useIsFocused() });
+
+  return (
+    <Card testID={`request-${request.id}`}>
+      <PressableCardHeading
+        left={<Avatar name={request.memberName} />}
+        title={request.memberName}
+        subtitle={formatRequestSummary(request)}
+        pill={<Pill {...describeRequestKind(request)} />}
+        onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
+      />
+      {request.coverMemberId && <Text>{describeHandover(request)}</Text>}
+      <RequestReason request={request} numberOfLines={3} />
+      <RequestEffect request={request} previewQuery={previewQuery} />
+      <DecisionControls
+        request={request}
+        decisionErrorCode={previewQuery.data?.decisionErrorCode}
+        note={note}
+        onChangeNote={onChangeNote}
+      />
+    </Card>
+  );
+}

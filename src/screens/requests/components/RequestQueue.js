@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  CardList,
+  CardSkeleton,
+  EmptyState,
+  NoMatchesState,
+  QueryState,
+} from '../../../components';
+import { QueueCard } from './QueueCard';
+import { matchesFilters } from './RequestFilters';
+
+export function RequestQueue({ query, filters, notesByRequestId, onChangeNote }) {
+  const { t } = useTranslation();
+
+  function renderCard({ item: request }) {
+    // The key stops a recycled card from showing another request's open sheet or busy button.
+    return (
+      <QueueCard
+        key={request.id}
+        request={request}
+        note={notesByRequestId[request.id]}
+        onChangeNote={(note) => onChangeNote(request.id, note)}
+      />
+    );
+  }
+
+  return (
+    <QueryState
+      query={query}
+      skeleton={<CardSkeleton />}
+      empty={
+        <EmptyState
+          icon="check-all"
+          tone="success"
+          title={t('requests.list.queueEmptyTitle')}
+          message={t('requests.list.queueEmptyMessage')}
+        />
+      }
+    >
+      {(requests) => (
+        <CardList
+          data={requests.filter((request) => matchesFilters(request, filters))}
+          renderItem={renderCard}
+          ListEmptyComponent={<NoMatchesState />}
+        />
+      )}
+    </QueryState>
+  );
+}

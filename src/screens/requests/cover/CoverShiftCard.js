@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, Notice, StaffingPill } from '../../../components';
+import { ShiftHeading } from '../components/ShiftHeading';
+
+/** The shift that needs cover, and why. */
+export function CoverShiftCard({ shift, displacingLeave, coverRequest }) {
+  const { t } = useTranslation();
+  const causes = displacingLeave.map(({ type, memberName }) =>
+    t('findCover.off', { context: type, memberName }),
+  );
+  return (
+    <Card>
+      <ShiftHeading
+        shift={shift}
+        pill={
+          <StaffingPill
+            assignedCount={shift.memberIds.length}
+            requiredCount={shift.requiredCount}
+          />
+        }
+      />
+      {causes.length > 0 && (
+        <Notice tone="neutral" icon="account-off-outline" message={causes.join('\n')} />
+      )}
+      {coverRequest && (
+        <Notice icon="account-switch" message={t('findCover.replacing', coverRequest)} />
+      )}
+    </Card>
+  );
+}

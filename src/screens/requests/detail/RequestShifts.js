@@ -1,0 +1,144 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  canEditDepartment,
+  canReviewRequest,
+  isLeaveRequest,
+  isUnderstaffed,
+} from '@rotaline/domain';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  Button,
+  ListRow,
+  ListSkeleton,
+  QueryState,
+  SectionHeader,
+} from '../../../components';
+import { ShiftRow } from '../../../components/shifts';
+import { useNow, useSession, useShift } from '../../../hooks';
+import { useDisplacedShifts, useLeaveShifts } from '../../../hooks/requests';
+import { ExpandableRowGroup } from '../components/ExpandableRowGroup';
+import { LeaveShifts } from '../components/LeaveShifts';
+import { RestorableShifts } from './RestorableShifts';
+
+function RowSection({ title, items, renderRow }) {
+  if (items.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ExpandableRowGroup items={items} renderRow={renderRow} />
+    </>
+  );
+}
+
+function LinkedShiftRow({ shift, ...rowProps }) {
+  const navigation = useNavigation();
+  return (
+    <ShiftRow
+      shift={shift}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+      {...rowProps}
+    />
+  );
+}
+
+function renderLinkedShift(shift) {
+  return <LinkedShiftRow key={shift.id} shift={shift} />;
+}
+
+function SingleShift({ title, shiftId }) {
+  const { data: shift } = useShift(shiftId);
+  return <RowSection title={title} items={shift ? [shift] : []} renderRow={renderLinkedShift} />;
+}
+
+function OwnLeaveShifts({ request }) {
+  return <LeaveShifts query={useLeaveShifts(request.memberId, request)} />;
+}
+
+function LeavePreview({ preview }) {
+  const { t } = useTranslation();
+  const renderLeave = (leave) => (
+    <ListRow
+      key={leave.id}
+      left={<Avatar name={leave.memberName} />}
+      title={leave.memberName}
+      subtitle={t('requests.summary', { ...leave, context: leave.type })}
+    />
+  );
+  return (
+    <>
+      <RowSection
+        title={t('requests.detail.shiftsAfter')}
+        items={preview.shifts}
+        renderRow={renderLinkedShift}
+      />
+      <RowSection
+        title={t('requests.detail.alsoOff')}
+        items={preview.concurrentLeave}
+        renderRow={renderLeave}
+      />
+    </>
+  );
+}
+
+function DisplacedShifts({ request }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member } = useSession();
+  const now = useNow();
+  const shiftsQuery = useDisplacedShifts(request);
+
+  function renderShift(shift) {
+    const needsCover =
+      isUnderstaffed(shift) && shift.end > now && canEditDepartment(member, shift.departmentId);
+    return (
+      <LinkedShiftRow key={shift.id} shift={shift}>
+        {needsCover && (
+          <Button
+            isCompact
+            requiresNetwork
+            variant="tonal"
+            label={t('findCover.title')}
+            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
+          />
+        )}
+      </LinkedShiftRow>
+    );
+  }
+
+  return (
+    <QueryState query={shiftsQuery} skeleton={<ListSkeleton rowCount={1} />}>
+      {(shifts) => (
+        <RowSection
+          title={t('requests.detail.vacatedShifts')}
+          items={shifts.filter(({ status }) => status !== 'cancelled')}
+          renderRow={renderShift}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+/** The shifts that a request concerns, as this member may see them. `preview` is a reviewer's. */
+export function RequestShifts({ request, preview }) {
+  const { t } = useTranslation();
+  const { member } = useSession();
+
+  if (!isLeaveRequest(request)) {
+    return (
+      <>
+        <SingleShift title={t('requests.detail.shift')} shiftId={request.shiftId} />
+        <SingleShift title={t('requests.detail.swapShift')} shiftId={request.swapShiftId} />
+      </>
+    );
+  }
+  if (!canReviewRequest(member, request))
+    return request.status === 'pending' ? <OwnLeaveShifts request={request} /> : null;
+  if (request.status === 'pending') return preview ? <LeavePreview preview={preview} /> : null;
+  return request.status === 'cancelled' ? (
+    <RestorableShifts request={request} />
+  ) : (
+    <DisplacedShifts request={request} />
+  );
+}

@@ -1,0 +1,29 @@
+import { Card, IconTile, Text } from '../../../components';
+import { useSession } from '../../../hooks';
+import { joinDetails } from '../../../utils';
+import { CardHeading } from '../components/CardHeading';
+import { RequestReason } from '../components/RequestReason';
+import { RequestStatusPill } from '../components/RequestStatusPill';
+import { describeHandover } from '../describeEffect';
+import { describeRequestKind, formatRequestSummary } from '../describeRequest';
+
+export function RequestSummaryCard({ request, children }) {
+  const { departmentsById } = useSession();
+  const { icon, tone } = describeRequestKind(request);
+  const claimDepartment =
+    request.type === 'overtime' ? departmentsById[request.departmentIds[0]] : null;
+  const isLive = request.status === 'pending' || request.status === 'approved';
+  return (
+    <Card>
+      <CardHeading
+        left={<IconTile icon={icon} tone={tone} />}
+        title={request.memberName}
+        subtitle={joinDetails(formatRequestSummary(request), claimDepartment?.name)}
+        pill={<RequestStatusPill request={request} />}
+      />
+      {isLive && request.coverMemberName ? <Text>{describeHandover(request)}</Text> : null}
+      <RequestReason request={request} />
+      {children}
+    </Card>
+  );
+}

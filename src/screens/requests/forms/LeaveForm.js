@@ -1,0 +1,54 @@
+import { LEAVE_TYPES } from '@rotaline/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, SegmentedField, TextField } from '../../../components';
+import { useSession, useToday } from '../../../hooks';
+import { useLeaveShifts } from '../../../hooks/requests';
+import { LeaveShifts } from '../components/LeaveShifts';
+import { AbsenceKindField, LeavePeriodFields } from './leaveFields';
+import { RequestFormFrame, useRequestForm } from './RequestFormFrame';
+import { useFormPeriod } from './useFormPeriod';
+
+export function LeaveForm({ type: initialType }) {
+  const { t } = useTranslation();
+  const { member } = useSession();
+  const today = useToday();
+  const initialDate = initialType === 'absence' ? today : '';
+  const form = useRequestForm({
+    type: initialType,
+    absenceKind: 'sickness',
+    fromDate: initialDate,
+    toDate: initialDate,
+    isAllDay: true,
+    fromTime: null,
+    toTime: null,
+  });
+  const { control } = form;
+  const isAbsence = useWatch({ control, name: 'type' }) === 'absence';
+  const period = useFormPeriod(control);
+  const shiftsQuery = useLeaveShifts(member.id, period);
+
+  return (
+    <RequestFormFrame title={t('requests.form.leaveTitle')} form={form}>
+      <SegmentedField
+        control={control}
+        name="type"
+        label={t('requests.list.type')}
+        options={LEAVE_TYPES.map((type) => ({ value: type, label: t(`requests.kinds.${type}`) }))}
+      />
+      <Card>
+        {isAbsence && <AbsenceKindField control={control} />}
+        <LeavePeriodFields control={control} minDate={isAbsence ? undefined : today} />
+        <TextField
+          control={control}
+          name="reason"
+          label={t('requests.form.note')}
+          multiline
+          helperText={t('requests.form.privateNote')}
+        />
+      </Card>
+      {period && <LeaveShifts query={shiftsQuery} />}
+    </RequestFormFrame>
+  );
+}
