@@ -28,7 +28,7 @@ export function getShortName(name) {
   return `${firstName} ${getInitial(lastName)}`.trim();
 }
 
-/** Returns full names by id. A namesake's name has a suffix, as in "Tom Reid #1042". */
+/** Returns full names by id. A namesake's name has a suffix, as in "Tom Reid (1042)". */
 export function getDistinctNames(people) {
   const labels = getNamesakeLabels(people);
   return Object.fromEntries(

@@ -25,13 +25,13 @@ export function RowGroup({ style, children, ...viewProps }) {
 }
 
 /** One row's part of a `RowGroup`, for a virtualised list. */
-export function RowGroupItem({ isFirst, isLast, children }) {
+export function RowGroupItem({ isFirst, isLast, hasSeparator = true, children }) {
   const { colors, shadows } = useTheme();
   const surfaceStyle = { backgroundColor: colors.surface, boxShadow: shadows.card };
   return (
     <View style={[styles.shadowClip, isFirst && styles.firstClip, isLast && styles.lastClip]}>
       <View style={[styles.item, surfaceStyle, isFirst && styles.first, isLast && styles.last]}>
-        {!isFirst && <RowSeparator />}
+        {hasSeparator && !isFirst && <RowSeparator />}
         {children}
       </View>
     </View>

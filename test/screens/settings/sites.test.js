@@ -1,0 +1,91 @@
+import { findLabel, findText, press, renderApp, typeText } from '../../support/app';
+import { createTestPlant } from '../../support/plant';
+
+let plant;
+
+beforeEach(async () => {
+  plant = await createTestPlant();
+});
+
+function renderSites() {
+  return renderApp({ member: plant.manager, route: 'Sites' });
+}
+
+it('adds a site', async () => {
+  await renderSites();
+
+  await press('Add a site');
+  await typeText('Site name', 'Hull');
+  await press('Add');
+
+  expect(await findLabel('Options for Hull')).toBeOnTheScreen();
+});
+
+it('adds a department to a site', async () => {
+  await renderSites();
+
+  await press('Add a department to Leeds');
+  await typeText('Department name', 'Dispatch');
+  await press('Add');
+
+  expect(await findLabel('Options for Dispatch')).toBeOnTheScreen();
+});
+
+it('renames a department', async () => {
+  await renderSites();
+
+  await press('Options for Packing');
+  await press('Rename');
+  await typeText('Department name', 'Boxing');
+  await press('Save');
+
+  await findText('Renamed to Boxing');
+  expect((await plant.findDocument('departments', plant.packing.id)).name).toBe('Boxing');
+});
+
+it('keeps the typed name when it is a duplicate', async () => {
+  await renderSites();
+
+  await press('Add a department to Leeds');
+  await typeText('Department name', 'packing');
+  await press('Add');
+
+  await findText('There’s already one called Packing. Choose another name.');
+  expect(await findLabel('Department name')).toHaveDisplayValue('packing');
+});
+
+it('archives a department after showing the count of its future shifts', async () => {
+  const shift = await plant.addShift();
+  await renderSites();
+
+  await press('Options for Assembly');
+  await press('Archive');
+  await findText('1 published shift will be cancelled.');
+  await press('Archive');
+
+  await findLabel('Restore Assembly');
+  expect((await plant.findShift(shift)).status).toBe('cancelled');
+});
+
+it('restores an archived site with its departments', async () => {
+  await renderSites();
+  await press('Options for Leeds');
+  await press('Archive');
+  await findText('No upcoming shifts are affected.');
+  await press('Archive');
+  await findText('Leeds archived');
+
+  await press('Restore Leeds');
+
+  expect(await findLabel('Options for Packing')).toBeOnTheScreen();
+});
+
+it('disables adding while offline', async () => {
+  const { services } = await renderSites();
+  await findLabel('Options for Leeds');
+
+  services.network.setConnected(false);
+
+  await findText(/^Offline/);
+  expect(await findLabel('Add a department to Leeds')).toBeDisabled();
+});
