@@ -37,7 +37,7 @@ service cloud.firestore {
         return isMember() && request.auth.token.appRole == 'manager';
       }
 
-      function canEditDepartment(departmentId) {
+      function supervisesDepartment(departmentId) {
         return isSupervisorOrManager() && departmentId in getCaller().departmentIds;
       }
 
@@ -101,6 +101,10 @@ service cloud.firestore {
         allow read: if isSupervisorOrManager();
       }
 
+      match /autoFillRuns/{memberId} {
+        allow get: if isSupervisorOrManager() && memberId == getCallerId();
+      }
+
       match /shifts/{shiftId} {
         function isVisibleToWorker(shift) {
           return shift.status != 'draft'
@@ -112,7 +116,7 @@ service cloud.firestore {
       }
 
       match /assignments/{assignmentId} {
-        allow read: if isManager() || canEditDepartment(resource.data.departmentId);
+        allow read: if isManager() || supervisesDepartment(resource.data.departmentId);
       }
 
       match /requests/{requestId} {
@@ -136,7 +140,7 @@ service cloud.firestore {
       }
 
       match /auditEntries/{auditEntryId} {
-        allow read: if isManager() || canEditDepartment(resource.data.departmentId);
+        allow read: if isManager() || supervisesDepartment(resource.data.departmentId);
       }
 
       match /notifications/{notificationId} {
@@ -151,11 +155,11 @@ service cloud.firestore {
 
       match /deviceTokens/{deviceTokenId} {
         function isValidDeviceToken(data) {
-          let leadMinutes = data.get('reminderLeadMinutes', 0);
+          let leadMinutes = data.get('reminderLeadMinutes', 60);
           return data.keys().hasOnly(['memberId', 'token', 'platform', 'reminderLeadMinutes'])
-            && data.token is string && data.token.size() > 0 && data.token.size() <= 200
-            && data.platform is string && data.platform.size() <= 20
-            && leadMinutes is int && leadMinutes >= 0;
+            && data.token == deviceTokenId
+            && data.platform in ['ios', 'android', 'web']
+            && leadMinutes is int && leadMinutes >= 15 && leadMinutes <= 1440;
         }
 
         allow read: if isOwner(resource);
