@@ -73,7 +73,7 @@ function listAssignments({ positions }) {
  * @param {Map<string, string[]>} [parameters.excludedMemberIdsByShiftId]
  * @param {number} [parameters.timeoutMs]
  * @param {number} [parameters.seed]
- * @returns {{ assignments: ProposedAssignment[], unfilledShifts: UnfilledShift[] }} In time order.
+ * @returns {{ assignments: ProposedAssignment[], unfilledShifts: UnfilledShift[] }}
  */
 export function autoFillShifts({
   shifts,

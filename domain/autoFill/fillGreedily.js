@@ -15,7 +15,7 @@ function fillDemand(search, demand) {
   );
 }
 
-/** Gives each vacant position, in time order, to its cheapest legal candidate. */
+/** Gives each vacant position, in order, to its cheapest legal candidate. */
 export function fillGreedily(search) {
   for (const demand of search.demands) fillDemand(search, demand);
 }

@@ -75,6 +75,6 @@ export function repeatUntilStalled({ tryImprovement, stallLimit, shouldStop }) {
   let stallCount = 0;
   for (let iteration = 0; stallCount < stallLimit; iteration += 1) {
     if (iteration % TIMEOUT_CHECK_INTERVAL === 0 && shouldStop()) return;
-    stallCount = tryImprovement() ? 0 : stallCount + 1;
+    stallCount = tryImprovement(iteration) ? 0 : stallCount + 1;
   }
 }

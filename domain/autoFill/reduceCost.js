@@ -48,8 +48,7 @@ function chooseEjectedPosition(search, position, candidate) {
   return samplePosition(search, candidate, { firstDay: epochDay - 7, lastDay: epochDay + 7 });
 }
 
-function applyRandomMove(search) {
-  const position = sampleElement(search, search.positions);
+function applyRandomMove(search, position) {
   const candidate = sampleElement(search, position.demand.candidates);
   if (candidate === position.candidate) return 0;
   const ejectedPosition = chooseEjectedPosition(search, position, candidate);
@@ -63,10 +62,12 @@ function applyRandomMove(search) {
 
 /** Lowers the cost of `search`, never adding a vacancy, until it stalls or `hasTimedOut()`. */
 export function reduceCost(search, hasTimedOut) {
-  if (search.positions.length === 0) return;
+  const { positions } = search;
+  if (positions.length === 0) return;
   repeatUntilStalled({
-    tryImprovement: () => applyRandomMove(search) > COST_EPSILON,
-    stallLimit: Math.max(STALL_LIMIT_PER_POSITION * search.positions.length, MIN_STALL_LIMIT),
+    tryImprovement: (iteration) =>
+      applyRandomMove(search, positions[iteration % positions.length]) > COST_EPSILON,
+    stallLimit: Math.max(STALL_LIMIT_PER_POSITION * positions.length, MIN_STALL_LIMIT),
     shouldStop: hasTimedOut,
   });
 }

@@ -3,11 +3,19 @@
 // raises its shift's weight, and only lighter positions can be ejected, which steers vacancies from
 // shifts that are hard to fill towards easy ones.
 
-import { findBlockingPosition, repeatUntilStalled, setCandidate, tryExchange } from './moves.js';
+import {
+  findBlockingPosition,
+  repeatUntilStalled,
+  samplePosition,
+  setCandidate,
+  tryExchange,
+} from './moves.js';
 import { sampleElement } from './random.js';
 
 const WEIGHT_TOLERANCE = 10;
 const SWAP_PERCENT = 30;
+const SWAP_DAY_COUNT = 7;
+const ITERATIONS_PER_VACANCY = 50;
 const MAX_STALL_LIMIT = 4_000_000;
 
 // Ejecting two positions adds a vacancy. That escapes a local optimum but slows the descent, so it
@@ -37,23 +45,25 @@ function tryInsertion(search, position, maxEjectionCount) {
   return ejectedPositions;
 }
 
-function moveRandomVacancy(search, vacantPositions, maxEjectionCount) {
-  const index = search.getRandomIndex(vacantPositions.length);
+function moveVacancy(search, vacantPositions, index, maxEjectionCount) {
   const position = vacantPositions[index];
   position.demand.weight += 1;
   const ejectedPositions = tryInsertion(search, position, maxEjectionCount);
   if (!ejectedPositions) return;
-  for (const ejectedPosition of ejectedPositions) vacantPositions.push(ejectedPosition);
-  vacantPositions[index] = vacantPositions[vacantPositions.length - 1];
-  vacantPositions.pop();
+  if (ejectedPositions.length === 1) vacantPositions[index] = ejectedPositions[0];
+  else vacantPositions.splice(index, 1, ...ejectedPositions);
 }
 
-// Keeps the vacancy count, and varies the schedules that no vacancy reaches.
-function swapRandomPositions(search) {
-  const position = sampleElement(search, search.positions);
+// Varies the schedule of one of the vacancy's candidates without changing the vacancy count.
+function swapNearbyPositions(search, { demand, epochDay }) {
+  const recipient = sampleElement(search, demand.candidates);
+  const position = samplePosition(search, recipient, {
+    firstDay: epochDay - SWAP_DAY_COUNT,
+    lastDay: epochDay + SWAP_DAY_COUNT,
+  });
+  if (!position) return;
   const candidate = sampleElement(search, position.demand.candidates);
-  const recipient = position.candidate;
-  if (!recipient || recipient === candidate) return;
+  if (candidate === recipient) return;
   const ejectedPosition = findBlockingPosition(search, position, candidate);
   if (ejectedPosition) tryExchange(search, { position, candidate, ejectedPosition, recipient });
   else setCandidate(position, candidate);
@@ -62,11 +72,15 @@ function swapRandomPositions(search) {
 function runStage(search, { maxEjectionCount, stallLimitPerPosition, hasTimedOut, onImprovement }) {
   const vacantPositions = search.positions.filter((position) => !position.candidate);
   let lowestVacancyCount = vacantPositions.length;
+  let index = 0;
 
-  function tryImprovement() {
+  function tryImprovement(iteration) {
     if (vacantPositions.length === 0) return false;
-    if (search.getRandomIndex(100) < SWAP_PERCENT) swapRandomPositions(search);
-    else moveRandomVacancy(search, vacantPositions, maxEjectionCount);
+    if (iteration % ITERATIONS_PER_VACANCY === 0) index += 1;
+    if (index >= vacantPositions.length) index = 0;
+    if (search.getRandomIndex(100) < SWAP_PERCENT)
+      swapNearbyPositions(search, vacantPositions[index]);
+    else moveVacancy(search, vacantPositions, index, maxEjectionCount);
     if (vacantPositions.length >= lowestVacancyCount) return false;
     lowestVacancyCount = vacantPositions.length;
     onImprovement?.();

@@ -1,8 +1,8 @@
-import { sumBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 
 import { RULES, WORKING_TIME_RULES, findFirstViolation } from '../rules/rules.js';
 import { createSchedule, createScheduleEntry, getWeekMinutes } from '../rules/schedule.js';
-import { compareShiftsByStart, getVacancyCount } from '../shifts/index.js';
+import { getVacancyCount } from '../shifts/index.js';
 import { checkOvertime } from './overtime.js';
 import { createRandomIndexGenerator } from './random.js';
 
@@ -83,7 +83,8 @@ export function createSearch({
   excludedMemberIdsByShiftId,
   seed,
 }) {
-  const entries = [...shifts].sort(compareShiftsByStart).map(createScheduleEntry);
+  // The searches visit positions in this order, which keeps one department in the CPU cache.
+  const entries = sortBy(shifts, ['departmentId', 'start', 'id']).map(createScheduleEntry);
   const epochWeeks = [...new Set(entries.map((entry) => entry.epochWeek))];
   const candidatesByDepartmentId = groupCandidatesByDepartment(
     memberSchedules.map((schedule) => createCandidate(schedule, constraints, epochWeeks)),

@@ -1,1 +1,5 @@
-export const autoFillRoutes = [];
+import { AutoFillScreen } from './AutoFillScreen';
+
+export const autoFillRoutes = [
+  { name: 'AutoFill', component: AutoFillScreen, minimumRole: 'supervisor' },
+];

@@ -1,0 +1,95 @@
+import {
+  assertCanEditDepartment,
+  assertVacanciesWithinLimit,
+  autoFillShifts,
+  canAutoFillShift,
+  getShiftDateRange,
+} from '@rotaline/domain';
+import { pick, uniq } from 'es-toolkit';
+
+import { listApprovedRequests } from '../requests/requestQueries.js';
+import { listDepartmentShifts, loadSchedules } from '../roster/index.js';
+
+const SHIFT_FIELD_NAMES = [
+  'id',
+  'name',
+  'departmentId',
+  'startDate',
+  'startTime',
+  'endTime',
+  'start',
+  'end',
+  'breakMinutes',
+  'requiredCount',
+  'requiredSkills',
+];
+const MEMBER_FIELD_NAMES = ['id', 'name', 'employeeNumber', 'contractHoursWeek'];
+
+async function loadMemberSchedules(context, { departmentIds, fromDate, toDate }, constraints) {
+  const { store } = context;
+  const members = await store.listDocumentsIn(
+    store.getCollection('members'),
+    'departmentIds',
+    'array-contains-any',
+    departmentIds,
+  );
+  const schedules = await loadSchedules(context, { members, fromDate, toDate, constraints });
+  return [...schedules.values()];
+}
+
+// A member whose cover request was approved must not be proposed for that shift again.
+async function loadExcludedMemberIds(context, scope) {
+  const memberIdsByShiftId = new Map();
+  for (const { type, shiftId, memberId } of await listApprovedRequests(context, scope)) {
+    if (type !== 'cover') continue;
+    memberIdsByShiftId.set(shiftId, [...(memberIdsByShiftId.get(shiftId) ?? []), memberId]);
+  }
+  return memberIdsByShiftId;
+}
+
+function summariseShift(shift) {
+  return { ...pick(shift, SHIFT_FIELD_NAMES), assignedCount: shift.memberIds.length };
+}
+
+/**
+ * Runs `autoFillShifts` on the departments' shifts in a date range. It writes nothing.
+ * @returns {Promise<{ assignments: object[], unfilledShifts: object[], shifts: object[],
+ *   members: object[] }>} `shifts` and `members` summarise those that the proposal mentions.
+ */
+export async function proposeAutoFill(context, { allowOvertime, ...selection }) {
+  const { caller, store, now } = context;
+  for (const departmentId of selection.departmentIds) assertCanEditDepartment(caller, departmentId);
+  const [departmentShifts, constraints] = await Promise.all([
+    listDepartmentShifts(context, selection),
+    store.getConstraints(),
+  ]);
+  const shifts = departmentShifts.filter((shift) => canAutoFillShift(shift, now));
+  if (shifts.length === 0) return { assignments: [], unfilledShifts: [], shifts, members: [] };
+  assertVacanciesWithinLimit(shifts);
+
+  const scope = {
+    departmentIds: uniq(shifts.map((shift) => shift.departmentId)),
+    ...getShiftDateRange(shifts),
+  };
+  const [memberSchedules, excludedMemberIdsByShiftId] = await Promise.all([
+    loadMemberSchedules(context, scope, constraints),
+    loadExcludedMemberIds(context, scope),
+  ]);
+  const proposal = autoFillShifts({
+    shifts,
+    memberSchedules,
+    constraints,
+    allowOvertime,
+    excludedMemberIdsByShiftId,
+    clock: performance,
+  });
+
+  const proposedMemberIds = new Set(proposal.assignments.map(({ memberId }) => memberId));
+  return {
+    ...proposal,
+    shifts: shifts.map(summariseShift),
+    members: memberSchedules
+      .filter(({ member }) => proposedMemberIds.has(member.id))
+      .map(({ member }) => pick(member, MEMBER_FIELD_NAMES)),
+  };
+}
