@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Columns, QueryState } from '../../components';
 import { useNow, useOwnShifts } from '../../hooks';
 import { useOwnRequests } from '../../hooks/requests';
+import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { ComingDaysSection } from './components/ComingDaysSection';
 import { HomeFrame } from './components/HomeFrame';
 import { HomeSkeleton } from './components/HomeSkeleton';
@@ -25,8 +26,15 @@ export function WorkerHome() {
       <QueryState query={shiftsQuery} skeleton={<HomeSkeleton />}>
         {(shifts) => (
           <>
-            {nextShift ? <NextShiftCard shift={nextShift} /> : <NoShiftsCard />}
-            {nextShift && <ComingDaysSection shifts={shifts} />}
+            {nextShift ? (
+              <>
+                <NextShiftCard shift={nextShift} />
+                <PermissionPrompt />
+                <ComingDaysSection shifts={shifts} />
+              </>
+            ) : (
+              <NoShiftsCard />
+            )}
             <Columns minColumnWidth={156}>
               <Button
                 requiresNetwork

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, SectionHeader, ShiftIcon } from '../../../components';
 import { useNow, useOwnShifts, useSession, useToday } from '../../../hooks';
 import { formatRelativeDate, formatTimeRange, joinDetails } from '../../../utils';
+import { PermissionPrompt } from '../../notifications/PermissionPrompt';
 
 /** The next shift of a supervisor or manager. Renders nothing when they have none. */
 export function NextShiftSection() {
@@ -30,6 +31,7 @@ export function NextShiftSection() {
           onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
         />
       </RowGroup>
+      <PermissionPrompt />
     </>
   );
 }

@@ -19,9 +19,11 @@ const COUNTDOWN_THRESHOLD_MS = 2 * HOUR_MS;
 function UnderstaffedRow({ shift }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { departmentsById, sitesById, activeSites } = useSession();
+  const { departmentsById, sitesById, editableDepartments } = useSession();
   const now = useNow();
   const department = departmentsById[shift.departmentId];
+  const isNameAmbiguous =
+    editableDepartments.filter(({ name }) => name === department.name).length > 1;
 
   function getTimeLabel() {
     if (shift.end <= now) return t('home.rowEnded', { endTime: shift.endTime });
@@ -42,7 +44,7 @@ function UnderstaffedRow({ shift }) {
       subtitle={joinDetails(
         shift.name,
         getTimeLabel(),
-        activeSites.length > 1 && sitesById[department.siteId].name,
+        isNameAmbiguous && sitesById[department.siteId].name,
         shift.status === 'draft' && t('values.status.draft'),
       )}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
