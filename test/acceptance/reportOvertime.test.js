@@ -1,0 +1,17 @@
+import { within } from '@testing-library/react-native';
+
+import { findLabel, listVisibleTexts, press, renderApp } from '../support/app';
+import { createTestPlant } from '../support/plant';
+import { list45HourWeekFields } from '../support/reportFactories';
+
+it('shows 5.0 overtime hours for a 45 h week with overtime after 40 h', async () => {
+  const plant = await createTestPlant({ constraints: { overtimeAfterHoursWeek: 40 } });
+  await plant.addShifts(list45HourWeekFields(plant.worker));
+  await renderApp({ member: plant.manager });
+
+  await press(/^More/);
+  await press('Reports');
+
+  const overtimeRow = await findLabel('Asha Patel: Rostered 5.0 h, Claimed 0.0 h, Total 5.0 h');
+  expect(listVisibleTexts(within(overtimeRow))).toEqual(['Asha Patel', '5.0', '0.0', '5.0']);
+});
