@@ -3,6 +3,7 @@ import '../../src/services/device/polyfills';
 import Constants from 'expo-constants';
 
 import { App } from '../../App';
+import { registerBackgroundSync } from '../../src/services/device/backgroundSync';
 import { createBackend } from '../../src/services/device/createBackend';
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
 import { connectToEmulators, EMULATOR_API_KEY } from '../backend/connectClient';
@@ -14,6 +15,7 @@ const [host] = Constants.expoConfig.hostUri.split(':');
 const backend = createBackend({ apiKey: EMULATOR_API_KEY, projectId: EMULATOR_PROJECT_ID });
 connectToEmulators(backend, { host, ports: DEVELOPMENT_ENVIRONMENT.ports });
 const services = { ...createDeviceServices(backend), SignInFooter: TestLogins };
+registerBackgroundSync(services);
 
 export function DevelopmentApp() {
   return <App services={services} />;

@@ -28,7 +28,8 @@ function writeEntities(context, { organisation, sites, departments, members, con
   }
 }
 
-async function writeShifts(context, shifts) {
+/** Stores new shifts with their assignments, and returns them as stored. */
+export async function writeShifts(context, shifts) {
   const storedShifts = [];
   for (const shiftChunk of chunkShiftsByWriteCount(shifts)) {
     const changes = shiftChunk.map((after) => ({ before: null, after }));

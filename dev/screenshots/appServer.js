@@ -16,6 +16,7 @@ const PAGE_HTML = `<!doctype html>
   html, body, #root { height: 100%; margin: 0; overflow: hidden }
   #root { display: flex }
   * { outline: none !important }
+  [style*="system-ui"] { font-family: Roboto, system-ui !important }
 </style>
 <div id="root"></div>
 <script src="/bundle.js"></script>

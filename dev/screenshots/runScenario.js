@@ -44,7 +44,7 @@ async function openApp(page, scenario, { demo, appUrl, functionsPort }) {
     permissionStatus: scenario.permissionStatus,
   });
   await page.goto(appUrl);
-  if (member) await page.waitForFunction(() => window.rotaline?.navigationRef.isReady());
+  if (member) await page.getByTestId('tab-Home').waitFor();
 }
 
 /**

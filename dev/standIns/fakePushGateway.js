@@ -1,13 +1,17 @@
-/**
- * Both halves of the PushGateway in memory: the server's `send`, and the app's `register`,
- * `unregister`, `onReceive` and `permissionStatus`.
- */
+/** Returns both halves of the PushGateway in memory: the server's `send`, and the app's methods. */
 export function createFakePushGateway() {
   const sentMessages = [];
+  const waitingMessages = [];
   const handlers = new Set();
   let permissionStatus = 'granted';
   let registeredToken = null;
   let remainingFailureCount = 0;
+
+  function dispatchMessages() {
+    if (handlers.size === 0) return;
+    for (const message of waitingMessages.splice(0))
+      handlers.forEach((handler) => handler(message));
+  }
 
   return {
     async register(memberId) {
@@ -19,18 +23,19 @@ export function createFakePushGateway() {
     },
     onReceive(handler) {
       handlers.add(handler);
+      dispatchMessages();
       return () => handlers.delete(handler);
     },
-    async permissionStatus() {
-      return permissionStatus;
-    },
+    fetchMessages: async () => waitingMessages.splice(0),
+    permissionStatus: async () => permissionStatus,
     async send({ token }, message) {
       if (remainingFailureCount > 0) {
         remainingFailureCount -= 1;
         throw new Error(`Simulated failure of message ${message.id} to token ${token}`);
       }
       sentMessages.push({ token, message });
-      if (token === registeredToken) handlers.forEach((handler) => handler(message));
+      if (token === registeredToken) waitingMessages.push(message);
+      dispatchMessages();
     },
 
     /** Every successful send, as `{ token, message }`. */

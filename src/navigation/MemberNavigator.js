@@ -7,6 +7,7 @@ import { useSyncStatus } from '../hooks/session/useSyncStatus';
 import { SessionContext } from '../hooks/useSession';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { SessionUnavailableScreen } from '../screens/auth/SessionUnavailableScreen';
+import { NotificationSync } from '../screens/notifications/NotificationSync';
 import { linking } from './linking';
 import { StackNavigator } from './StackNavigator';
 import { stackRoutes } from './stackRoutes';
@@ -34,7 +35,9 @@ export function MemberNavigator({ navigationRef }) {
   const routes = MEMBER_ROUTES.filter(({ minimumRole }) => hasRole(session.member, minimumRole));
   return (
     <SessionContext value={session}>
-      <StackNavigator routes={routes} navigationRef={navigationRef} linking={linking} />
+      <StackNavigator routes={routes} navigationRef={navigationRef} linking={linking}>
+        <NotificationSync />
+      </StackNavigator>
     </SessionContext>
   );
 }

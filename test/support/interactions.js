@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { waitForScreen } from './screenQueries';
@@ -31,7 +31,10 @@ export async function press(name, { index = -1, scope = screen } = {}) {
     const match = controls.at(index);
     return match && isEnabled(match) && match;
   });
-  await fireEventAsync.press(control, { nativeEvent: {}, persist() {}, preventDefault() {} });
+  // fireEventAsync would wait for the handler, which may itself be waiting for a confirmation.
+  await act(async () => {
+    fireEvent.press(control, { nativeEvent: {}, persist() {}, preventDefault() {} });
+  });
 }
 
 /** Replaces the text of the input with the accessibility label. */

@@ -22,8 +22,8 @@ function describeScreen() {
 export async function waitForScreen(description, getValue) {
   try {
     return await waitUntil(getValue, WAIT_TIMEOUT_MS);
-  } catch (cause) {
-    throw new Error(`Waiting for ${description} failed.\n${describeScreen()}`, { cause });
+  } catch (error) {
+    throw new Error(`Waiting for ${description}: ${error.message}\n${describeScreen()}`);
   }
 }
 

@@ -11,5 +11,7 @@ export async function waitUntil(getValue, timeoutMs = WAIT_TIMEOUT_MS) {
     if (value) return value;
     await delay(POLL_INTERVAL_MS);
   }
-  throw new Error(`No truthy result within ${timeoutMs} ms from: ${getValue}`);
+  throw new Error(
+    `No truthy result within ${timeoutMs} ms from: ${String(getValue).slice(0, 120)}`,
+  );
 }

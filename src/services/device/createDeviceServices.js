@@ -3,15 +3,17 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 
+import { createPushGateway } from '../notifications/createPushGateway';
 import { createCalendar } from './calendar';
 import { createDocumentPicker } from './documentPicker';
 import { createFiles } from './files';
 import { createLinks } from './links';
 import { createNetwork } from './network';
+import { createNotifier } from './notifier';
 
 /** Returns the `services` of App: `backend` and the real adapter of every device capability. */
 export function createDeviceServices(backend) {
-  return {
+  const services = {
     backend,
     clock: { now: () => Date.now() },
     storage: AsyncStorage,
@@ -23,5 +25,7 @@ export function createDeviceServices(backend) {
     documentPicker: createDocumentPicker(),
     files: createFiles(),
     calendar: createCalendar(),
+    notifier: createNotifier(),
   };
+  return { ...services, pushGateway: createPushGateway(services) };
 }

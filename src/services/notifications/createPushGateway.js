@@ -2,6 +2,7 @@ import { selectCurrentMessages } from '@rotaline/domain';
 import {
   deleteDoc,
   doc,
+  getDoc,
   getDocsFromServer,
   onSnapshot,
   query,
@@ -39,8 +40,9 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
   }
 
   return {
-    /** Stores and returns this device's token for the member. Offline, it waits for a connection. */
-    async register(memberId, deviceFields = {}) {
+    /** Stores and returns this device's token for the member. */
+    async register(memberId) {
+      await backend.auth.authStateReady();
       const { orgId } = await getIdentity(backend.auth.currentUser, storage);
       const { getCollection } = createQueryScope(backend.firestore, { orgId });
       const token = `${memberId}_${await getInstallationId()}`;
@@ -51,7 +53,9 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
         where('token', '==', token),
       );
       registration = { tokenReference, messagesQuery };
-      await setDoc(tokenReference, { ...deviceFields, memberId, token, platform: Platform.OS });
+      const memberSnapshot = await getDoc(doc(getCollection('members'), memberId));
+      const reminderLeadMinutes = memberSnapshot.get('reminderLeadMinutes');
+      await setDoc(tokenReference, { memberId, token, platform: Platform.OS, reminderLeadMinutes });
       return token;
     },
 

@@ -1,0 +1,81 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+
+import {
+  clearReminders,
+  displayPushMessage,
+  reconcileReminders,
+} from '../../services/notifications/localReminders';
+import { useIsOffline } from '../useIsOffline';
+import { useOwnShifts } from '../useOwnShifts';
+import { useServices } from '../useServices';
+import { useSession } from '../useSession';
+import { useSignOutTask } from '../useSignOutTask';
+import { useNotificationPermission } from './useNotificationPermission';
+import { useOpenTarget } from './useOpenTarget';
+
+/** Returns whether the server has this device's token. */
+function useDeviceRegistration(isPermitted) {
+  const { pushGateway } = useServices();
+  const memberId = useSession().member.id;
+  const isOffline = useIsOffline();
+  const [isRegistered, setIsRegistered] = useState(false);
+
+  useEffect(() => {
+    if (!isPermitted || isOffline || isRegistered) return;
+    let isSessionOpen = true;
+    pushGateway.register(memberId).then(
+      () => setIsRegistered(true),
+      (error) => isSessionOpen && console.warn('Registering the device token failed', error),
+    );
+    return () => {
+      isSessionOpen = false;
+    };
+  }, [isPermitted, isOffline, isRegistered, pushGateway, memberId]);
+
+  return isRegistered;
+}
+
+function useLocalReminders(shifts, isPermitted) {
+  const services = useServices();
+  const { reminderLeadMinutes } = useSession().member;
+
+  useEffect(() => {
+    if (!isPermitted || !shifts) return;
+    reconcileReminders(services, { shifts, reminderLeadMinutes }).catch((error) =>
+      console.warn('Scheduling the reminders failed', error),
+    );
+  }, [isPermitted, services, shifts, reminderLeadMinutes]);
+}
+
+function usePushMessages(shifts, isEnabled) {
+  const services = useServices();
+  const handleMessage = useEffectEvent((message) =>
+    displayPushMessage(services, message, shifts).catch((error) =>
+      console.warn(`Displaying message ${message.id} failed`, error),
+    ),
+  );
+
+  useEffect(() => {
+    if (isEnabled) return services.pushGateway.onReceive((message) => handleMessage(message));
+  }, [isEnabled, services]);
+}
+
+/** Keeps the phone's notifications in step with the signed-in member's shifts and messages. */
+export function useNotificationSync() {
+  const services = useServices();
+  const isPermitted = useNotificationPermission().permissionStatus === 'granted';
+  const { data: shifts, isRefreshing } = useOwnShifts();
+  const isRegistered = useDeviceRegistration(isPermitted);
+  const openTarget = useOpenTarget();
+
+  useLocalReminders(shifts, isPermitted);
+  // A waiting reminder is checked against the shifts, so those must come from the server first.
+  usePushMessages(shifts, isRegistered && Boolean(shifts) && !isRefreshing);
+  useEffect(() => services.notifier.onOpen(openTarget), [services, openTarget]);
+  useSignOutTask(
+    useCallback(
+      () => Promise.all([clearReminders(services), services.pushGateway.unregister()]),
+      [services],
+    ),
+  );
+}
