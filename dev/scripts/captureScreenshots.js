@@ -91,7 +91,9 @@ await runScript(async () => {
     if (errorMessages.length > 0) failureCount += 1;
   }
 
-  await Promise.all([browserContext.browser().close(), ...projectIds.map(deleteProjectData)]);
+  await browserContext.browser().close();
+  // The emulator answers with an error when it cannot notify the listener of a closed page.
+  await Promise.allSettled(projectIds.map(deleteProjectData));
   console.log(
     `${scenarios.length - failureCount} of ${scenarios.length} scenarios saved to ${outputDirectory}/`,
   );
