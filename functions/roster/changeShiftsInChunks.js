@@ -1,4 +1,5 @@
-import { buildShiftNotifications, compareShiftsByStart } from '@rotaline/domain';
+import { buildShiftNotifications } from '@rotaline/domain';
+import { sortBy } from 'es-toolkit';
 
 import { createNotification, runTransaction } from '../core/index.js';
 import { recordBulkShiftChange } from './shiftAudit.js';
@@ -23,6 +24,10 @@ export function chunkShiftsByWriteCount(shifts) {
   return chunks;
 }
 
+function getLargerVersion({ before, after }) {
+  return after && after.memberIds.length > before.memberIds.length ? after : before;
+}
+
 function buildChanges(shifts, changeShift) {
   return shifts
     .map((before) => ({ before, after: changeShift(before) }))
@@ -38,15 +43,18 @@ function buildChanges(shifts, changeShift) {
  * @param {object[]} operation.shifts The candidates. Each is read again in its transaction.
  * @param {(shift: object) => ?object} operation.changeShift Returns the new shift, null to delete a
  *   draft, or its argument to skip it.
+ * @param {(context: object, changes: object[]) => Promise<object[]>} [operation.reviseChanges] Runs in
+ *   each chunk's transaction, and returns the changes to write.
  * @param {object} operation.auditEntry See `recordBulkShiftChange`.
  * @param {string[]} [operation.excludedMemberIds] Members who are not notified.
  * @returns {Promise<number>} The number of shifts changed.
  */
 export async function changeShiftsInChunks(
   context,
-  { shifts, changeShift, auditEntry, excludedMemberIds = [] },
+  { shifts, changeShift, reviseChanges, auditEntry, excludedMemberIds = [] },
 ) {
-  const plannedChanges = buildChanges([...shifts].sort(compareShiftsByStart), changeShift);
+  // In department order a chunk involves few members, which keeps its reads small.
+  const plannedChanges = buildChanges(sortBy(shifts, ['departmentId', 'start', 'id']), changeShift);
   const summariesByMemberId = new Map(
     buildShiftNotifications(plannedChanges, context.now).map((summary) => [
       summary.memberId,
@@ -56,10 +64,11 @@ export async function changeShiftsInChunks(
   const notifiedMemberIds = new Set(excludedMemberIds);
 
   async function commitChunk(transactionContext, shiftIds) {
-    const changes = buildChanges(
+    const builtChanges = buildChanges(
       await transactionContext.store.getDocuments('shifts', shiftIds),
       changeShift,
     );
+    const changes = (await reviseChanges?.(transactionContext, builtChanges)) ?? builtChanges;
     await Promise.all([
       writeShiftChanges(transactionContext, changes),
       recordBulkShiftChange(transactionContext, changes, auditEntry),
@@ -77,7 +86,7 @@ export async function changeShiftsInChunks(
   }
 
   let changedShiftCount = 0;
-  for (const chunk of chunkShiftsByWriteCount(plannedChanges.map(({ before }) => before))) {
+  for (const chunk of chunkShiftsByWriteCount(plannedChanges.map(getLargerVersion))) {
     const shiftIds = chunk.map((shift) => shift.id);
     const { changes, notifications } = await runTransaction(context, (transactionContext) =>
       commitChunk(transactionContext, shiftIds),
