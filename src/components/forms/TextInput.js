@@ -6,7 +6,13 @@ import { FieldFrame } from './FieldFrame';
 
 function renderDecorativeIcon(icon) {
   return icon ? (
-    <PaperTextInput.Icon icon={icon} size={20} aria-hidden focusable={false} />
+    <PaperTextInput.Icon
+      icon={icon}
+      size={20}
+      accessibilityRole="none"
+      aria-hidden
+      focusable={false}
+    />
   ) : undefined;
 }
 

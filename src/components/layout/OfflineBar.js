@@ -16,12 +16,14 @@ function LastUpdateText({ lastUpdatedAt }) {
   return t('states.offlineSince', { time: formatInstant(lastUpdatedAt, timeZone, today) });
 }
 
-export function OfflineBar() {
+/** `cachedAt` is when the screen's own data was last updated, if that differs from the app's. */
+export function OfflineBar({ cachedAt }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isOffline, lastUpdatedAt } = useOfflineStatus();
+  const status = useOfflineStatus();
+  const lastUpdatedAt = cachedAt ?? status.lastUpdatedAt;
   const hasSession = Boolean(useSession());
-  if (!isOffline) return null;
+  if (!status.isOffline) return null;
 
   return (
     <View aria-live="polite" style={[styles.bar, { backgroundColor: colors.track }]}>

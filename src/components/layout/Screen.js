@@ -29,6 +29,7 @@ export function Screen({
   isScrollable = true,
   isFullWidth = false,
   isRefreshing = false,
+  lastUpdatedAt,
   testID,
   children,
 }) {
@@ -77,7 +78,7 @@ export function Screen({
           />
         )}
       </View>
-      <OfflineBar />
+      <OfflineBar cachedAt={lastUpdatedAt} />
       {toolbar ? <View style={[styles.toolbar, widthStyle]}>{toolbar}</View> : null}
       <View style={styles.body}>
         {isScrollable ? (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
@@ -18,7 +19,8 @@ function BottomSpacer() {
   return <Animated.View style={style} />;
 }
 
-function SheetHeader({ title, subtitle, icon, tone, right }) {
+function SheetHeader({ title, subtitle, icon, tone, right, onClose }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.header}>
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
@@ -33,13 +35,41 @@ function SheetHeader({ title, subtitle, icon, tone, right }) {
         ) : null}
       </View>
       {right}
+      {onClose && (
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      )}
     </View>
   );
 }
 
+function SheetSurface({ header, heightStyle, onDismiss, children }) {
+  const { colors } = useTheme();
+  const swipe = useSwipeDismissal(onDismiss);
+  return (
+    <Animated.View entering={FadeInDown.duration(motion.durationMs)} style={heightStyle}>
+      <Animated.View
+        style={[styles.sheet, heightStyle, { backgroundColor: colors.surface }, swipe.style]}
+      >
+        <GestureDetector gesture={swipe.gesture}>
+          <View collapsable={false}>
+            <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
+            {header}
+          </View>
+        </GestureDetector>
+        {children}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
 /**
- * A modal sheet that the backdrop and Android's back button dismiss. It fits its content, which
- * scrolls. With `isScrollable={false}` it takes the full height, for a virtualised list.
+ * A modal sheet that a swipe, the backdrop and Android's back button dismiss.
+ * It fits its scrolling content or, with `isScrollable={false}`, takes the full height for a list.
  */
 export function BottomSheet({
   isVisible = true,
@@ -56,7 +86,6 @@ export function BottomSheet({
   children,
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   useKeyboardDismissal(isVisible);
 
   if (!isVisible) return null;
@@ -72,20 +101,22 @@ export function BottomSheet({
         style={styles.modal}
         contentContainerStyle={[styles.container, heightStyle]}
       >
-        <Animated.View
-          entering={FadeInDown.duration(motion.durationMs)}
-          style={[styles.sheet, heightStyle, { backgroundColor: colors.surface }]}
+        <SheetSurface
+          header={
+            title ? (
+              <SheetHeader
+                title={title}
+                subtitle={subtitle}
+                icon={icon}
+                tone={tone}
+                right={headerRight}
+                onClose={isScrollable ? undefined : onDismiss}
+              />
+            ) : null
+          }
+          heightStyle={heightStyle}
+          onDismiss={onDismiss}
         >
-          <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
-          {title ? (
-            <SheetHeader
-              title={title}
-              subtitle={subtitle}
-              icon={icon}
-              tone={tone}
-              right={headerRight}
-            />
-          ) : null}
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -99,14 +130,14 @@ export function BottomSheet({
           )}
           {footer ? <View style={[styles.content, styles.padded]}>{footer}</View> : null}
           <BottomSpacer />
-        </Animated.View>
+        </SheetSurface>
       </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xl },
+  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.sm },
   container: { width: '100%', maxWidth: sizes.sheetMaxWidth, alignSelf: 'center' },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   fill: { flex: 1 },
@@ -127,6 +158,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { fontSize: 17 },
+  closeButton: { margin: -spacing.sm },
   content: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -5,16 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet, Text, TextInput } from '../../components';
 import { BULK_CALL_TIMEOUT_MS } from '../../constants/timeouts';
 import { useCallable } from '../../hooks';
-import { showSnackbar } from '../../stores/snackbarStore';
 
 /** The session ends, and this sheet with it, when the server deletes the member document. */
 export function DeleteOrganisationSheet({ name, onDismiss }) {
   const { t } = useTranslation();
   const [typedName, setTypedName] = useState('');
-  const deletion = useCallable('deleteOrg', {
-    timeoutMs: BULK_CALL_TIMEOUT_MS,
-    onSuccess: () => showSnackbar(t('settings.deletion.deleted', { name })),
-  });
+  const deletion = useCallable('deleteOrg', { timeoutMs: BULK_CALL_TIMEOUT_MS });
 
   return (
     <FormSheet

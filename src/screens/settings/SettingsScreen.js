@@ -5,6 +5,7 @@ import { ListRow, RowGroup, Screen, SectionHeader } from '../../components';
 import { useSession } from '../../hooks';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { joinDetails } from '../../utils';
+import { ReminderSettings } from '../notifications/ReminderSettings';
 import { AppearanceSettings } from './AppearanceSettings';
 import { DeleteOrganisationSheet } from './DeleteOrganisationSheet';
 
@@ -75,6 +76,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen title={t('settings.title')}>
       {isSupervisor && <OrganisationSection navigation={navigation} />}
+      <ReminderSettings />
       <AppearanceSettings />
       <SectionHeader title={t('settings.account')} />
       <RowGroup>

@@ -1,4 +1,14 @@
-import { findLabel, findText, press, renderApp, typeText } from '../../support/app';
+import { screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import {
+  findLabel,
+  findText,
+  press,
+  renderApp,
+  typeText,
+  waitForTextRemoval,
+} from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 
 let plant;
@@ -52,6 +62,20 @@ it('keeps the typed name when it is a duplicate', async () => {
 
   await findText('There’s already one called Packing. Choose another name.');
   expect(await findLabel('Department name')).toHaveDisplayValue('packing');
+});
+
+it('closes a sheet on a downward swipe', async () => {
+  await renderSites();
+  await press('Options for Packing');
+  await findText('Rename');
+
+  fireGestureHandler(getByGestureTestId('sheet-swipe'), [
+    { translationY: 0 },
+    { translationY: 200 },
+  ]);
+
+  await waitForTextRemoval('Rename');
+  expect(screen.queryByTestId('bottom-sheet')).toBeNull();
 });
 
 it('archives a department after showing the count of its future shifts', async () => {
