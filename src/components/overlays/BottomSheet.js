@@ -7,9 +7,11 @@ import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, radii, sizes, spacing } from '../../constants/theme';
+import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';
 import { useKeyboardDismissal } from './useKeyboardDismissal';
+import { useSwipeDismissal } from './useSwipeDismissal';
 
 /** As tall as the keyboard while it is open, and otherwise as the bottom safe area. */
 function BottomSpacer() {
