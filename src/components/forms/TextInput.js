@@ -1,7 +1,9 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TextInput as PaperTextInput, useTheme } from 'react-native-paper';
 
 import { opacities, radii } from '../../constants/theme';
+import { ScrollToViewContext } from '../layout/ScreenScrollView';
 import { FieldFrame } from './FieldFrame';
 
 function renderDecorativeIcon(icon) {
@@ -48,6 +50,7 @@ export function TextInput({
 
 /** A button that looks like an input, shows `text` and opens a picker. */
 export function PickerInput({
+  ref,
   label,
   text,
   icon,
@@ -57,9 +60,17 @@ export function PickerInput({
   onPress,
   style,
 }) {
+  const pressableRef = useRef(null);
+  const scrollToView = useContext(ScrollToViewContext);
+  // react-hook-form calls `focus` on the first invalid field, which may be off screen.
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView(pressableRef.current) }), [
+    scrollToView,
+  ]);
+
   return (
     <FieldFrame errorMessage={errorMessage} helperText={helperText} style={style}>
       <Pressable
+        ref={pressableRef}
         accessibilityRole="button"
         accessibilityLabel={label}
         aria-valuetext={text}

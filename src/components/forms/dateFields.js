@@ -78,7 +78,7 @@ export function DateRangeField({
   const { t } = useTranslation();
   const today = useToday();
   const title = label ?? t('pickers.dates');
-  const fromField = useField({ control, name: fromName, label: title });
+  const { ref, ...fromField } = useField({ control, name: fromName, label: title });
   const toField = useField({ control, name: toName, label: title });
   const [isOpen, setIsOpen] = useState(false);
 
@@ -90,6 +90,7 @@ export function DateRangeField({
   return (
     <>
       <PickerInput
+        ref={ref}
         label={title}
         icon="calendar-range"
         text={

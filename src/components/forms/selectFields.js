@@ -19,7 +19,7 @@ export function SelectField({
   onChange,
   ...inputProps
 }) {
-  const field = useField({ control, name, label });
+  const { ref, ...field } = useField({ control, name, label });
   const [isOpen, setIsOpen] = useState(false);
   const Picker = isMultiple ? MultiPickerSheet : PickerSheet;
   const selectedValues = new Set(isMultiple ? field.value : [field.value]);
@@ -35,6 +35,7 @@ export function SelectField({
   return (
     <>
       <PickerInput
+        ref={ref}
         label={field.label}
         text={formatList(selectedLabels, MAX_LISTED_LABEL_COUNT) || emptyText}
         errorMessage={field.errorMessage}

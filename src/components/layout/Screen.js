@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { ProgressBar, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { sizes, spacing } from '../../constants/theme';
 import { OfflineBar } from './OfflineBar';
 import { ScreenHeader } from './ScreenHeader';
 import { ScreenPaddingContext } from './ScreenPaddingContext';
+import { ScreenScrollView } from './ScreenScrollView';
 
 /**
  * The frame of every screen. A scrollable screen pads and spaces its children; otherwise they fill
@@ -82,13 +83,12 @@ export function Screen({
       {toolbar ? <View style={[styles.toolbar, widthStyle]}>{toolbar}</View> : null}
       <View style={styles.body}>
         {isScrollable ? (
-          <KeyboardAwareScrollView
+          <ScreenScrollView
             bottomOffset={footerHeight + sizes.touchTarget}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}
+            contentStyle={[widthStyle, { paddingBottom }]}
           >
-            <View style={[styles.content, widthStyle, { paddingBottom }]}>{children}</View>
-          </KeyboardAwareScrollView>
+            {children}
+          </ScreenScrollView>
         ) : (
           <View style={[styles.body, widthStyle, !footer && { marginBottom: bottomInset }]}>
             <ScreenPaddingContext value={false}>{children}</ScreenPaddingContext>
@@ -122,8 +122,6 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   body: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   fabAnchor: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

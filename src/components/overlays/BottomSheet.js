@@ -10,7 +10,7 @@ import { motion, radii, sizes, spacing } from '../../constants/theme';
 import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';
-import { useKeyboardDismissal } from './useKeyboardDismissal';
+import { useOverlayOpening } from './useOverlayOpening';
 import { useSwipeDismissal } from './useSwipeDismissal';
 
 /** As tall as the keyboard while it is open, and otherwise as the bottom safe area. */
@@ -88,7 +88,7 @@ export function BottomSheet({
   children,
 }) {
   const { t } = useTranslation();
-  useKeyboardDismissal(isVisible);
+  useOverlayOpening(isVisible);
 
   if (!isVisible) return null;
   const heightStyle = isScrollable ? styles.shrink : styles.fill;

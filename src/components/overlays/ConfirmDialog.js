@@ -7,7 +7,7 @@ import { Button } from '../controls/Button';
 import { ErrorNotice } from '../display/Notice';
 import { Text } from '../display/Text';
 import { Columns } from '../layout/Row';
-import { useKeyboardDismissal } from './useKeyboardDismissal';
+import { useOverlayOpening } from './useOverlayOpening';
 
 /** A question with two answers. A confirmation that needs typing belongs in a `BottomSheet`. */
 export function ConfirmDialog({
@@ -27,7 +27,7 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  useKeyboardDismissal(isVisible);
+  useOverlayOpening(isVisible);
   if (!isVisible) return null;
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListRow, Pill } from '../../components';
 import { useSession } from '../../hooks';
-import { formatDateRange, joinDetails } from '../../utils';
+import { formatDateRange } from '../../utils';
 import { useDepartmentSummary } from './useDepartmentSummary';
 
 export function ClosureRow({ closure, today, onDelete }) {
@@ -22,7 +22,7 @@ export function ClosureRow({ closure, today, onDelete }) {
       titleAccessory={
         !isPast && fromDate <= today && <Pill tone="warning" label={t('closures.current')} />
       }
-      subtitle={joinDetails(formatDateRange(fromDate, toDate, today), departmentSummary)}
+      subtitle={`${formatDateRange(fromDate, toDate, today)}\n${departmentSummary}`}
       actions={
         canDelete && (
           <IconButton

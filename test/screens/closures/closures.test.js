@@ -49,8 +49,8 @@ it('closes every department by default', async () => {
 
   await submitForm();
 
-  expect(await findText('10 – 12 March · All departments')).toBeOnTheScreen();
   await findText('Closure added');
+  expect(await findText('10 – 12 March All departments')).toBeOnTheScreen();
 });
 
 it('closes only the selected departments', async () => {
@@ -102,7 +102,7 @@ it('offers a supervisor no deletion of a closure of another department', async (
   await addClosure({ departmentIds: [plant.packing.id] });
   await renderApp({ member: plant.supervisor, route: 'Closures' });
 
-  await findText('26 – 29 March · Packing');
+  await findText('26 – 29 March Packing');
 
   expect(screen.queryByLabelText('Delete Easter')).toBeNull();
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, ListRow, OverflowMenu } from '../../../components';
+import { spacing } from '../../../constants/theme';
 import { getErrorMessage, useCallable, useSession } from '../../../hooks';
 import { showSnackbar } from '../../../stores/snackbarStore';
 
@@ -49,10 +50,13 @@ export function ActiveRow({ target, ...menuProps }) {
 export function AddDepartmentRow({ site, onPress }) {
   const { t } = useTranslation();
   return (
-    <Button
-      variant="text"
+    <ListRow
       icon="plus"
-      label={t('sites.department.add')}
+      tone="neutral"
+      title={t('sites.department.add')}
+      titleTone="info"
+      right={null}
+      style={styles.addDepartment}
       accessibilityLabel={t('sites.department.addToSite', { siteName: site.name })}
       requiresNetwork
       onPress={onPress}
@@ -91,6 +95,7 @@ export function ArchivedRow({ target }) {
 }
 
 const styles = StyleSheet.create({
+  addDepartment: { paddingVertical: spacing.sm },
   menu: { marginRight: -10 },
   // Aligns a department's name with that of its site.
   department: { paddingLeft: 68 },
