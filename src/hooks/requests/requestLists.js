@@ -11,6 +11,9 @@ import {
 import { useLiveQuery } from '../useLiveQuery';
 import { useSession } from '../useSession';
 
+// A claim affects no shift, and a request that waits for a colleague cannot be approved yet.
+const QUEUE_ORDER = [isAwaitingColleague, ({ type }) => type === 'overtime', 'from', 'createdAt'];
+
 /** Returns the pending cover requests that name the member. */
 export function useIncomingCoverRequests() {
   return useLiveQuery({
@@ -41,8 +44,8 @@ export function useOwnRequests({ limitCount = 3 } = {}) {
 }
 
 /**
- * Returns every pending request in a supervisor's departments, soonest first, with those that wait
- * for a colleague last. A manager's own are included, because an only manager decides them.
+ * Returns every pending request in a supervisor's departments, most urgent first. A manager's own
+ * are included, because an only manager decides them.
  */
 export function useRequestQueue() {
   const { member, isSupervisor, isManager } = useSession();
@@ -53,7 +56,7 @@ export function useRequestQueue() {
   });
   const data = useMemo(() => {
     const requests = state.data?.filter(({ memberId }) => isManager || memberId !== member.id);
-    return requests && sortBy(requests, [isAwaitingColleague, 'from', 'createdAt']);
+    return requests && sortBy(requests, QUEUE_ORDER);
   }, [state.data, isManager, member.id]);
   return { ...state, data };
 }

@@ -90,6 +90,7 @@ export function describeEffect(request, preview) {
 }
 
 /** "Tom Reid takes the shift. Asha takes Late on Sat 13 March in return." */
-export function describeHandover(request) {
-  return t('requests.effect.handover', { ...request, context: getRequestKind(request) });
+export function describeHandover(request, reader) {
+  const key = request.coverMemberId === reader.id ? 'ownHandover' : 'handover';
+  return t(`requests.effect.${key}`, { ...request, context: getRequestKind(request) });
 }

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import { Avatar, Card, Pill, Text } from '../../../components';
+import { useSession } from '../../../hooks';
 import { useRequestPreview } from '../../../hooks/requests';
 import { describeHandover } from '../describeEffect';
 import { describeRequestKind, formatRequestSummary } from '../describeRequest';
@@ -11,6 +12,7 @@ import { RequestReason } from './RequestReason';
 
 export function QueueCard({ request, note, onChangeNote }) {
   const navigation = useNavigation();
+  const { member } = useSession();
   const previewQuery = useRequestPreview(request.id, { enabled: useIsFocused() });
 
   return (
@@ -22,7 +24,7 @@ export function QueueCard({ request, note, onChangeNote }) {
         pill={<Pill {...describeRequestKind(request)} />}
         onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
       />
-      {request.coverMemberId && <Text>{describeHandover(request)}</Text>}
+      {request.coverMemberId && <Text>{describeHandover(request, member)}</Text>}
       <RequestReason request={request} numberOfLines={3} />
       <RequestEffect request={request} previewQuery={previewQuery} />
       <DecisionControls

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { Avatar, Button, IconButton, ListRow, Pill } from '../../../components';
+import { Avatar, Button, IconButton, ListRow, Pill, WrapRow } from '../../../components';
 import { describeViolation } from '../../../components/shifts';
 import { useSession } from '../../../hooks';
 import { dialPhoneNumber } from '../../../hooks/staff/contactLinks';
 import { joinDetails } from '../../../utils';
+
+const MIN_INLINE_ACTIONS_WIDTH = 350;
 
 function useHomeDepartmentName({ isOwnDepartment, departmentIds }) {
   const { departmentsById } = useSession();
@@ -21,7 +24,31 @@ export function EligibleCandidateRow({
 }) {
   const { t } = useTranslation();
   const departmentName = useHomeDepartmentName(candidate);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_INLINE_ACTIONS_WIDTH;
   const hasOvertime = candidate.addedOvertimeHours > 0;
+  const actions = (
+    <>
+      {candidate.phone ? (
+        <IconButton
+          icon="phone-outline"
+          label={t('findCover.call', candidate)}
+          onPress={() => dialPhoneNumber(candidate.phone)}
+        />
+      ) : null}
+      <Button
+        isCompact
+        requiresNetwork
+        variant={isBestMatch ? 'primary' : 'tonal'}
+        label={t('findCover.assign')}
+        accessibilityLabel={t('findCover.assignPerson', candidate)}
+        isBusy={isBusy}
+        disabled={disabled && !isBusy}
+        onPress={onAssign}
+      />
+    </>
+  );
+
   return (
     <ListRow
       left={<Avatar name={candidate.name} />}
@@ -30,32 +57,13 @@ export function EligibleCandidateRow({
       subtitle={joinDetails(
         !candidate.isAvailable && t('rules.availability.short'),
         t(hasOvertime ? 'findCover.addedOvertime' : 'findCover.noOvertime', candidate),
-        !hasOvertime && t('findCover.hoursAfter', candidate),
-        departmentName,
+        departmentName ?? t('findCover.hoursAfter', candidate),
         candidate.recentOvertimeHours > 0 && t('findCover.recentOvertime', candidate),
       )}
-      actions={
-        <>
-          {candidate.phone ? (
-            <IconButton
-              icon="phone-outline"
-              label={t('findCover.call', candidate)}
-              onPress={() => dialPhoneNumber(candidate.phone)}
-            />
-          ) : null}
-          <Button
-            isCompact
-            requiresNetwork
-            variant={isBestMatch ? 'primary' : 'tonal'}
-            label={t('findCover.assign')}
-            accessibilityLabel={t('findCover.assignPerson', candidate)}
-            isBusy={isBusy}
-            disabled={disabled && !isBusy}
-            onPress={onAssign}
-          />
-        </>
-      }
-    />
+      actions={!isNarrow && actions}
+    >
+      {isNarrow && <WrapRow>{actions}</WrapRow>}
+    </ListRow>
   );
 }
 

@@ -19,14 +19,16 @@ function ProgressRow({ icon, tone = 'neutral', title, instant, children }) {
   );
 }
 
-function getLastStepKey(request) {
+function getLastStepKey(request, reader) {
   if (request.status !== 'pending') return `outcome_${request.closeCause ?? request.status}`;
-  return isAwaitingColleague(request) ? 'awaitingColleague' : 'awaitingDecision';
+  if (!isAwaitingColleague(request)) return 'awaitingDecision';
+  return request.coverMemberId === reader.id ? 'awaitingReader' : 'awaitingColleague';
 }
 
 /** What has happened to the request so far, and what it waits for. */
 export function RequestProgress({ request }) {
   const { t } = useTranslation();
+  const { member } = useSession();
   const { createdBy, memberId, createdAt, coverAcceptedAt, decidedAt, decisionNote, status } =
     request;
   return (
@@ -50,7 +52,7 @@ export function RequestProgress({ request }) {
         )}
         <ProgressRow
           {...STATUS_APPEARANCES[status]}
-          title={t(`requests.detail.${getLastStepKey(request)}`, request)}
+          title={t(`requests.detail.${getLastStepKey(request, member)}`, request)}
           instant={decidedAt}
         >
           {decisionNote ? <Text>{t('requests.quote', { text: decisionNote })}</Text> : null}

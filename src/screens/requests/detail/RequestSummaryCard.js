@@ -8,7 +8,7 @@ import { describeHandover } from '../describeEffect';
 import { describeRequestKind, formatRequestSummary } from '../describeRequest';
 
 export function RequestSummaryCard({ request, children }) {
-  const { departmentsById } = useSession();
+  const { member, departmentsById } = useSession();
   const { icon, tone } = describeRequestKind(request);
   const claimDepartment =
     request.type === 'overtime' ? departmentsById[request.departmentIds[0]] : null;
@@ -21,7 +21,7 @@ export function RequestSummaryCard({ request, children }) {
         subtitle={joinDetails(formatRequestSummary(request), claimDepartment?.name)}
         pill={<RequestStatusPill request={request} />}
       />
-      {isLive && request.coverMemberName ? <Text>{describeHandover(request)}</Text> : null}
+      {isLive && request.coverMemberName ? <Text>{describeHandover(request, member)}</Text> : null}
       <RequestReason request={request} />
       {children}
     </Card>

@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { findText, press, renderApp, typeText, waitForTextRemoval } from '../../support/app';
+import { LATE_TIMES, NIGHT_TIMES } from '../../support/factories';
+import { createTestPlant } from '../../support/plant';
+import { submitOffer } from '../../support/requests';
+
+const TODAY = '2027-03-09';
+const YESTERDAY = '2027-03-08';
+
+let plant;
+let colleague;
+
+beforeEach(async () => {
+  plant = await createTestPlant();
+  colleague = await plant.addMember({ name: 'Dev Nair', phone: '07700 900123' });
+});
+
+describe('Record absence', () => {
+  it('goes from Home to a recorded absence with legal cover in at most six taps', async () => {
+    const unrestedMember = await plant.addMember({ name: 'Ben Okafor' });
+    const [shift] = await plant.addShifts([
+      { startDate: TODAY, members: [plant.worker] },
+      { startDate: YESTERDAY, ...LATE_TIMES, members: [unrestedMember] },
+    ]);
+    await renderApp({ member: plant.supervisor });
+    const countedPress = jest.fn(press);
+
+    await countedPress('Record absence');
+    await countedPress('Asha Patel');
+    await countedPress('Record and find cover');
+    await findText('Asha Patel is absent');
+    await countedPress(/^Assign /, { index: 0 });
+    await findText('Shift covered');
+
+    expect(countedPress.mock.calls.length).toBeLessThanOrEqual(6);
+    expect(await plant.listDocuments('requests')).toMatchObject([
+      { type: 'absence', status: 'approved', memberId: plant.worker.id },
+    ]);
+    expect(await plant.findShift(shift)).toMatchObject({
+      memberIds: [colleague.id],
+      overrideCount: 0,
+    });
+  });
+
+  it('leads through each shift of a longer absence, and then back to Home', async () => {
+    const shifts = await plant.addShifts(
+      [TODAY, '2027-03-10'].map((startDate) => ({ startDate, members: [plant.worker] })),
+    );
+    const app = await renderApp({ member: plant.supervisor, route: 'RecordAbsence' });
+    await press('Asha Patel');
+    await press('Dates');
+    await press('Tuesday 9 March');
+    await press('Wednesday 10 March');
+    await press('Done');
+    await press('Record and find cover');
+
+    await press('Assign Dev Nair');
+    await press('Cover the last shift');
+    await press('Assign Dev Nair');
+    await findText('Dev Nair is on Early, Wed 10 March.');
+    await press('Done');
+
+    await app.waitForRoute('Home');
+    expect(await Promise.all(shifts.map(plant.findShift))).toMatchObject([
+      { memberIds: [colleague.id] },
+      { memberIds: [colleague.id] },
+    ]);
+  });
+
+  it.each([
+    ['Went home', true],
+    ['Didn’t come in', false],
+  ])('with “%s” during a shift leaves the person on it: %s', async (label, isStillAssigned) => {
+    const night = await plant.addShift({
+      startDate: YESTERDAY,
+      ...NIGHT_TIMES,
+      members: [plant.worker, colleague],
+    });
+    await renderApp({
+      member: plant.supervisor,
+      route: 'RecordAbsence',
+      params: { memberId: plant.worker.id },
+    });
+
+    await press(label);
+    await press('Record absence');
+
+    await findText('Asha Patel is marked absent.');
+    expect((await plant.findShift(night)).memberIds.includes(plant.worker.id)).toBe(
+      isStillAssigned,
+    );
+  });
+
+  it('finds a person who is not rostered by name', async () => {
+    await renderApp({ member: plant.manager, route: 'RecordAbsence' });
+    await findText('Asha Patel');
+
+    await typeText('Who is absent?', 'nair');
+
+    await waitForTextRemoval('Asha Patel');
+    expect(await findText('Dev Nair')).toBeOnTheScreen();
+  });
+});
+
+describe('Find cover', () => {
+  let shift;
+
+  beforeEach(async () => {
+    shift = await plant.addShift({ isOpen: true });
+  });
+
+  function renderFindCover() {
+    return renderApp({
+      member: plant.supervisor,
+      route: 'FindCover',
+      params: { shiftId: shift.id },
+    });
+  }
+
+  it('says why each person fits', async () => {
+    await plant.addShift({ startDate: YESTERDAY, members: [colleague] });
+
+    await renderFindCover();
+
+    expect(await findText('No overtime · 16 h after')).toBeOnTheScreen();
+  });
+
+  it('dials the number of a candidate', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await renderFindCover();
+
+    await press('Call Dev Nair');
+
+    expect(openUrl).toHaveBeenCalledWith('tel:07700900123');
+  });
+
+  it('asks for an override before assigning someone who would break a rule', async () => {
+    await plant.addShift({ startDate: TODAY, ...LATE_TIMES, members: [colleague] });
+    await renderFindCover();
+
+    await press('Only 8 h rest');
+
+    expect(await findText('This breaks a working-time rule')).toBeOnTheScreen();
+  });
+
+  it('approves the offer of a candidate who made one', async () => {
+    await submitOffer(colleague, shift);
+    await renderFindCover();
+    await findText('Offered');
+
+    await press('Assign Dev Nair');
+
+    await findText('Shift covered');
+    expect(await plant.listDocuments('requests')).toMatchObject([{ status: 'approved' }]);
+  });
+
+  it('notifies the eligible people with one button', async () => {
+    await renderFindCover();
+
+    await press('Tell the 2 people who can take it');
+
+    expect(await findText('Told 2 people. Offers will appear in Requests.')).toBeOnTheScreen();
+  });
+
+  it('has no such button for a draft', async () => {
+    shift = await plant.addShift({ status: 'draft' });
+
+    await renderFindCover();
+
+    await findText('Best matches');
+    expect(screen.queryByText(/^Tell the/)).toBeNull();
+  });
+});

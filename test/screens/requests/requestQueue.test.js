@@ -1,0 +1,214 @@
+import { addDays, listDates } from '@rotaline/domain';
+import { screen } from '@testing-library/react-native';
+
+import {
+  findLabel,
+  findText,
+  press,
+  renderApp,
+  typeText,
+  waitForTextRemoval,
+} from '../../support/app';
+import { createTestLeave, LATE_TIMES } from '../../support/factories';
+import { createTestPlant } from '../../support/plant';
+import {
+  approveRequest,
+  NEXT_TUESDAY,
+  submitCover,
+  submitHoliday,
+  submitOffer,
+} from '../../support/requests';
+import { callAs } from '../../support/server';
+
+let plant;
+let colleague;
+
+beforeEach(async () => {
+  plant = await createTestPlant();
+  colleague = await plant.addMember({ name: 'Tom Reid' });
+});
+
+function renderQueue(member = plant.supervisor) {
+  return renderApp({ member, route: 'Tabs', params: { screen: 'Requests' } });
+}
+
+function renderDetail(requestId) {
+  return renderApp({ member: plant.supervisor, route: 'RequestDetail', params: { requestId } });
+}
+
+describe('the effect of a request', () => {
+  it('names the shifts that fall short and who else is off', async () => {
+    const toDate = addDays(NEXT_TUESDAY, 1);
+    await plant.addShifts(
+      [NEXT_TUESDAY, toDate].map((startDate) => ({
+        startDate,
+        ...LATE_TIMES,
+        members: [plant.worker],
+      })),
+    );
+    await plant.addDocument('requests', createTestLeave({ member: colleague, fromDate: toDate }));
+    await submitHoliday(plant.worker, { toDate });
+
+    await renderQueue();
+
+    expect(
+      await findText('Leaves 2 Late shifts at 0/1. Tom Reid is also off then.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('states the overtime that an offer creates', async () => {
+    await plant.addShifts(
+      listDates('2027-03-08', '2027-03-12').map((startDate) => ({
+        startDate,
+        members: [plant.worker],
+      })),
+    );
+    await submitOffer(
+      plant.worker,
+      await plant.addShift({ startDate: '2027-03-13', isOpen: true }),
+    );
+
+    await renderQueue(plant.manager);
+
+    expect(
+      await findText('Breaks no rule. 48 h that week, adding 8 h of overtime.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('deciding', () => {
+  it('declines with a note', async () => {
+    await submitHoliday(plant.worker);
+    await renderQueue();
+
+    await press('Add a note');
+    await typeText('Note', 'Stocktake that day');
+    await press('Done');
+    await findText('Your note: “Stocktake that day”');
+    await press('Decline');
+
+    await findText('Nothing is waiting');
+    expect(await plant.listDocuments('requests')).toMatchObject([
+      { status: 'declined', decisionNote: 'Stocktake that day' },
+    ]);
+  });
+
+  it('shows a broken rule, and approves only with an override', async () => {
+    const shift = await plant.addShift({ isOpen: true });
+    await submitOffer(plant.worker, shift);
+    await plant.addShift({ startDate: '2027-03-09', ...LATE_TIMES, members: [plant.worker] });
+    await renderQueue();
+    await findText(/Asha would get 8 h between shifts/);
+
+    await press('Approve');
+    await typeText('Reason to override', 'Line stop');
+    await press('Override');
+
+    await findText('Approved. Asha has been told.');
+    expect(await plant.findShift(shift)).toMatchObject({
+      memberIds: [plant.worker.id],
+      overrideCount: 1,
+    });
+  });
+
+  it('lets the supervisor pick cover when nobody is named', async () => {
+    const shift = await plant.addShift({ members: [plant.worker] });
+    await submitCover(plant.worker, shift);
+    await renderQueue();
+
+    await press('Approve');
+    await press('Pick cover');
+    await press('Assign Tom Reid');
+
+    await findText('Nothing is waiting');
+    expect((await plant.findShift(shift)).memberIds).toEqual([colleague.id]);
+  });
+
+  it('disables Approve until the named colleague accepts', async () => {
+    await submitCover(plant.worker, await plant.addShift({ members: [plant.worker] }), {
+      colleague,
+    });
+
+    await renderQueue();
+
+    await findText('Waiting for Tom Reid to accept.');
+    expect(await findLabel('Approve')).toBeDisabled();
+  });
+
+  it('is disabled offline', async () => {
+    await submitHoliday(plant.worker);
+    const app = await renderQueue();
+    await findText('No shifts are affected.');
+
+    app.services.network.setConnected(false);
+
+    await findText(/^Offline/);
+    expect(await findLabel('Approve')).toBeDisabled();
+  });
+
+  it('is not offered on the own request of a supervisor', async () => {
+    await renderDetail(await submitHoliday(plant.supervisor));
+
+    await findText(/You can’t decide your own request/);
+    expect(screen.queryByLabelText('Approve')).toBeNull();
+  });
+});
+
+describe('filters', () => {
+  it('narrow the queue by type', async () => {
+    await submitHoliday(plant.worker);
+    await submitOffer(colleague, await plant.addShift({ isOpen: true }));
+    await renderQueue();
+    await findText('Asha Patel');
+
+    await press('Filter');
+    await press('Type');
+    await press('Open shift');
+
+    await waitForTextRemoval('Asha Patel');
+    expect(await findText('Tom Reid')).toBeOnTheScreen();
+  });
+
+  it.each(['supervisor', 'manager'])(
+    'narrow the decided requests of a %s by status',
+    async (appRole) => {
+      await approveRequest(plant.supervisor, await submitHoliday(plant.worker));
+      await callAs(colleague, 'cancelRequest', { requestId: await submitHoliday(colleague) });
+      await renderQueue(
+        await plant.addMember({
+          name: 'Helen Shaw',
+          appRole,
+          departmentIds: [plant.assembly.id, plant.packing.id],
+        }),
+      );
+      await press('Decided');
+      await findText('Asha Patel');
+
+      await press('Filter');
+      await press('Status');
+      await press('Cancelled');
+
+      await waitForTextRemoval('Asha Patel');
+      expect(await findText('Tom Reid')).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('cancelled leave', () => {
+  it('restores by default only the shifts that are still understaffed', async () => {
+    const toDate = addDays(NEXT_TUESDAY, 1);
+    const [shift, coveredShift] = await plant.addShifts(
+      [NEXT_TUESDAY, toDate].map((startDate) => ({ startDate, members: [plant.worker] })),
+    );
+    const requestId = await submitHoliday(plant.worker, { toDate });
+    await approveRequest(plant.supervisor, requestId);
+    await callAs(plant.supervisor, 'assign', { shiftId: coveredShift.id, memberId: colleague.id });
+    await callAs(plant.worker, 'cancelRequest', { requestId });
+    await renderDetail(requestId);
+
+    await press('Restore 1 shift');
+
+    await findText('Asha is back on 1 shift.');
+    expect((await plant.findShift(shift)).memberIds).toEqual([plant.worker.id]);
+  });
+});

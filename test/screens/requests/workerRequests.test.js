@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import { findLabel, findText, press, renderApp } from '../../support/app';
+import { LATE_TIMES } from '../../support/factories';
+import { createTestPlant } from '../../support/plant';
+import { approveRequest, submitCover, submitHoliday, submitOffer } from '../../support/requests';
+import { callAs } from '../../support/server';
+
+let plant;
+
+beforeEach(async () => {
+  plant = await createTestPlant();
+});
+
+function renderTab(tabName) {
+  return renderApp({ member: plant.worker, route: 'Tabs', params: { screen: tabName } });
+}
+
+describe('the requests of a worker', () => {
+  it('show a decision and its note as soon as it is made', async () => {
+    const requestId = await submitHoliday(plant.worker);
+    await renderTab('Requests');
+    await press('Holiday');
+    await findText('Waiting for a supervisor’s decision');
+
+    await approveRequest(plant.supervisor, requestId, { note: 'Enjoy it' });
+
+    expect(await findText('Approved by Nina Cole')).toBeOnTheScreen();
+    expect(await findText('“Enjoy it”')).toBeOnTheScreen();
+  });
+
+  it('can be cancelled after a confirmation', async () => {
+    await submitHoliday(plant.worker);
+    await renderTab('Requests');
+    await press('Holiday');
+
+    await press('Cancel holiday');
+    await findText('Cancel holiday?');
+    await press('Cancel holiday');
+
+    expect(await findText('Cancelled by Asha Patel')).toBeOnTheScreen();
+  });
+
+  it('include a cover request that names them, which they can accept', async () => {
+    const requester = await plant.addMember({ name: 'Tom Reid' });
+    await submitCover(requester, await plant.addShift({ members: [requester] }), {
+      colleague: plant.worker,
+    });
+    await renderTab('Requests');
+
+    await press('Asks you to cover Wed 10 March, Early');
+    await press('Accept');
+
+    expect(await findText('Accepted by Asha Patel')).toBeOnTheScreen();
+  });
+
+  it('never include the absence of a colleague, even when opened by its id', async () => {
+    const colleague = await plant.addMember({ name: 'Tom Reid' });
+    const requestId = 'absence';
+    await callAs(plant.supervisor, 'recordAbsence', {
+      requestId,
+      memberId: colleague.id,
+      fromDate: '2027-03-09',
+      toDate: '2027-03-09',
+      reason: 'Migraine',
+    });
+
+    await renderApp({ member: plant.worker, route: 'RequestDetail', params: { requestId } });
+
+    expect(await findText('This request isn’t available')).toBeOnTheScreen();
+  });
+});
+
+describe('Open shifts', () => {
+  it('lists only the shifts that match the skills of the worker', async () => {
+    await plant.addShifts([
+      { isOpen: true },
+      { isOpen: true, ...LATE_TIMES, requiredSkills: ['Forklift'] },
+    ]);
+
+    await renderTab('OpenShiftsTab');
+
+    expect(await findText('Early · Assembly')).toBeOnTheScreen();
+    expect(screen.queryByText('Late · Assembly')).toBeNull();
+  });
+
+  it('sends an offer', async () => {
+    const shift = await plant.addShift({ isOpen: true });
+    await renderTab('OpenShiftsTab');
+
+    await press('Offer to take it');
+
+    await findText('You’ve offered. Your supervisor confirms next.');
+    expect(await plant.listDocuments('requests')).toMatchObject([
+      { type: 'offer', shiftId: shift.id },
+    ]);
+  });
+
+  it('withdraws an offer', async () => {
+    await submitOffer(plant.worker, await plant.addShift({ isOpen: true }));
+    await renderTab('OpenShiftsTab');
+
+    await press('Withdraw offer');
+
+    await findLabel('Offer to take it');
+    expect(await plant.listDocuments('requests')).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  it('shows the rule that would break, in place of the offer button', async () => {
+    await plant.addShifts([
+      { isOpen: true },
+      { startDate: '2027-03-09', ...LATE_TIMES, members: [plant.worker] },
+    ]);
+
+    await renderTab('OpenShiftsTab');
+
+    expect(await findText('Not enough rest · Only 8 h rest')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Offer to take it')).toBeNull();
+  });
+
+  it('leads to the roster when it is empty', async () => {
+    const app = await renderTab('OpenShiftsTab');
+
+    await press('Open roster');
+
+    expect(await app.waitForRoute('Roster')).toMatchObject({ name: 'Roster' });
+  });
+
+  it('shows a supervisor who has offered', async () => {
+    await submitOffer(plant.worker, await plant.addShift({ isOpen: true }));
+
+    await renderApp({ member: plant.supervisor, route: 'OpenShifts' });
+
+    expect(await findText('Asha Patel has offered.')).toBeOnTheScreen();
+  });
+});
