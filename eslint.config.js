@@ -98,7 +98,7 @@ module.exports = defineConfig([
   },
   {
     files: TEST_FILES,
-    languageOptions: { globals: { ...globals.jest, USES_FUNCTIONS_EMULATOR: 'readonly' } },
+    languageOptions: { globals: globals.jest },
   },
   { files: ['dev/**'], rules: { 'no-console': 'off' } },
 ]);

@@ -6,7 +6,7 @@ import { createEmulatorBackend } from '../../dev/backend/connectClient';
 import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/backend/environments';
 import { loadRules } from '../../dev/backend/temporaryProjects';
 import { createMemberToken } from '../../functions/auth/users';
-import { serverDependencies, TEST_PROJECT_ID } from './emulators';
+import { serverDependencies, TEST_PROJECT_ID, USES_FUNCTIONS_EMULATOR } from './emulators';
 import { createTestId } from './factories';
 
 export const TEST_PORTS = {

@@ -2,7 +2,11 @@ import { createTestDependencies } from '../../dev/backend/createDependencies.js'
 import { EMULATOR_PROJECT_ID, TEST_ENVIRONMENT } from '../../dev/backend/environments.js';
 import { createProjectId } from '../../dev/backend/temporaryProjects.js';
 
-/** Only the acceptance tests write to the project whose triggers fire. */
+/** Acceptance tests run against the Functions emulator, in the project whose triggers fire. */
+export const USES_FUNCTIONS_EMULATOR = /[\\/]test[\\/]acceptance[\\/]/.test(
+  expect.getState().testPath,
+);
+
 export const TEST_PROJECT_ID = USES_FUNCTIONS_EMULATOR ? EMULATOR_PROJECT_ID : createProjectId();
 
 export const FROZEN_NOW = TEST_ENVIRONMENT.frozenNow;

@@ -4,6 +4,8 @@ import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { WAIT_TIMEOUT_MS } from '../waitUntil';
 
+const FRAME_MS = 16;
+
 const mockStores = new Set();
 
 // Zustand's stores are module state, so each is reset between tests.
@@ -21,6 +23,11 @@ jest.mock('zustand', () => {
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 // The preset's mock function would record each of React's calls.
 globalThis.performance.now = () => performance.now();
+// The preset's frames have no delay, so an animation would occupy a whole core.
+globalThis.requestAnimationFrame = (callback) =>
+  setTimeout(() => callback(performance.now()), FRAME_MS);
+// React captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
