@@ -14,6 +14,7 @@ export const scenarios = [
   {
     name: 'feed',
     member: 'worker',
+    plant: 'own',
     permissionStatus: 'undetermined',
     async run(app) {
       await app.capture('home-prompt');
@@ -22,6 +23,8 @@ export const scenarios = [
       await app.navigate('Notifications');
       await app.capture('feed-prompt');
       await app.press('Turn on notifications');
+      await app.press('Holiday approved');
+      await app.goBack();
       await app.capture('feed');
     },
   },

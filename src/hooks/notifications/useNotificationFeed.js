@@ -31,6 +31,7 @@ export function useNotificationFeed() {
   const state = useLiveQuery({
     queryKey: ['notifications', 'feed', maxCount],
     createQueries: (scope) => [createFeedQuery(scope, maxCount)],
+    offlineEntryName: maxCount === FIRST_PAGE_SIZE ? 'notifications' : undefined,
   });
 
   const notifications = state.data ?? previousData;

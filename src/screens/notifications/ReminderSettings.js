@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { ListRow, Notice, Pill, RowGroup, SectionHeader } from '../../components';
+import { Button, ListRow, Notice, Pill, RowGroup, SectionHeader } from '../../components';
+import { spacing } from '../../constants/theme';
 import { useServices } from '../../hooks';
 import { useNotificationPermission } from '../../hooks/notifications';
 import { PermissionPrompt } from './PermissionPrompt';
@@ -27,9 +28,15 @@ export function ReminderSettings() {
           icon="bell-off-outline"
           title={t('notifications.denied.title')}
           message={t('notifications.denied.message')}
-          actionLabel={t('notifications.denied.action')}
-          onAction={() => notifier.openSettings()}
-        />
+        >
+          <Button
+            variant="outlined"
+            isCompact
+            label={t('notifications.denied.action')}
+            onPress={() => notifier.openSettings()}
+            style={styles.settingsButton}
+          />
+        </Notice>
       )}
       <RowGroup>
         <ReminderLeadRow />
@@ -59,3 +66,7 @@ export function ReminderSettings() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  settingsButton: { alignSelf: 'flex-start', marginTop: spacing.sm, marginBottom: spacing.xs },
+});
