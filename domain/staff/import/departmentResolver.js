@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
-import { groupByName, normaliseName } from '../namesakes.js';
+import { normaliseSearchText } from '../../text.js';
+import { groupByName } from '../namesakes.js';
 
 /**
  * Resolves the site and department names of import rows to ids, and creates the missing entities.
@@ -76,10 +77,10 @@ export function createDepartmentResolver({ sites, departments, siteId, importId 
 }
 
 function findByName(entitiesByName, name) {
-  return entitiesByName.get(normaliseName(name)) ?? [];
+  return entitiesByName.get(normaliseSearchText(name)) ?? [];
 }
 
 function addByName(entitiesByName, entity) {
   const namesakes = findByName(entitiesByName, entity.name);
-  entitiesByName.set(normaliseName(entity.name), [...namesakes, entity]);
+  entitiesByName.set(normaliseSearchText(entity.name), [...namesakes, entity]);
 }

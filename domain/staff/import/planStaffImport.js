@@ -1,8 +1,8 @@
 import { omitBy, partition, pick } from 'es-toolkit';
 
 import { assertWithinLimit } from '../../limits.js';
+import { normaliseSearchText } from '../../text.js';
 import { createMember, getChangedProfileFields, PROFILE_FIELD_NAMES } from '../members.js';
-import { normaliseName } from '../namesakes.js';
 import { createSkillNormaliser } from '../skills.js';
 import { DIGIT_FIELD_NAMES, stripNumberPrefix } from './cells.js';
 import { createDepartmentResolver } from './departmentResolver.js';
@@ -56,7 +56,7 @@ export function planStaffImport({ rows, members, sites, departments, siteId, imp
     isUnchanged,
   });
 
-  const nameKeys = new Set(staff.map((member) => normaliseName(member.name)));
+  const nameKeys = new Set(staff.map((member) => normaliseSearchText(member.name)));
   const outcomes = rows.map((row) => {
     const { rowNumber, name } = row;
     if (removedMatches.has(row)) return { rowNumber, error: { code: 'removedMember', name } };
@@ -64,7 +64,7 @@ export function planStaffImport({ rows, members, sites, departments, siteId, imp
     if (match?.error) return { rowNumber, error: match.error };
     const id = `${importId}-${rowNumber}`;
     const member = match?.member ?? createMember({ id, orgId: caller.orgId, name });
-    const hasNamesake = nameKeys.has(normaliseName(name));
+    const hasNamesake = nameKeys.has(normaliseSearchText(name));
     return { rowNumber, member, isNew: !match, hasNamesake, ...compareRow(row, member) };
   });
 
