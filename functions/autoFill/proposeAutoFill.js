@@ -5,9 +5,9 @@ import {
   canAutoFillShift,
   getShiftDateRange,
 } from '@rotaline/domain';
-import { pick, uniq } from 'es-toolkit';
+import { countBy, pick, uniq } from 'es-toolkit';
 
-import { listApprovedRequests } from '../requests/requestQueries.js';
+import { createRequestStatusQuery, listApprovedRequests } from '../requests/requestQueries.js';
 import { listDepartmentShifts, loadSchedules } from '../roster/index.js';
 
 const SHIFT_FIELD_NAMES = [
@@ -47,8 +47,20 @@ async function loadExcludedMemberIds(context, scope) {
   return memberIdsByShiftId;
 }
 
-function summariseShift(shift) {
-  return { ...pick(shift, SHIFT_FIELD_NAMES), assignedCount: shift.memberIds.length };
+async function summariseShifts({ store }, shifts) {
+  const requests = await store.listDocumentsIn(
+    createRequestStatusQuery(store, 'pending'),
+    'shiftId',
+    'in',
+    shifts.filter((shift) => shift.isOpen).map((shift) => shift.id),
+  );
+  const offers = requests.filter(({ type }) => type === 'offer');
+  const offerCounts = countBy(offers, ({ shiftId }) => shiftId);
+  return shifts.map((shift) => ({
+    ...pick(shift, SHIFT_FIELD_NAMES),
+    assignedCount: shift.memberIds.length,
+    offerCount: offerCounts[shift.id] ?? 0,
+  }));
 }
 
 /**
@@ -71,9 +83,10 @@ export async function proposeAutoFill(context, { allowOvertime, ...selection }) 
     departmentIds: uniq(shifts.map((shift) => shift.departmentId)),
     ...getShiftDateRange(shifts),
   };
-  const [memberSchedules, excludedMemberIdsByShiftId] = await Promise.all([
+  const [memberSchedules, excludedMemberIdsByShiftId, shiftSummaries] = await Promise.all([
     loadMemberSchedules(context, scope, constraints),
     loadExcludedMemberIds(context, scope),
+    summariseShifts(context, shifts),
   ]);
   const proposal = autoFillShifts({
     shifts,
@@ -87,7 +100,7 @@ export async function proposeAutoFill(context, { allowOvertime, ...selection }) 
   const proposedMemberIds = new Set(proposal.assignments.map(({ memberId }) => memberId));
   return {
     ...proposal,
-    shifts: shifts.map(summariseShift),
+    shifts: shiftSummaries,
     members: memberSchedules
       .filter(({ member }) => proposedMemberIds.has(member.id))
       .map(({ member }) => pick(member, MEMBER_FIELD_NAMES)),

@@ -66,6 +66,11 @@ export const scenarios = [
       await app.capture('empty');
       await app.press('Dates');
       await app.capture('dates');
+      await app.press('Next week');
+      await app.capture('offer');
+      await app.stallCallable('applyAutoFill');
+      await app.press(/^Fill \d+ place/);
+      await app.capture('saving');
       await app.failCallable('proposeAutoFill', { code: 'tooManyVacancies', limit: 100_000 });
       await app.goBack();
       await app.navigate('AutoFill', getWeekParams(demo));

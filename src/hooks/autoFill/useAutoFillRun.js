@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,10 +22,13 @@ export function useUndoableRun() {
 /** Returns the `undoAutoFill` mutation. It reports in a snackbar, also after its screen has closed. */
 export function useUndoAutoFill() {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   return useCallable('undoAutoFill', {
     timeoutMs: BULK_CALL_TIMEOUT_MS,
-    onSuccess: ({ revertedShiftCount }) =>
-      showSnackbar(t('autoFill.undo.done', { count: revertedShiftCount })),
+    onSuccess: ({ revertedShiftCount }) => {
+      showSnackbar(t('autoFill.undo.done', { count: revertedShiftCount }));
+      queryClient.invalidateQueries({ queryKey: ['proposeAutoFill'] });
+    },
     onError: (error) => showSnackbar(getErrorMessage(error)),
   });
 }
@@ -45,7 +49,7 @@ export function useApplyAutoFill({ onApplied }) {
     );
   }
 
-  const { mutate, isPending, error } = useCallable('applyAutoFill', {
+  const { mutate, isIdle, isPending, error } = useCallable('applyAutoFill', {
     timeoutMs: BULK_CALL_TIMEOUT_MS,
     onSuccess: reportResult,
   });
@@ -55,5 +59,5 @@ export function useApplyAutoFill({ onApplied }) {
     mutate({ runId: runIdRef.current, assignments, allowOvertime }, { onSuccess: onApplied });
   }
 
-  return { applyAssignments, isPending, error };
+  return { applyAssignments, isIdle, isPending, error };
 }

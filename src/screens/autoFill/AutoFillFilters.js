@@ -6,6 +6,7 @@ import {
   Chip,
   DateRangeChip,
   MultiPickerSheet,
+  SwitchRow,
   WrapRow,
   useDepartmentOptions,
 } from '../../components';
@@ -60,23 +61,24 @@ export function AutoFillFilters({ selection, onChange }) {
   ];
 
   return (
-    <WrapRow>
-      <DepartmentsChip
-        departmentIds={departmentIds}
-        onChange={(ids) => onChange({ departmentIds: ids })}
-      />
-      <DateRangeChip
-        value={{ fromDate, toDate }}
-        presets={presets}
-        maxDayCount={AUTO_FILL_MAX_DAY_COUNT}
-        onChange={(range) => onChange({ fromDate: range.fromDate, toDate: range.toDate })}
-      />
-      <Chip
+    <>
+      <WrapRow>
+        <DepartmentsChip
+          departmentIds={departmentIds}
+          onChange={(ids) => onChange({ departmentIds: ids })}
+        />
+        <DateRangeChip
+          value={{ fromDate, toDate }}
+          presets={presets}
+          maxDayCount={AUTO_FILL_MAX_DAY_COUNT}
+          onChange={(range) => onChange({ fromDate: range.fromDate, toDate: range.toDate })}
+        />
+      </WrapRow>
+      <SwitchRow
         label={t('autoFill.noOvertime')}
-        icon={allowOvertime ? undefined : 'check'}
-        isSelected={!allowOvertime}
-        onPress={() => onChange({ allowOvertime: !allowOvertime })}
+        value={!allowOvertime}
+        onChange={(isOvertimeExcluded) => onChange({ allowOvertime: !isOvertimeExcluded })}
       />
-    </WrapRow>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -9,6 +10,7 @@ import {
   Screen,
   useDiscardGuard,
 } from '../../components';
+import { spacing } from '../../constants/theme';
 import { useAutoFillPreview } from '../../hooks/autoFill/useAutoFillPreview';
 import { useApplyAutoFill } from '../../hooks/autoFill/useAutoFillRun';
 import { AutoFillFilters } from './AutoFillFilters';
@@ -33,7 +35,10 @@ export function AutoFillScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  const { applyAssignments, isPending, error } = useApplyAutoFill({ onApplied: closeScreen });
+  const { applyAssignments, isIdle, isPending, error } = useApplyAutoFill({
+    onApplied: closeScreen,
+  });
+  const lastRunNotice = isIdle && <LastRunNotice />;
   const hasDepartments = selection.departmentIds.length > 0;
 
   return (
@@ -42,13 +47,10 @@ export function AutoFillScreen({ navigation, route }) {
       isScrollable={!hasDepartments}
       isRefreshing={proposalQuery.isRefreshing}
       toolbar={
-        <>
-          <AutoFillFilters
-            selection={selection}
-            onChange={(fields) => setSelection({ ...selection, ...fields })}
-          />
-          {!isPending && <LastRunNotice onUndone={proposalQuery.retry} />}
-        </>
+        <AutoFillFilters
+          selection={selection}
+          onChange={(fields) => setSelection({ ...selection, ...fields })}
+        />
       }
       footer={
         preview?.filledShifts.length > 0 && (
@@ -77,18 +79,30 @@ export function AutoFillScreen({ navigation, route }) {
           skeleton={<ProposalSkeleton />}
           isEmpty={proposalQuery.data?.shifts.length === 0}
           empty={
-            <EmptyState
-              icon="calendar-check-outline"
-              tone="success"
-              title={t('autoFill.empty.title')}
-              message={t('autoFill.empty.message')}
-            >
-              <Button label={t('autoFill.empty.action')} variant="outlined" onPress={closeScreen} />
-            </EmptyState>
+            <View style={styles.empty}>
+              {lastRunNotice}
+              <EmptyState
+                icon="calendar-check-outline"
+                tone="success"
+                title={t('autoFill.empty.title')}
+                message={t('autoFill.empty.message')}
+              >
+                <Button
+                  label={t('autoFill.empty.action')}
+                  variant="outlined"
+                  onPress={closeScreen}
+                />
+              </EmptyState>
+            </View>
           }
         >
           {({ members }) => (
-            <ProposalList preview={preview} members={members} onToggle={toggleSuggestion} />
+            <ProposalList
+              header={lastRunNotice}
+              preview={preview}
+              members={members}
+              onToggle={toggleSuggestion}
+            />
           )}
         </QueryState>
       ) : (
@@ -101,3 +115,7 @@ export function AutoFillScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { gap: spacing.md },
+});

@@ -6,7 +6,7 @@ import { useUndoAutoFill, useUndoableRun } from '../../hooks/autoFill/useAutoFil
 import { requestConfirmation } from '../../stores/confirmationStore';
 
 /** Offers to undo the member's latest run. Renders nothing when there is none. */
-export function LastRunNotice({ onUndone }) {
+export function LastRunNotice() {
   const { t } = useTranslation();
   const run = useUndoableRun();
   const isOffline = useIsOffline();
@@ -22,12 +22,13 @@ export function LastRunNotice({ onUndone }) {
       confirmLabel: t('autoFill.undo.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) mutate({ runId }, { onSuccess: onUndone });
+    if (isConfirmed) mutate({ runId });
   }
 
   return (
     <Notice
       icon="history"
+      title={t('autoFill.undo.lastRunTitle')}
       message={
         isPending
           ? t('autoFill.undo.pending')

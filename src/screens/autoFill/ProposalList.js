@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupedList, Notice, SegmentedControl, Text } from '../../components';
 import { sortByName } from '../../hooks/sortByName';
 import { getDistinctNames } from '../../utils';
-import { ProposedShiftRow, SuggestionRow, UnfilledShiftRow } from './proposalRows';
+import { FilledShiftRow, SuggestionRow, UnfilledShiftRow } from './proposalRows';
 import { ProposalSummary } from './ProposalSummary';
 
 function indexMembers(members) {
@@ -42,11 +42,11 @@ function ProposalRow({ item, onToggle }) {
   if (unfilledShift) return <UnfilledShiftRow {...unfilledShift} />;
   if (suggestion)
     return <SuggestionRow suggestion={suggestion} member={member} onToggle={onToggle} />;
-  return <ProposedShiftRow shift={shift} assignedCount={assignedCount} />;
+  return <FilledShiftRow shift={shift} assignedCount={assignedCount} />;
 }
 
 /** Lists the suggestions and the shifts that stay understaffed, on two tabs when there are both. */
-export function ProposalList({ preview, members, onToggle }) {
+export function ProposalList({ header, preview, members, onToggle }) {
   const { t } = useTranslation();
   const { filledShifts, unfilledShifts, assignments, droppedCount, vacancyCount } = preview;
   const [selectedTab, setSelectedTab] = useState('suggested');
@@ -68,6 +68,7 @@ export function ProposalList({ preview, members, onToggle }) {
       renderItem={({ item }) => <ProposalRow item={item} onToggle={onToggle} />}
       ListHeaderComponent={
         <>
+          {header}
           <ProposalSummary preview={preview} />
           {tabs.length > 1 && (
             <SegmentedControl

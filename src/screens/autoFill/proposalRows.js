@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
-import { Avatar, ListRow, Pill, ShiftIcon, StaffingPill, Text } from '../../components';
+import { Avatar, ListRow, Notice, Pill, ShiftIcon, StaffingPill, Text } from '../../components';
 import { RULE_ICONS } from '../../components/shifts';
 import { spacing } from '../../constants/theme';
 import { useSession } from '../../hooks';
@@ -10,7 +10,7 @@ import { formatDate, formatTimeRange, joinDetails } from '../../utils';
 
 const REASON_ICONS = { ...RULE_ICONS, overtime: 'clock-plus-outline', excluded: 'swap-horizontal' };
 
-export function ProposedShiftRow({ shift, assignedCount, children }) {
+function ShiftSummaryRow({ shift, assignedCount, children }) {
   const { departmentsById } = useSession();
   return (
     <ListRow
@@ -21,6 +21,21 @@ export function ProposedShiftRow({ shift, assignedCount, children }) {
     >
       {children}
     </ListRow>
+  );
+}
+
+export function FilledShiftRow({ shift, assignedCount }) {
+  const { t } = useTranslation();
+  const { offerCount, requiredCount } = shift;
+  return (
+    <ShiftSummaryRow shift={shift} assignedCount={assignedCount}>
+      {offerCount > 0 && assignedCount >= requiredCount && (
+        <Notice
+          icon="hand-back-right-outline"
+          message={t('autoFill.offers', { count: offerCount })}
+        />
+      )}
+    </ShiftSummaryRow>
   );
 }
 
@@ -78,7 +93,7 @@ export function UnfilledShiftRow({ shift, vacancyCount, reasons }) {
   const { constraints } = useSession();
   const { requiredCount, requiredSkills } = shift;
   return (
-    <ProposedShiftRow shift={shift} assignedCount={requiredCount - vacancyCount}>
+    <ShiftSummaryRow shift={shift} assignedCount={requiredCount - vacancyCount}>
       {reasons.length === 0 && (
         <ReasonLine icon="account-off-outline" text={t('autoFill.reasons.nobodyElse')} />
       )}
@@ -89,7 +104,7 @@ export function UnfilledShiftRow({ shift, vacancyCount, reasons }) {
           text={t(`autoFill.reasons.${name}`, { ...constraints, count, requiredSkills })}
         />
       ))}
-    </ProposedShiftRow>
+    </ShiftSummaryRow>
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findLabel, findText, press, renderApp } from '../../support/app';
 import { createTestLeave } from '../../support/factories';
@@ -46,7 +46,7 @@ describe('the preview', () => {
     await openAutoFill();
     await findText('+3 h overtime');
 
-    await press('No overtime');
+    fireEvent(await findLabel('No overtime'), 'valueChange', true);
 
     expect(await findText('1 would go into overtime')).toBeOnTheScreen();
   });
@@ -70,6 +70,19 @@ describe('the preview', () => {
     await press('Done');
 
     expect(await findText('There is nobody else in this department')).toBeOnTheScreen();
+  });
+
+  it('warns that filling an open shift closes its offer', async () => {
+    const shift = await plant.addShift({ isOpen: true });
+    await callAs(plant.worker, 'submitRequest', {
+      requestId: 'offer',
+      type: 'offer',
+      shiftId: shift.id,
+    });
+
+    await openAutoFill();
+
+    expect(await findText(/^Someone has offered to take this shift/)).toBeOnTheScreen();
   });
 
   it('tells namesakes apart', async () => {
