@@ -22,8 +22,8 @@ import {
   useSchemaForm,
 } from '../../../components';
 import { useCallable, useServices } from '../../../hooks';
-import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showSnackbar } from '../../../stores/snackbarStore';
+import { DeleteDialog } from '../DeleteDialog';
 import { CoverageCard } from './CoverageCard';
 import { PatternCard } from './PatternCard';
 
@@ -59,9 +59,7 @@ export function TemplateForm({ template }) {
   const form = useSchemaForm(templateSchema, { ...template, id: templateId });
   const disableGuard = useDiscardGuard(form.formState.isDirty);
   const saveMutation = useCallable('saveTemplate');
-  const deleteMutation = useCallable('deleteTemplate', {
-    onSuccess: () => closeEditor(t('templates.editor.deleted')),
-  });
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const [isApplying, setIsApplying] = useState(false);
 
   function closeEditor(message) {
@@ -83,7 +81,7 @@ export function TemplateForm({ template }) {
     return (
       <Button
         isBusy={isBusy}
-        disabled={deleteMutation.isPending || (saveMutation.isPending && !isBusy)}
+        disabled={saveMutation.isPending && !isBusy}
         requiresNetwork
         onPress={form.handleSubmit((values) => {
           setIsApplying(opensApplyScreen);
@@ -106,23 +104,13 @@ export function TemplateForm({ template }) {
     navigation.replace('TemplateEdit', { draft });
   }
 
-  async function deleteTemplate() {
-    const isConfirmed = await requestConfirmation({
-      title: t('templates.editor.deleteTitle', { name: template.name }),
-      message: t('templates.editor.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate({ templateId });
-  }
-
   const menuItems = [
     { label: t('templates.editor.duplicate'), icon: 'content-copy', onPress: duplicateTemplate },
     {
       label: t('templates.editor.delete'),
       icon: 'delete-outline',
       isDestructive: true,
-      onPress: deleteTemplate,
+      onPress: () => setIsDeleteDialogOpen(true),
     },
   ].map((item) => ({ ...item, requiresNetwork: true }));
 
@@ -130,10 +118,9 @@ export function TemplateForm({ template }) {
     <Screen
       title={t(template.id ? 'templates.editor.title' : 'templates.create')}
       headerRight={template.id && <OverflowMenu title={template.name} items={menuItems} />}
-      isRefreshing={deleteMutation.isPending}
       footer={
         <>
-          <ErrorNotice error={saveMutation.error ?? deleteMutation.error} />
+          <ErrorNotice error={saveMutation.error} />
           <Columns>
             {renderSaveButton({
               opensApplyScreen: false,
@@ -154,6 +141,16 @@ export function TemplateForm({ template }) {
       </Card>
       <PatternCard control={form.control} />
       <CoverageCard control={form.control} />
+      {isDeleteDialogOpen && (
+        <DeleteDialog
+          title={t('templates.editor.deleteTitle', { name: template.name })}
+          message={t('templates.editor.deleteMessage')}
+          functionName="deleteTemplate"
+          input={{ templateId }}
+          onDeleted={() => closeEditor(t('templates.editor.deleted'))}
+          onDismiss={() => setIsDeleteDialogOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardSkeleton, ErrorNotice, QueryState, Screen, Text } from '../../../components';
+import {
+  Button,
+  CardSkeleton,
+  ConfirmDialog,
+  ErrorNotice,
+  QueryState,
+  Screen,
+  Text,
+} from '../../../components';
 import { useDraftPreview } from '../../../hooks/templates/useDraftPreview';
-import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showSnackbar } from '../../../stores/snackbarStore';
 import { RunProgress } from '../runs/RunProgress';
 import { PreviewContent } from './PreviewContent';
@@ -13,17 +21,11 @@ function CommitFooter({ draftPreview, run, onCommitted }) {
   const { newShiftCount, emptiedShiftCount } = previewState.data;
   const isPreviewCurrent = !previewState.isRefreshing && !previewState.error;
   const onlyCompletesRun = newShiftCount === 0 && Boolean(run);
+  const needsConfirmation = choice === 'override' && emptiedShiftCount > 0;
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  function confirmEmptiedShifts() {
-    return requestConfirmation({
-      title: t('templates.preview.emptiedTitle', { count: emptiedShiftCount }),
-      message: t('templates.preview.emptiedConfirmation'),
-      confirmLabel: t('templates.preview.createAnyway'),
-    });
-  }
-
-  async function createShifts() {
-    if (choice === 'override' && emptiedShiftCount > 0 && !(await confirmEmptiedShifts())) return;
+  function createShifts() {
+    setIsDialogOpen(false);
     commitDrafts(({ committedShiftCount }) => {
       showSnackbar(t('templates.preview.created', { count: committedShiftCount }));
       onCommitted(committedShiftCount);
@@ -53,7 +55,15 @@ function CommitFooter({ draftPreview, run, onCommitted }) {
         isBusy={isCommitting}
         disabled={!isDecided || !isPreviewCurrent || (newShiftCount === 0 && !onlyCompletesRun)}
         requiresNetwork
-        onPress={createShifts}
+        onPress={needsConfirmation ? () => setIsDialogOpen(true) : createShifts}
+      />
+      <ConfirmDialog
+        isVisible={isDialogOpen}
+        title={t('templates.preview.emptiedTitle', { count: emptiedShiftCount })}
+        message={t('templates.preview.emptiedConfirmation')}
+        confirmLabel={t('templates.preview.createAnyway')}
+        onConfirm={createShifts}
+        onDismiss={() => setIsDialogOpen(false)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy, maxBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import { t } from 'i18next';
 
 import { formatList, getDistinctNames, joinDetails } from '../../../utils';
@@ -6,25 +6,31 @@ import { formatList, getDistinctNames, joinDetails } from '../../../utils';
 const MAX_ROW_COUNT_PER_RULE = 3;
 const RULES_WITH_AMOUNT = ['minRestHours', 'maxHoursWeek', 'maxConsecutiveDays'];
 
-/** "Only 8 h rest · 4 shifts, 9 – 12 April" */
-export function describeConflictGroup(group, { averagingWeeks }) {
-  const { ruleName, actualValue, shiftCount, fromDate, toDate } = group;
+function describeAmount({ ruleName, actualValue }, { averagingWeeks }) {
+  if (!RULES_WITH_AMOUNT.includes(ruleName)) return null;
   const context = averagingWeeks > 1 ? 'averaged' : undefined;
+  return t(`templates.preview.amounts.${ruleName}`, { actualValue, context });
+}
+
+/** "Only 8 h rest · 4 shifts, 9 – 12 April" */
+export function describeConflictGroup(group, constraints) {
+  const { shiftCount, fromDate, toDate } = group;
   return joinDetails(
-    RULES_WITH_AMOUNT.includes(ruleName) && t(`rules.${ruleName}.short`, { actualValue, context }),
+    describeAmount(group, constraints),
     t('templates.preview.groupShifts', { count: shiftCount, fromDate, toDate }),
   );
 }
 
+/** Names one person with their shifts, or counts several with the amount furthest from the limit. */
 export function describeConflictRow(groups, constraints) {
+  if (groups.length === 1) {
+    return joinDetails(groups[0].memberName, describeConflictGroup(groups[0], constraints));
+  }
+  const worstGroup = maxBy(groups, (group) => Math.abs(group.actualValue - group.limitValue));
   return joinDetails(
-    formatList(
-      groups.map(({ memberName }) => memberName),
-      2,
-    ),
-    groups.length === 1
-      ? describeConflictGroup(groups[0], constraints)
-      : t('templates.preview.places', { count: sumBy(groups, ({ shiftCount }) => shiftCount) }),
+    t('units.people', { count: groups.length }),
+    t('templates.preview.places', { count: sumBy(groups, ({ shiftCount }) => shiftCount) }),
+    describeAmount(worstGroup, constraints),
   );
 }
 

@@ -1,32 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../../components';
 import { BULK_CALL_TIMEOUT_MS } from '../../../constants/timeouts';
-import { useCallable } from '../../../hooks';
 import { showSnackbar } from '../../../stores/snackbarStore';
+import { DeleteDialog } from '../DeleteDialog';
 
 export function DeleteRunDialog({ runId, summaryQuery, onDeleted, onDismiss }) {
   const { t } = useTranslation();
   const { draftCount, publishedCount, deletableCount } = summaryQuery.data;
-  const deleteMutation = useCallable('deleteTemplateRun', {
-    timeoutMs: BULK_CALL_TIMEOUT_MS,
-    onSuccess: ({ deletedShiftCount }) => {
-      showSnackbar(t('templates.runs.deleted', { count: deletedShiftCount }));
-      onDeleted();
-    },
-  });
+  const keptCount = draftCount + publishedCount - deletableCount;
+
+  function reportDeletion({ deletedShiftCount }) {
+    showSnackbar(t('templates.runs.deleted', { count: deletedShiftCount }));
+    onDeleted();
+  }
+
   return (
-    <ConfirmDialog
+    <DeleteDialog
       title={t('templates.runs.deleteTitle', { count: deletableCount })}
-      message={t('templates.runs.deleteMessage', {
-        count: draftCount + publishedCount - deletableCount,
-      })}
-      confirmLabel={t('common.delete')}
-      isDestructive
-      isBusy={deleteMutation.isPending}
+      message={t('templates.runs.deleteMessage', { count: keptCount })}
+      functionName="deleteTemplateRun"
+      input={{ runId }}
+      timeoutMs={BULK_CALL_TIMEOUT_MS}
       isConfirmDisabled={summaryQuery.isRefreshing}
-      error={deleteMutation.error}
-      onConfirm={() => deleteMutation.mutate({ runId })}
+      onDeleted={reportDeletion}
       onDismiss={onDismiss}
     />
   );

@@ -12,8 +12,8 @@ import {
   useSchemaForm,
 } from '../../../components';
 import { useCallable, useServices, useSession } from '../../../hooks';
-import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showSnackbar } from '../../../stores/snackbarStore';
+import { DeleteDialog } from '../DeleteDialog';
 import { MembersField } from './MembersField';
 
 /** Edits `team`, which is new when it has no `id`. A new team can go in any of `departments`. */
@@ -37,51 +37,51 @@ export function TeamSheet({ team, departments = [], onSaved, onDeleted, onDismis
       onDismiss();
     },
   });
-  const deleteMutation = useCallable('deleteTeam', {
-    onSuccess: () => {
-      showSnackbar(t('teams.deleted'));
-      onDeleted?.();
-      onDismiss();
-    },
-  });
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const hasDepartmentField = !team.id && departments.length > 1;
 
-  async function deleteTeam() {
-    const isConfirmed = await requestConfirmation({
-      title: t('teams.deleteTitle', { name: team.name }),
-      message: t('teams.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate({ teamId });
+  function reportDeletion() {
+    showSnackbar(t('teams.deleted'));
+    onDeleted?.();
+    onDismiss();
   }
 
   return (
-    <FormSheet
-      title={t(team.id ? 'teams.edit' : 'teams.create')}
-      subtitle={hasDepartmentField ? undefined : departmentsById[departmentId].name}
-      isDirty={formState.isDirty}
-      isBusy={saveMutation.isPending}
-      isSubmitDisabled={deleteMutation.isPending}
-      error={saveMutation.error ?? deleteMutation.error}
-      onSubmit={handleSubmit((values) => saveMutation.mutate({ teams: [values] }))}
-      onDismiss={onDismiss}
-    >
-      <TextField control={control} name="name" label={t('teams.name')} />
-      {hasDepartmentField && (
-        <SelectField control={control} name="departmentId" options={departmentOptions} />
-      )}
-      <MembersField control={control} departmentId={departmentId} />
-      {team.id ? (
-        <Button
-          variant="dangerOutlined"
-          label={t('teams.delete')}
-          isBusy={deleteMutation.isPending}
-          disabled={saveMutation.isPending}
-          requiresNetwork
-          onPress={deleteTeam}
+    <>
+      <FormSheet
+        title={t(team.id ? 'teams.edit' : 'teams.create')}
+        subtitle={hasDepartmentField ? undefined : departmentsById[departmentId].name}
+        isDirty={formState.isDirty}
+        isBusy={saveMutation.isPending}
+        error={saveMutation.error}
+        onSubmit={handleSubmit((values) => saveMutation.mutate({ teams: [values] }))}
+        onDismiss={onDismiss}
+      >
+        <TextField control={control} name="name" label={t('teams.name')} />
+        {hasDepartmentField && (
+          <SelectField control={control} name="departmentId" options={departmentOptions} />
+        )}
+        <MembersField control={control} departmentId={departmentId} />
+        {team.id ? (
+          <Button
+            variant="dangerOutlined"
+            label={t('teams.delete')}
+            disabled={saveMutation.isPending}
+            requiresNetwork
+            onPress={() => setIsDeleteDialogOpen(true)}
+          />
+        ) : null}
+      </FormSheet>
+      {isDeleteDialogOpen && (
+        <DeleteDialog
+          title={t('teams.deleteTitle', { name: team.name })}
+          message={t('teams.deleteMessage')}
+          functionName="deleteTeam"
+          input={{ teamId }}
+          onDeleted={reportDeletion}
+          onDismiss={() => setIsDeleteDialogOpen(false)}
         />
-      ) : null}
-    </FormSheet>
+      )}
+    </>
   );
 }

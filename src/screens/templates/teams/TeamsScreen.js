@@ -12,14 +12,36 @@ import {
   Screen,
   useDepartmentOptions,
 } from '../../../components';
-import { useSession } from '../../../hooks';
+import { useMembers, useSession } from '../../../hooks';
 import { useTeams } from '../../../hooks/templates/useTemplates';
-import { joinDetails } from '../../../utils';
+import { formatList, getFirstName, joinDetails } from '../../../utils';
 import { NoDepartmentState } from '../NoDepartmentState';
 import { TeamSheet } from './TeamSheet';
 
-function TeamList({ teams, onSelect }) {
+const MAX_LISTED_NAME_COUNT = 4;
+
+function TeamRow({ team, onPress }) {
   const { t } = useTranslation();
+  const { data: departmentMembers = [] } = useMembers({ departmentIds: [team.departmentId] });
+  const memberIds = new Set(team.memberIds);
+  const firstNames = departmentMembers
+    .filter(({ id }) => memberIds.has(id))
+    .map(({ name }) => getFirstName(name));
+  return (
+    <ListRow
+      icon="account-group-outline"
+      title={team.name}
+      subtitle={joinDetails(
+        memberIds.size > 0 ? t('units.people', { count: memberIds.size }) : t('teams.nobody'),
+        formatList(firstNames, MAX_LISTED_NAME_COUNT),
+      )}
+      requiresNetwork
+      onPress={onPress}
+    />
+  );
+}
+
+function TeamList({ teams, onSelect }) {
   const departmentOptions = useDepartmentOptions(useSession().editableDepartments);
   const teamsByDepartmentId = groupBy(teams, ({ departmentId }) => departmentId);
   const sections = departmentOptions.map(({ value, label, description }) => ({
@@ -31,19 +53,7 @@ function TeamList({ teams, onSelect }) {
     <GroupedList
       sections={sections}
       hasFab
-      renderItem={({ item: team }) => (
-        <ListRow
-          icon="account-group-outline"
-          title={team.name}
-          subtitle={
-            team.memberIds.length > 0
-              ? t('units.people', { count: team.memberIds.length })
-              : t('teams.nobody')
-          }
-          requiresNetwork
-          onPress={() => onSelect(team)}
-        />
-      )}
+      renderItem={({ item: team }) => <TeamRow team={team} onPress={() => onSelect(team)} />}
     />
   );
 }

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createInterruptedRun,
+  createRotationPlant,
+  listSortedShifts,
+  previewAndApply,
+} from '../../functions/templates/fixtures';
+import { findLabel, findText, press, renderApp } from '../../support/app';
+
+async function createRun() {
+  const rotation = await createRotationPlant();
+  await previewAndApply(rotation.plant, rotation.input);
+  return rotation;
+}
+
+async function openRun(plant) {
+  const app = await renderApp({ member: plant.supervisor, route: 'Templates' });
+  await press('Runs');
+  await press(/^Assembly · 1/);
+  return app;
+}
+
+describe('a template run', () => {
+  it('is published', async () => {
+    const { plant } = await createRun();
+    const app = await openRun(plant);
+    await press('Publish 28 drafts');
+    await app.waitForRoute('PublishShifts');
+    await press('Publish 28 shifts');
+    expect(await findLabel('28 published')).toBeOnTheScreen();
+  });
+
+  it('is extended so that the cycle continues', async () => {
+    const { plant } = await createRun();
+    await openRun(plant);
+    await press('Extend');
+    await press('Preview');
+    expect(await findLabel('Crew B, Thu 29 April: Day')).toBeOnTheScreen();
+  });
+
+  it('is deleted after its count of unedited future drafts is shown', async () => {
+    const { plant } = await createRun();
+    const [editedShift] = await listSortedShifts(plant);
+    await plant.updateDocument('shifts', editedShift.id, { isEdited: true });
+    await openRun(plant);
+    await press('Delete this run');
+    await findText('Delete this run and 27 draft shifts?');
+    await press('Delete');
+    await findText('Nothing applied yet');
+    expect(await listSortedShifts(plant)).toMatchObject([{ id: editedShift.id }]);
+  });
+
+  it('is finished after an interruption', async () => {
+    const { plant } = await createInterruptedRun();
+    await openRun(plant);
+    await findText('39 of 48 shifts created');
+    await press('Finish');
+    await press('Create 9 draft shifts');
+    expect(await findText('Publish 48 drafts')).toBeOnTheScreen();
+  });
+
+  it('is read-only for a supervisor of another department', async () => {
+    const { plant, input } = await createRun();
+    const member = await plant.addMember({
+      appRole: 'supervisor',
+      departmentIds: [plant.packing.id],
+    });
+    await renderApp({ member, route: 'TemplateRun', params: { runId: input.runId } });
+    await findText('Only supervisors of Assembly can change this.');
+    expect(screen.queryByText('Delete this run')).toBeNull();
+  });
+});
