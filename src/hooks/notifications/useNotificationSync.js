@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
+import { reportPushError } from '../../services/notifications/createPushGateway';
 import {
   clearReminders,
   displayPushMessage,
@@ -25,7 +26,7 @@ function useDeviceRegistration(isPermitted) {
     let isSessionOpen = true;
     pushGateway.register(memberId).then(
       () => setIsRegistered(true),
-      (error) => isSessionOpen && console.warn('Registering the device token failed', error),
+      (error) => isSessionOpen && reportPushError(error),
     );
     return () => {
       isSessionOpen = false;

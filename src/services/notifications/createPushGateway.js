@@ -16,6 +16,14 @@ import { getIdentity } from '../identity';
 
 const INSTALLATION_ID_KEY = 'installationId';
 
+// The rules refuse everything as soon as the member is removed or changes role.
+const EXPECTED_ERROR_CODES = ['permission-denied', 'unavailable'];
+
+/** Logs a failure of the gateway, unless a lost connection or membership explains it. */
+export function reportPushError(error) {
+  if (!EXPECTED_ERROR_CODES.includes(error.code)) console.warn('The push gateway failed', error);
+}
+
 /**
  * Returns the app's half of the PushGateway. The server's half writes a `pushMessages` document
  * for each device token; this half reads and deletes them.
@@ -31,7 +39,7 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
 
   function consumeDocuments(snapshots) {
     for (const { ref } of snapshots) {
-      deleteDoc(ref).catch((error) => console.warn(`Deleting ${ref.path} failed`, error));
+      deleteDoc(ref).catch(reportPushError);
     }
     return selectCurrentMessages(
       snapshots.map((snapshot) => snapshot.get('message')),
@@ -63,7 +71,7 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
       if (!registration) return;
       const { tokenReference } = registration;
       registration = null;
-      await deleteDoc(tokenReference);
+      await deleteDoc(tokenReference).catch(reportPushError);
     },
 
     /** Calls `handler` with each message to the registered token. Returns the unsubscriber. */
@@ -76,10 +84,7 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
             handler(message),
           );
         },
-        (error) => {
-          // The rules refuse the listener as soon as the member is removed or changes role.
-          if (error.code !== 'permission-denied') console.warn('The push listener failed', error);
-        },
+        reportPushError,
       );
     },
 

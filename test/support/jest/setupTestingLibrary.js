@@ -1,10 +1,12 @@
 import { performance } from 'node:perf_hooks';
 
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { WAIT_TIMEOUT_MS } from '../waitUntil';
 
 const FRAME_MS = 16;
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 const mockStores = new Set();
 
@@ -30,6 +32,8 @@ globalThis.requestAnimationFrame = (callback) =>
 Error.stackTraceLimit = 15;
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+
+beforeEach(() => Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW }));
 
 afterEach(async () => {
   await cleanupAsync();
