@@ -1,3 +1,6 @@
+import { intersection } from 'es-toolkit';
+
+import { normaliseSearchText } from '../../text.js';
 import { groupByName } from '../namesakes.js';
 import { stripNumberPrefix } from './cells.js';
 
@@ -39,6 +42,10 @@ function matchByIdentifier(rows, members) {
     if (numberMatch && numberMatch !== member) {
       const names = { name: member.name, otherName: numberMatch.name };
       matches.set(row, { error: { code: 'identifierConflict', ...names } });
+    } else if (!emailMatch && !haveCommonWord(row.name, member.name)) {
+      matches.set(row, {
+        error: { code: 'numberTaken', name: member.name, value: row.employeeNumber },
+      });
     } else if (rowNumbersByMember.has(member)) {
       const otherRowNumber = rowNumbersByMember.get(member);
       matches.set(row, { error: { code: 'duplicateRow', otherRowNumber } });
@@ -48,6 +55,12 @@ function matchByIdentifier(rows, members) {
     }
   }
   return matches;
+}
+
+// A reused or mistyped employee number must not overwrite another person's profile.
+function haveCommonWord(rowName, memberName) {
+  const splitWords = (name) => normaliseSearchText(name).split(/[ ,-]+/);
+  return intersection(splitWords(rowName), splitWords(memberName)).length > 0;
 }
 
 function matchNamesakes(rows, members, isUnchanged) {

@@ -93,6 +93,7 @@ describe('planStaffImport matching', () => {
       'Name,Email,ID\nTom Reid,tom@example.com,\nT Reid,,7',
       [{ email: 'tom@example.com', employeeNumber: '7' }],
     ],
+    ['numberTaken', 'Name,ID\nMei Lin,7', [{ employeeNumber: '7' }]],
     ['removedMember', 'Name,ID\nTom Reid,7', [{ employeeNumber: '7', status: 'removed' }]],
     [
       'emailLocked',

@@ -69,6 +69,8 @@ export function StaffListScreen() {
     >
       <QueryState query={query}>
         <GroupedList
+          // A new key starts the results of a new search at the top.
+          key={JSON.stringify([searchText, filters])}
           data={matches}
           hasFab={isManager}
           renderItem={({ item }) => (

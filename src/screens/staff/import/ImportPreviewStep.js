@@ -11,6 +11,7 @@ import {
   Text,
   WrapRow,
 } from '../../../components';
+import { BULK_CALL_TIMEOUT_MS } from '../../../constants/timeouts';
 import { useCallable, useCallableQuery, useServices, useSession } from '../../../hooks';
 import { SubmitFooter } from '../SubmitFooter';
 import { ImportPreviewList } from './ImportPreviewList';
@@ -47,8 +48,14 @@ export function ImportPreviewStep({ source: { fileName, text }, onBack, onImport
   const [siteId, setSiteId] = useState(activeSites[0].id);
   const [roleChangeMemberIds, setRoleChangeMemberIds] = useState([]);
   const input = { importId, text, siteId };
-  const query = useCallableQuery('previewStaffImport', input, { gcTime: 0, staleTime: Infinity });
-  const { mutate, isPending, error } = useCallable('importStaff');
+  const query = useCallableQuery('previewStaffImport', input, {
+    timeoutMs: BULK_CALL_TIMEOUT_MS,
+    gcTime: 0,
+    staleTime: Infinity,
+  });
+  const { mutate, isPending, error } = useCallable('importStaff', {
+    timeoutMs: BULK_CALL_TIMEOUT_MS,
+  });
   const fileError = query.data?.errors.find(({ rowNumber }) => rowNumber === null);
   const count = query.data && countImportedPeople(query.data, roleChangeMemberIds);
 

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Notice, Skeleton, SkeletonBlock } from '../../../components';
 import { radii, sizes } from '../../../constants/theme';
+import { BULK_CALL_TIMEOUT_MS } from '../../../constants/timeouts';
 import { useCallable, useCallableQuery } from '../../../hooks';
 import { showSnackbar } from '../../../stores/snackbarStore';
 
 export function RemoveMemberDialog({ member: { id: memberId, name }, onRemoved, onDismiss }) {
   const { t } = useTranslation();
   const preview = useCallableQuery('previewMemberRemoval', { memberId }, { gcTime: 0 });
-  const removal = useCallable('removeMember');
+  const removal = useCallable('removeMember', { timeoutMs: BULK_CALL_TIMEOUT_MS });
 
   function reportRemoval({ shiftCount }) {
     showSnackbar(t('staff.removal.done', { name, count: shiftCount }));
