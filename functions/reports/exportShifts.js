@@ -1,13 +1,11 @@
-import { canReadShift, compareShiftsByStart, DomainError } from '@rotaline/domain';
+import { canReadShift, compareShiftsByStart } from '@rotaline/domain';
 
 import { listDepartmentShifts, listMemberShifts } from '../roster/index.js';
 import { loadExportRecords } from './exportRecords.js';
 import { createBaseName } from './fileNames.js';
+import { assertFileSize } from './fileSize.js';
 import { createIcalFile } from './icalFile.js';
 import { createShiftCsv } from './shiftCsv.js';
-
-// A callable's response holds at most 32 MB, JSON escapes included.
-const MAX_FILE_MEGABYTES = 24;
 
 async function loadScope(context, { scope, departmentId, siteId, fromDate, toDate }) {
   const { store, caller } = context;
@@ -28,17 +26,6 @@ async function loadScope(context, { scope, departmentId, siteId, fromDate, toDat
   const departmentIds = departments.map((department) => department.id);
   const shifts = await listDepartmentShifts(context, { departmentIds, fromDate, toDate });
   return { subjectName: site.name, shifts };
-}
-
-function assertFileSize({ fileName, text }) {
-  const byteCount = Buffer.byteLength(text);
-  if (byteCount > MAX_FILE_MEGABYTES * 1_000_000) {
-    throw new DomainError(
-      'exportTooLarge',
-      `${fileName} must be at most ${MAX_FILE_MEGABYTES} MB, received ${byteCount} bytes`,
-      { maxMegabytes: MAX_FILE_MEGABYTES },
-    );
-  }
 }
 
 /**

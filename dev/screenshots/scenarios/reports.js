@@ -14,8 +14,15 @@ export const scenarios = [
       await app.capture('report-dates');
       await app.press('This month');
       await app.press(/^Show all/, { index: 0 });
-      await app.scrollBy(2000);
       await app.capture('report-expanded');
+      await app.press('Search');
+      await app.typeText('Find a person', 'tom');
+      await app.waitForText('Tom Reid');
+      await app.capture('report-search');
+      await app.typeText('Find a person', 'xyz');
+      await app.waitForText('No matches');
+      await app.capture('report-no-matches');
+      await app.press('Close search');
       await app.press('Dates');
       await app.press('Last month');
       await app.capture('report-empty');
@@ -58,6 +65,13 @@ export const scenarios = [
       await app.press(/^Personal/);
       await app.waitForText(/shifts added/);
       await app.capture('calendar-added');
+    },
+  },
+  {
+    name: 'calendar-denied',
+    member: 'worker',
+    async run(app) {
+      await app.navigate('Export');
       await app.page.evaluate(() => {
         globalThis.rotaline.services.calendar.requestPermission = async () => false;
       });

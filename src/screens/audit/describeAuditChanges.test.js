@@ -26,11 +26,25 @@ it('has no afterText for a deletion', () => {
   ]);
 });
 
+it('summarises a change to a long set of names', () => {
+  const names = ['Asha', 'Ben', 'Mei', 'Ola'];
+
+  const changes = describeChanges(
+    { teamMembers: [...names, 'Tom'] },
+    { teamMembers: [...names, 'Dev'] },
+  );
+
+  expect(changes).toMatchObject([{ beforeText: null, afterText: 'added Dev; removed Tom' }]);
+});
+
 it.each([
   ['startDate', '2027-03-10', 'Wed 10 Mar 2027'],
   ['start', Date.parse('2027-03-10T05:00:00Z'), 'Wed 10 March, 06:00'],
   ['isOpen', false, 'No'],
-  ['breakMinutes', 0, '0'],
+  ['breakMinutes', 0, '0 min'],
+  ['averagingWeeks', 1, '1 week'],
+  ['cycleDays', 8, '8 days'],
+  ['requiredCount', 4, '4'],
   ['requiredSkills', ['Forklift', 'Welding'], 'Forklift, Welding'],
   ['status', 'pending', 'Waiting'],
   ['appRole', 'supervisor', 'Supervisor'],

@@ -7,8 +7,10 @@ import {
   DateRangeChip,
   EmptyState,
   ErrorNotice,
+  IconButton,
   QueryState,
   Screen,
+  SearchField,
   SiteDepartmentFilter,
   WrapRow,
 } from '../../components';
@@ -27,6 +29,8 @@ export function ReportsScreen({ navigation }) {
   const today = useToday();
   const [range, setRange] = useState(getWeekRange(today));
   const [filter, setFilter] = useState({ siteId: null, departmentId: null });
+  const [query, setQuery] = useState(null);
+  const isSearching = query !== null;
   // Archived departments are included, because their past hours still have to be paid.
   const ownDepartments = departments.filter(({ id }) => canEditDepartment(member, id));
   const departmentIds = ownDepartments
@@ -66,15 +70,25 @@ export function ReportsScreen({ navigation }) {
       title={t('reports.title')}
       isScrollable={false}
       isRefreshing={reportQuery.isRefreshing}
+      headerRight={
+        <IconButton
+          icon={isSearching ? 'close' : 'magnify'}
+          label={t(isSearching ? 'reports.closeSearch' : 'common.search')}
+          onPress={() => setQuery(isSearching ? null : '')}
+        />
+      }
       toolbar={
-        <WrapRow>
-          <DateRangeChip
-            value={range}
-            presets={createRangePresets(PRESET_NAMES, today)}
-            onChange={setRange}
-          />
-          <SiteDepartmentFilter {...filter} departments={ownDepartments} onChange={setFilter} />
-        </WrapRow>
+        <>
+          <WrapRow>
+            <DateRangeChip
+              value={range}
+              presets={createRangePresets(PRESET_NAMES, today)}
+              onChange={setRange}
+            />
+            <SiteDepartmentFilter {...filter} departments={ownDepartments} onChange={setFilter} />
+          </WrapRow>
+          {isSearching && <SearchField autoFocus label={t('reports.search')} onSearch={setQuery} />}
+        </>
       }
       footer={
         <>
@@ -97,6 +111,7 @@ export function ReportsScreen({ navigation }) {
       >
         <ReportList
           report={report}
+          query={query ?? ''}
           onRefresh={reportQuery.retry}
           onOpenMember={({ memberId, name }) =>
             navigation.navigate('MemberReport', { ...selection, memberId, memberName: name })

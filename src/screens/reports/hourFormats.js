@@ -1,9 +1,11 @@
 import { formatReportHours } from '@rotaline/domain';
 import { t } from 'i18next';
 
-/** "189.0 h" or "7.75 h", with the digits of the CSV. */
+const hoursFormat = new Intl.NumberFormat('en-GB', { minimumFractionDigits: 1 });
+
+/** "1,900.0 h" or "7.75 h", with the digits of the CSV. */
 export function formatReportDuration(hours) {
-  return t('units.hours', { value: formatReportHours(hours) });
+  return t('units.hours', { value: hoursFormat.format(Number(formatReportHours(hours))) });
 }
 
 /** Returns the `FigureTiles` figure of one field of a report's `totals`. */

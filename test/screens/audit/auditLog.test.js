@@ -104,8 +104,12 @@ describe('an entry', () => {
     expect(await findText('People needed 4')).toBeOnTheScreen();
   });
 
-  it('shows the overridden rule and the reason', async () => {
-    const overriddenViolations = [{ ruleName: 'minRestHours', actualValue: 8, limitValue: 11 }];
+  it('shows the worst violation of an overridden rule, and the reason', async () => {
+    const overriddenViolations = [10, 8].map((actualValue) => ({
+      ruleName: 'minRestHours',
+      actualValue,
+      limitValue: 11,
+    }));
     await addEntries([
       createEntry('Ben', { overrideReason: 'Emergency line stop', overriddenViolations }),
     ]);
@@ -130,6 +134,14 @@ it.each([
   await renderAuditLog(plant[appRole]);
 
   await expectMemberNames(expectedNames);
+});
+
+it('shows a change once when it is stored for two departments', async () => {
+  await addEntries([createEntry('Ben'), createEntry('Ben', { departmentId: plant.packing.id })]);
+
+  await renderAuditLog(plant.manager);
+
+  await expectMemberNames(['Ben']);
 });
 
 describe.each(['supervisor', 'manager'])('the filters of a %s', (appRole) => {

@@ -176,6 +176,9 @@ describe('with 500 people', () => {
   });
 
   it('finds a person by name', async () => {
+    await findText('Asha Patel');
+
+    await press('Search');
     await typeText('Find a person', 'operator 597');
 
     await waitForTextRemoval('Asha Patel');

@@ -1,5 +1,6 @@
 import { getLocalDateTime } from '@rotaline/domain';
 import { useRecyclingState } from '@shopify/flash-list';
+import { groupBy, maxBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
@@ -10,9 +11,16 @@ import { formatList, joinDetails } from '../../../utils';
 import { describeAuditChanges } from '../describeAuditChanges';
 import { getAuditIcon } from '../getAuditIcon';
 
+/** Returns one violation per rule: the one furthest from its limit. */
+function listWorstViolations(violations) {
+  return Object.values(groupBy(violations, ({ ruleName }) => ruleName)).map((ruleViolations) =>
+    maxBy(ruleViolations, ({ actualValue, limitValue }) => Math.abs(actualValue - limitValue)),
+  );
+}
+
 function OverrideNotice({ entry }) {
   const { t } = useTranslation();
-  const ruleTexts = entry.overriddenViolations.map((violation) =>
+  const ruleTexts = listWorstViolations(entry.overriddenViolations).map((violation) =>
     t(`audit.overriddenRules.${violation.ruleName}`, violation),
   );
   return (

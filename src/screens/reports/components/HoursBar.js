@@ -16,7 +16,7 @@ const DIGIT_WIDTH = 9;
 /** One member's bar. Each bar is its own SVG, so that a list can virtualise the chart. */
 export function HoursBar({ row, maxHours, onPress }) {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { name, rosteredHours, rosteredOvertimeHours } = row;
   const percentPerHour = (100 - SEGMENT_GAP_PERCENT) / (maxHours || 1);
@@ -38,6 +38,7 @@ export function HoursBar({ row, maxHours, onPress }) {
       </Text>
       <View style={styles.track}>
         <Svg width="100%" height={BAR_HEIGHT}>
+          <Rect width="100%" height={BAR_HEIGHT} rx={BAR_RADIUS} fill={colors.surfaceVariant} />
           <Rect
             width={`${regularPercent}%`}
             height={BAR_HEIGHT}

@@ -3,24 +3,17 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  NoMatchesState,
-  Notice,
-  RowGroupItem,
-  SearchField,
-  VirtualList,
-} from '../../../components';
+import { NoMatchesState, Notice, RowGroupItem, VirtualList } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { createSearch, joinDetails } from '../../../utils';
 import { HoursBar } from './HoursBar';
 import { HoursTableRow } from './HoursTable';
-import { COLLAPSED_ROW_COUNT, listReportItems } from './listReportItems';
+import { listReportItems } from './listReportItems';
 import { MainFigures, SecondaryFigures } from './ReportFigures';
 import { ReportSectionFooter, ReportSectionHeader } from './ReportSection';
 
-export function ReportList({ report, onOpenMember, onRefresh }) {
+export function ReportList({ report, query, onOpenMember, onRefresh }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
   const [expandedSectionNames, setExpandedSectionNames] = useState([]);
   const findRows = useMemo(
     () => createSearch(report.rows, (row) => joinDetails(row.name, row.employeeNumber)),
@@ -36,7 +29,9 @@ export function ReportList({ report, onOpenMember, onRefresh }) {
     const toggleSection = () => setExpandedSectionNames((names) => xor(names, [section.name]));
     switch (type) {
       case 'header':
-        return <ReportSectionHeader section={section} />;
+        return (
+          <ReportSectionHeader section={section} isExpanded={isExpanded} onToggle={toggleSection} />
+        );
       case 'bar':
         return <HoursBar row={row} maxHours={report.rows[0].rosteredHours} onPress={openMember} />;
       case 'tableRow':
@@ -66,15 +61,14 @@ export function ReportList({ report, onOpenMember, onRefresh }) {
         </View>
       )}
       ListHeaderComponent={
-        <>
-          {report.rows.length > COLLAPSED_ROW_COUNT && (
-            <SearchField label={t('reports.search')} onSearch={setQuery} />
-          )}
-          {!query && <MainFigures report={report} />}
-          {report.draftCount > 0 && (
-            <Notice message={t('reports.draftsLeftOut', { count: report.draftCount })} />
-          )}
-        </>
+        query ? null : (
+          <>
+            <MainFigures report={report} />
+            {report.draftCount > 0 && (
+              <Notice message={t('reports.draftsLeftOut', { count: report.draftCount })} />
+            )}
+          </>
+        )
       }
       ListEmptyComponent={<NoMatchesState />}
       ListFooterComponent={query ? null : <SecondaryFigures report={report} />}

@@ -7,7 +7,7 @@ import { useSession } from '../../../hooks';
 import { HoursTableHeader } from './HoursTable';
 import { COLLAPSED_ROW_COUNT } from './listReportItems';
 
-export function ReportSectionHeader({ section }) {
+export function ReportSectionHeader({ section, isExpanded, onToggle }) {
   const { t } = useTranslation();
   const { constraints } = useSession();
   const { name, rowType, columnNames, rows } = section;
@@ -17,6 +17,8 @@ export function ReportSectionHeader({ section }) {
     <View style={styles.header}>
       <SectionHeader
         title={t(`reports.sections.${name}.title`)}
+        actionLabel={isExpanded && t('reports.fewer')}
+        onAction={onToggle}
         right={rowType === 'bar' && <Pill tone="late" label={legend} />}
       />
       {rows.length === 0 && <Text isMuted>{t(`reports.sections.${name}.empty`)}</Text>}

@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 
-export const COLLAPSED_ROW_COUNT = 8;
+export const COLLAPSED_ROW_COUNT = 5;
 
 function rankRows(rows, getHours) {
   return orderBy(
@@ -31,10 +31,11 @@ function createSections(rows) {
 /** Flattens the chart and the tables into the items of one virtualised list. */
 export function listReportItems(rows, expandedSectionNames) {
   return createSections(rows).flatMap((section) => {
-    const isExpanded = expandedSectionNames.includes(section.name);
+    const isExpanded =
+      section.rows.length > COLLAPSED_ROW_COUNT && expandedSectionNames.includes(section.name);
     const visibleRows = isExpanded ? section.rows : section.rows.slice(0, COLLAPSED_ROW_COUNT);
     return [
-      { id: `${section.name}/header`, type: 'header', section },
+      { id: `${section.name}/header`, type: 'header', section, isExpanded },
       ...visibleRows.map((row) => ({
         id: `${section.name}/row/${row.memberId}`,
         type: section.rowType,
