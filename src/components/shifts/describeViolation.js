@@ -10,13 +10,18 @@ export const RULE_ICONS = {
   availability: 'calendar-clock',
 };
 
+function getTextContext({ averagingWeeks, actualValue }) {
+  if (averagingWeeks > 1) return 'averaged';
+  return actualValue === 0 ? 'none' : undefined;
+}
+
 /** Returns the icon, tone and texts of a violation. `detail` needs the violation's `memberName`. */
 export function describeViolation(violation) {
-  const { ruleName, severity, averagingWeeks } = violation;
+  const { ruleName, severity } = violation;
   const parameters = {
     memberName: '',
     ...violation,
-    context: averagingWeeks > 1 ? 'averaged' : undefined,
+    context: getTextContext(violation),
   };
   return {
     icon: RULE_ICONS[ruleName],

@@ -8,7 +8,7 @@ import { useMemberShifts } from './useMemberShifts';
 
 /**
  * Returns `{ id, member, displayName, hours }` for the members of `departmentIds` (or all) in the week
- * of `date`, those furthest below their contract first. Hours count every department.
+ * of `date`, workers furthest below their contract first. Hours count every department.
  */
 export function useStaffHours({ departmentIds, date }) {
   const members = useMembers({ departmentIds });
@@ -25,7 +25,10 @@ export function useStaffHours({ departmentIds, date }) {
       displayName: namesById[member.id],
       hours: getWeeklyHours(shiftsByMemberId.get(member.id), date),
     }));
-    return sortBy(rows, [({ member, hours }) => hours - member.contractHoursWeek]);
+    return sortBy(rows, [
+      ({ member }) => member.appRole !== 'worker',
+      ({ member, hours }) => hours - member.contractHoursWeek,
+    ]);
   }, [members.data, shifts.data, memberIds, date]);
 
   return { ...(members.data ? shifts : members), data };

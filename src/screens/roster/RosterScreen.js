@@ -55,6 +55,7 @@ export function RosterScreen({ navigation, route }) {
       isScrollable={false}
       isFullWidth={isWeek && !isEmptyWeek}
       isRefreshing={query.isRefreshing}
+      lastUpdatedAt={query.lastUpdatedAt}
       headerLeft={
         hasStaffList &&
         !isTablet && (

@@ -3,7 +3,7 @@ import { isUnderstaffed } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Columns, RowGroup, SwitchRow } from '../../components';
+import { Button, Card, Columns, SwitchRow } from '../../components';
 import { getErrorMessage, useCallable, useIsOffline, useNow } from '../../hooks';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { AddPersonSheet } from './AddPersonSheet';
@@ -43,7 +43,7 @@ export function StaffingActions({ shift, onAssign }) {
         )}
       </Columns>
       {needsCover && (
-        <RowGroup>
+        <Card>
           <SwitchRow
             label={t('shifts.detail.openSwitch')}
             description={t('shifts.detail.openHelp')}
@@ -51,7 +51,7 @@ export function StaffingActions({ shift, onAssign }) {
             disabled={isOffline || opening.isPending}
             onChange={(isOpen) => opening.mutate({ shiftId: shift.id, isOpen })}
           />
-        </RowGroup>
+        </Card>
       )}
       {isAdding && (
         <AddPersonSheet shift={shift} onSelect={onAssign} onDismiss={() => setIsAdding(false)} />

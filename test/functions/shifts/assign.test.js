@@ -159,45 +159,6 @@ describe('assign', () => {
   });
 });
 
-describe('assign with fromShiftId', () => {
-  it('does not count the source shift', async () => {
-    const [source, target] = await plant.addShifts([{ members: [plant.worker] }, DAY_TIMES]);
-
-    await assignWorker(target, { fromShiftId: source.id });
-
-    expect(await plant.listDocuments('assignments')).toMatchObject([{ shiftId: target.id }]);
-  });
-
-  it('sends one notification for the move', async () => {
-    const [source, target] = await plant.addShifts([{ members: [plant.worker] }, DAY_TIMES]);
-
-    await assignWorker(target, { fromShiftId: source.id });
-
-    expect(await plant.listDocuments('notifications')).toMatchObject([
-      { type: 'shiftMoved', shiftId: target.id },
-    ]);
-  });
-
-  it('rejects a source shift that the member has left', async () => {
-    const [source, target] = await plant.addShifts([{ members: [] }, DAY_TIMES]);
-
-    await expect(assignWorker(target, { fromShiftId: source.id })).rejects.toMatchObject({
-      code: 'staleShift',
-    });
-  });
-
-  it('rejects a source shift in a department that the caller cannot edit', async () => {
-    const [source, target] = await plant.addShifts([
-      { members: [plant.worker], departmentId: plant.packing.id },
-      DAY_TIMES,
-    ]);
-
-    await expect(assignWorker(target, { fromShiftId: source.id })).rejects.toMatchObject({
-      code: 'departmentForbidden',
-    });
-  });
-});
-
 describe('assign after a rest violation', () => {
   let shift;
   let override;

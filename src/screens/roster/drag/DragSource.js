@@ -4,8 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DragContext } from './DragContext';
-
-const LONG_PRESS_MS = 280;
+import { LONG_PRESS_MS } from './longPress';
 
 /** A view in which a long press lifts `getItem()`: a `{ member, fromShift }`, or null for nothing. */
 export function DragSource({ getItem, onTouchFinish, gestureTestId, ...viewProps }) {

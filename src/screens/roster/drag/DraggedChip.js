@@ -8,7 +8,7 @@ import { useMemberSchedule } from '../../../hooks/roster/useMemberSchedule';
 import { useDragStore } from '../../../stores/dragStore';
 
 // Above and beside the finger, which would otherwise hide the name.
-const POINTER_OFFSET = { x: -24, y: -56 };
+const POINTER_OFFSET = { x: -72, y: -56 };
 
 function FloatingChip({ member, date, pointer }) {
   const { colors, shadows } = useTheme();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { Pill } from '../../../components';
-import { radii, spacing } from '../../../constants/theme';
+import { radii } from '../../../constants/theme';
 import { useMemberSchedule } from '../../../hooks/roster/useMemberSchedule';
 import { useDragStore } from '../../../stores/dragStore';
 import { describeMoveVerdict } from '../describeMoveVerdict';
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  label: { paddingVertical: spacing.xs },
+  label: { minHeight: 36 },
 });

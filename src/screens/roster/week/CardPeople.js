@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { getDistinctShortNames } from '../../../utils';
 import { DragSource } from '../drag/DragSource';
+import { DRAGGABLE_PRESS_PROPS } from '../drag/longPress';
 import { PersonChip } from './PersonChip';
 
 const COLLAPSED_MEMBER_COUNT = 6;
@@ -36,6 +37,7 @@ export function CardPeople({ shift, ownMemberId, isEditable, onPressPerson }) {
         }
       : { tone: id === ownMemberId ? 'info' : undefined, accessibilityLabel: item.member.name };
     const editProps = isEditable && {
+      ...DRAGGABLE_PRESS_PROPS,
       hasHandle: true,
       accessibilityHint: t('roster.card.chipHint'),
       onPress: () => onPressPerson(item),

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { isUnderstaffed } from '@rotaline/domain';
+import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,12 +16,12 @@ function TargetShiftSheet({ item, date, shifts, onMove, onDismiss }) {
   const now = useNow();
   const schedule = useMemberSchedule(item.member.id, date);
   const candidates = shifts.filter((shift) => !shift.memberIds.includes(item.member.id));
-  const upcomingFirst = [
-    ...candidates.filter((shift) => shift.end > now),
-    ...candidates.filter((shift) => shift.end <= now),
-  ];
+  const rankedShifts = sortBy(candidates, [
+    (shift) => shift.end <= now,
+    (shift) => !isUnderstaffed(shift),
+  ]);
 
-  const options = upcomingFirst.map((shift) => {
+  const options = rankedShifts.map((shift) => {
     const { tone, icon = 'timer-sand', label } = describeMoveVerdict(schedule, shift, item);
     return {
       value: shift.id,

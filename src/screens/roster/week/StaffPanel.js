@@ -19,6 +19,7 @@ import { motion, opacities, radii, sizes, spacing } from '../../../constants/the
 import { useStaffHours } from '../../../hooks/roster/useStaffHours';
 import { createSearch } from '../../../utils';
 import { DragSource } from '../drag/DragSource';
+import { DRAGGABLE_PRESS_PROPS } from '../drag/longPress';
 
 function StaffRow({ row: { member, displayName, hours }, onPress }) {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ function StaffRow({ row: { member, displayName, hours }, onPress }) {
   return (
     <DragSource gestureTestId={`drag-staff-${member.id}`} getItem={() => ({ member })}>
       <Pressable
+        {...DRAGGABLE_PRESS_PROPS}
         accessibilityRole="button"
         accessibilityLabel={`${displayName}, ${hoursText}`}
         accessibilityHint={t('roster.staff.rowHint')}

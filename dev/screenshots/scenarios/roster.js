@@ -1,0 +1,106 @@
+import { liftElement, movePointerTo } from '../dragPointer.js';
+
+function openRoster(app, params) {
+  return app.navigate('Tabs', { screen: 'Roster', params });
+}
+
+function locateCard(app, demo, date, shiftName) {
+  return app.page.getByTestId(`shift-card-${demo.getShiftId('assembly', date, shiftName)}`);
+}
+
+export const scenarios = [
+  {
+    name: 'browse',
+    member: 'supervisor',
+    async run(app) {
+      await openRoster(app);
+      await app.capture('week');
+      await app.press('Ben Okafor', { index: 1 });
+      await app.capture('person-actions');
+      await app.press('Move to another shift');
+      await app.waitForText(/Fits/);
+      await app.capture('choose-shift');
+      await app.page.mouse.click(20, 50);
+      await app.press('Month');
+      await app.capture('month');
+      await app.press('Week');
+      await openRoster(app, { date: '2027-03-30' });
+      await app.capture('drafts');
+      await app.press('Publish');
+      await app.capture('publish');
+      await app.goBack();
+      await openRoster(app, { date: '2027-09-06' });
+      await app.capture('empty');
+      await openRoster(app, { date: '2027-03-09', departmentId: 'dispatch' });
+      await app.capture('read-only');
+      await app.press('More options');
+      await app.capture('menu');
+    },
+  },
+  {
+    name: 'drag',
+    member: 'supervisor',
+    plant: 'own',
+    async run(app, demo) {
+      const { page } = app;
+      await openRoster(app, { date: '2027-03-10' });
+      const earlyCard = locateCard(app, demo, '2027-03-10', 'Early');
+      await earlyCard.waitFor();
+      if (await page.getByLabel('Show staff list').isVisible()) await app.press('Show staff list');
+      await liftElement(page, page.getByLabel(/^Dev Nair, /));
+      await movePointerTo(page, locateCard(app, demo, '2027-03-10', 'Late'));
+      await app.waitForText(/^Fits/);
+      await app.capture('dragging', { isPointerKept: true });
+      await page.mouse.up();
+      await app.waitForText('Undo');
+      await app.capture('dropped');
+
+      await liftElement(page, locateCard(app, demo, '2027-03-10', 'Late').getByLabel('Ben Okafor'));
+      await movePointerTo(page, earlyCard);
+      await app.waitForText('Only 8 h rest');
+      await app.capture('dragging-violation', { isPointerKept: true });
+      await page.mouse.up();
+      await app.typeText('Reason to override', 'Emergency line stop');
+      await app.capture('override');
+    },
+  },
+  {
+    name: 'edge-scroll',
+    member: 'manager',
+    async run(app, demo) {
+      const { page } = app;
+      await openRoster(app, { date: '2027-03-08' });
+      await liftElement(
+        page,
+        locateCard(app, demo, '2027-03-08', 'Early').getByLabel('Asha Patel'),
+      );
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width - 4, height - 40, { steps: 8 });
+      await page.waitForTimeout(2_000);
+      await app.capture('edge-scroll', { isPointerKept: true });
+    },
+  },
+  {
+    name: 'worker',
+    member: 'worker',
+    async run(app) {
+      await openRoster(app);
+      await app.capture('worker');
+    },
+  },
+  {
+    name: 'states',
+    member: 'supervisor',
+    async run(app) {
+      await openRoster(app);
+      await app.waitForText('Asha P');
+      await app.stallQueries();
+      await openRoster(app, { date: '2027-05-03' });
+      await app.capture('loading');
+      await app.goOffline();
+      await app.capture('never-loaded');
+      await openRoster(app, { date: '2027-03-09' });
+      await app.capture('offline');
+    },
+  },
+];
