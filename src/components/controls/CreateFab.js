@@ -1,13 +1,18 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { FAB, useTheme } from 'react-native-paper';
 
 import { spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSnackbarStore } from '../../stores/snackbarStore';
 
 /** Floats at the bottom right of its parent, and is disabled offline. */
 export function CreateFab({ label, icon = 'plus', onPress, style }) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasSnackbar = useSnackbarStore((state) => state.snackbar !== null);
   return (
     <FAB
       icon={icon}
@@ -15,11 +20,17 @@ export function CreateFab({ label, icon = 'plus', onPress, style }) {
       color={isOffline ? colors.onSurfaceDisabled : colors.onPrimary}
       disabled={isOffline}
       onPress={() => onPress()}
-      style={[styles.fab, { backgroundColor: isOffline ? colors.track : colors.primary }, style]}
+      style={[
+        styles.fab,
+        isInTab && hasSnackbar && styles.aboveSnackbar,
+        { backgroundColor: isOffline ? colors.track : colors.primary },
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   fab: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+  aboveSnackbar: { bottom: 96 },
 });

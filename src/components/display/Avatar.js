@@ -21,7 +21,7 @@ export function Avatar({ name, tone = getNameTone(name), size = 40 }) {
       color={text}
       maxFontSizeMultiplier={1}
       style={{ backgroundColor: fill }}
-      labelStyle={[styles.label, { fontSize: size * 0.36 }]}
+      labelStyle={[styles.label, { fontSize: size * 0.36, lineHeight: size }]}
     />
   );
 }

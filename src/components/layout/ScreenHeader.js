@@ -39,5 +39,11 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
   rightActions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, textAlign: 'center' },
-  subtitle: { textAlign: 'center', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  subtitle: {
+    marginTop: -spacing.sm,
+    pointerEvents: 'none',
+    textAlign: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
 });

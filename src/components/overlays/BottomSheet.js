@@ -10,6 +10,7 @@ import { motion, radii, sizes, spacing } from '../../constants/theme';
 import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';
+import { useOverlayBounds } from './useOverlayBounds';
 import { useOverlayOpening } from './useOverlayOpening';
 import { useSwipeDismissal } from './useSwipeDismissal';
 
@@ -88,6 +89,7 @@ export function BottomSheet({
   children,
 }) {
   const { t } = useTranslation();
+  const bounds = useOverlayBounds({ maxWidth: sizes.sheetMaxWidth, verticalMargin: spacing.xs });
   useOverlayOpening(isVisible);
 
   if (!isVisible) return null;
@@ -101,7 +103,11 @@ export function BottomSheet({
         overlayAccessibilityLabel={t('common.close')}
         testID={testID}
         style={styles.modal}
-        contentContainerStyle={[styles.container, heightStyle]}
+        contentContainerStyle={[
+          styles.container,
+          bounds,
+          !isScrollable && { height: bounds.maxHeight },
+        ]}
       >
         <SheetSurface
           header={
@@ -139,8 +145,8 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
-  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.sm },
-  container: { width: '100%', maxWidth: sizes.sheetMaxWidth, alignSelf: 'center' },
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  container: { flexShrink: 1, alignSelf: 'center' },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -7,6 +7,7 @@ import { Button } from '../controls/Button';
 import { ErrorNotice } from '../display/Notice';
 import { Text } from '../display/Text';
 import { Columns } from '../layout/Row';
+import { useOverlayBounds } from './useOverlayBounds';
 import { useOverlayOpening } from './useOverlayOpening';
 
 /** A question with two answers. A confirmation that needs typing belongs in a `BottomSheet`. */
@@ -27,6 +28,11 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const bounds = useOverlayBounds({
+    maxWidth: 420,
+    horizontalMargin: spacing.lg,
+    verticalMargin: 44,
+  });
   useOverlayOpening(isVisible);
   if (!isVisible) return null;
 
@@ -37,7 +43,7 @@ export function ConfirmDialog({
         dismissable={!isBusy}
         onDismiss={onDismiss}
         testID="confirm-dialog"
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[styles.dialog, bounds, { backgroundColor: colors.surface }]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text variant="titleLarge" accessibilityRole="header">
@@ -75,8 +81,6 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 420,
     marginHorizontal: 0,
     borderRadius: radii.sheet,
   },

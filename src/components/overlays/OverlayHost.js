@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
@@ -11,6 +12,7 @@ const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 8_000;
 
 function CurrentSnackbar() {
+  const { t } = useTranslation();
   const { snackbar, sequenceNumber } = useSnackbarStore();
   if (!snackbar) return null;
   return (
@@ -20,6 +22,8 @@ function CurrentSnackbar() {
       action={snackbar.action}
       duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
       onDismiss={hideSnackbar}
+      onIconPress={snackbar.action && hideSnackbar}
+      iconAccessibilityLabel={t('common.dismiss')}
       testID="snackbar"
       wrapperStyle={styles.snackbarWrapper}
       style={styles.snackbar}
