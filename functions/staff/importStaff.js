@@ -1,5 +1,5 @@
-import { applyProfileChanges } from '@rotaline/domain';
-import { chunk, differenceBy } from 'es-toolkit';
+import { applyProfileChanges, DomainError } from '@rotaline/domain';
+import { chunk } from 'es-toolkit';
 
 import { recordAuditEntry, runTransaction } from '../core/index.js';
 import { recordProfileChanges } from './memberAudit.js';
@@ -10,7 +10,21 @@ import { writeMemberChanges } from './writeMemberChanges.js';
 
 const CHUNK_MEMBER_COUNT = 500;
 
-function createSitesAndDepartments(context, { newSites, newDepartments, sitesById }) {
+// The plan is made outside any transaction. A count that has changed since then means that another
+// call, such as a timed-out attempt at this import, may have added the same entities.
+async function assertDocumentCount({ store }, collectionName, expectedCount) {
+  const count = await store.countDocuments(store.getCollection(collectionName));
+  if (count !== expectedCount) {
+    throw new DomainError(
+      'busy',
+      `${collectionName} has ${count} documents, expected ${expectedCount}`,
+    );
+  }
+}
+
+async function createSitesAndDepartments(context, plan) {
+  const { newSites, newDepartments, sitesById } = plan;
+  await assertDocumentCount(context, 'departments', plan.storedDepartmentCount);
   const recordCreation = ({ id, name }, entry) =>
     recordAuditEntry(context, { entityId: id, action: 'create', after: { name }, ...entry });
 
@@ -36,15 +50,8 @@ function createSitesAndDepartments(context, { newSites, newDepartments, sitesByI
   }
 }
 
-async function addMembers(context, members, importId) {
-  // A timed-out call may still be running, and commit this chunk first.
-  const storedMembers = await context.store.getDocuments(
-    'members',
-    members.map(({ id }) => id),
-  );
-  const newMembers = differenceBy(members, storedMembers, ({ id }) => id);
-  if (newMembers.length === 0) return;
-
+async function addMembers(context, newMembers, { importId, expectedCount }) {
+  await assertDocumentCount(context, 'members', expectedCount);
   await writeMemberChanges(
     context,
     newMembers.map((after) => ({ before: null, after })),
@@ -99,8 +106,11 @@ export async function importStaff(callContext, { roleChangeMemberIds, ...input }
   for (const memberIds of chunk([...fieldsById.keys()], CHUNK_MEMBER_COUNT)) {
     await runTransaction(callContext, (context) => updateMembers(context, memberIds, fieldsById));
   }
-  for (const members of chunk(newMembers, CHUNK_MEMBER_COUNT)) {
-    await runTransaction(callContext, (context) => addMembers(context, members, input.importId));
+  for (const [chunkIndex, members] of chunk(newMembers, CHUNK_MEMBER_COUNT).entries()) {
+    const expectedCount = plan.storedMemberCount + chunkIndex * CHUNK_MEMBER_COUNT;
+    await runTransaction(callContext, (context) =>
+      addMembers(context, members, { importId: input.importId, expectedCount }),
+    );
   }
   return {
     addedCount: newMembers.length,

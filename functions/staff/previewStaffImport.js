@@ -8,8 +8,8 @@ const ADDITION_FIELD_NAMES = ['name', 'jobTitle', 'email', 'appRole', 'departmen
 /**
  * Parses `text` and compares it with the stored organisation.
  * @returns {Promise<import('@rotaline/domain/staff/import/planStaffImport.js').StaffImportPlan & {
- *   ignoredColumnNames: string[], sitesById: object, departmentsById: object }>} The maps include
- *   the new entities.
+ *   ignoredColumnNames: string[], storedMemberCount: number, storedDepartmentCount: number,
+ *   sitesById: object, departmentsById: object }>} The maps include the new entities.
  */
 export async function loadImportPlan({ store, caller }, { importId, text, siteId }) {
   const { rows, errors, ignoredColumnNames } = parseStaffCsv(text);
@@ -28,6 +28,8 @@ export async function loadImportPlan({ store, caller }, { importId, text, siteId
     ...plan,
     errors: sortBy([...errors, ...plan.errors], ['rowNumber']),
     ignoredColumnNames,
+    storedMemberCount: members.length,
+    storedDepartmentCount: departments.length,
     sitesById: keyBy([...sites, ...plan.newSites], ({ id }) => id),
     departmentsById: keyBy([...departments, ...plan.newDepartments], ({ id }) => id),
   };

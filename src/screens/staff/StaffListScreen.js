@@ -40,6 +40,7 @@ export function StaffListScreen() {
   const { query, matches, namesById, uninvitedMembers } = useStaffList({ searchText, filters });
   const count = query.data?.length;
   const countKey = matches.length === count ? 'units.people' : 'staff.list.matchCount';
+  const countText = query.data && t(countKey, { count, matchCount: matches.length });
   const isOnlyMember = count === 1;
 
   function renderHeader() {
@@ -56,7 +57,7 @@ export function StaffListScreen() {
   return (
     <Screen
       title={t('staff.list.title')}
-      subtitle={query.data && t(countKey, { count, matchCount: matches.length })}
+      subtitle={query.isLoading ? t('common.loading') : countText}
       toolbar={
         <>
           <SearchField label={t('staff.list.search')} onSearch={setSearchText} />

@@ -87,6 +87,16 @@ describe('importStaff', () => {
     ]);
   });
 
+  it('creates nothing twice when two imports run concurrently', async () => {
+    await Promise.allSettled([
+      callImport('importStaff', STAFF_CSV),
+      callImport('importStaff', STAFF_CSV),
+    ]);
+
+    expect(await plant.listDocuments('members')).toHaveLength(5);
+    expect(await plant.listDocuments('departments')).toHaveLength(3);
+  });
+
   it('audits an update with its old and new values', async () => {
     await callImport('importStaff', createWorkerCsv('Hours', '20'));
 

@@ -6,6 +6,7 @@ import { findText, press, renderApp } from '../../support/app';
 import { FROZEN_NOW } from '../../support/emulators';
 import { waitForMail } from '../../support/inbox';
 import { createTestPlant } from '../../support/plant';
+import { callAs } from '../../support/server';
 
 let plant;
 
@@ -67,6 +68,28 @@ describe('the staff profile', () => {
     await press(label);
 
     expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+  });
+
+  it('lists the changes to the member in the audit log', async () => {
+    const { id: memberId } = await plant.addMember({ name: 'Tom Reid', status: 'invited' });
+    await plant.addShift({ members: [{ id: memberId, name: 'Tom Reid' }] });
+    await callAs(plant.manager, 'updateMember', { memberId, appRole: 'supervisor' });
+    for (const functionName of ['resendInvite', 'withdrawInvite', 'removeMember']) {
+      await callAs(plant.manager, functionName, { memberId });
+    }
+    await renderProfile({ id: memberId });
+
+    await press('History of changes');
+
+    for (const text of [
+      'App role Worker → Supervisor',
+      'Invited Tom Reid',
+      'Withdrew an invitation',
+      'Removed a person',
+      'Opened 1 shift after removing Tom Reid',
+    ]) {
+      expect(await findText(text)).toBeOnTheScreen();
+    }
   });
 
   it('shows the number when the device cannot dial', async () => {

@@ -7,7 +7,7 @@ import { formatList } from '../../../utils';
 
 export function ProfileDetails({ member }) {
   const { t } = useTranslation();
-  const { departmentsById } = useSession();
+  const { departmentsById, member: viewer } = useSession();
   const { phone, email, departmentIds, skillTags, contractHoursWeek } = member;
   const departmentNames = departmentIds.map((id) => departmentsById[id]?.name);
 
@@ -19,7 +19,7 @@ export function ProfileDetails({ member }) {
             <ListRow
               icon="phone-outline"
               tone="success"
-              title={t('staff.profile.call')}
+              title={t(member.id === viewer.id ? 'fields.phone' : 'staff.profile.call')}
               subtitle={phone}
               onPress={() => dialPhoneNumber(phone)}
             />

@@ -12,7 +12,7 @@ export function ProfileHeader({ member }) {
       <View style={styles.row}>
         <Avatar name={name} tone="hero" size={64} />
         <View style={styles.details}>
-          <Text variant="headlineSmall" tone="hero" accessibilityRole="header">
+          <Text variant="titleLarge" tone="hero" accessibilityRole="header">
             {name}
           </Text>
           {jobTitle ? <Text tone="hero">{jobTitle}</Text> : null}
