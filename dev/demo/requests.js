@@ -69,7 +69,25 @@ function listDemoRequests({ weekStartDate, getShiftId }) {
   ];
 }
 
+async function addOpenSaturday({ callAs, supervisor, weekStartDate, getShiftId }) {
+  const startDate = addDays(weekStartDate, 19);
+  const shiftId = getShiftId('assembly', startDate, 'Early');
+  await callAs(supervisor, 'saveShift', {
+    shiftId,
+    startDate,
+    departmentId: 'assembly',
+    name: 'Early',
+    startTime: '06:00',
+    endTime: '14:00',
+    requiredCount: 2,
+    notes: 'Extra shift to catch up on orders.',
+    status: 'published',
+  });
+  await callAs(supervisor, 'setShiftOpen', { shiftId, isOpen: true });
+}
+
 export async function addDemoData(demo) {
+  await addOpenSaturday(demo);
   const demoRequests = listDemoRequests(demo);
   for (const [index, { memberName, decision, note, ...input }] of demoRequests.entries()) {
     const submittedAt = demo.now - DAY_MS + 2 * index * HOUR_MS;

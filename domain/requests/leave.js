@@ -62,3 +62,35 @@ export function classifyLeaveShifts(leave, memberShifts, now) {
     otherShifts.find((shift) => shift.start < leave.from && shift.end > leave.from) ?? null;
   return { affectedShifts, displacedShifts, partlyWorkedShifts, precedingShift };
 }
+
+/**
+ * Splits whole-day leave into the days before `returnDate` and the days from it, each with its own
+ * displaced shifts. Throws `invalidReturnDate` unless both parts have a day.
+ * @param {{ leave: object, returnDate: string, displacedShifts: object[], timeZone: string }} input
+ * @returns {[import('./entities.js').Request, import('./entities.js').Request]}
+ */
+export function splitLeave({ leave, returnDate, displacedShifts, timeZone }) {
+  if (returnDate <= leave.fromDate || returnDate > leave.toDate) {
+    const range = { fromDate: addDays(leave.fromDate, 1), toDate: leave.toDate };
+    throw new DomainError(
+      'invalidReturnDate',
+      `returnDate must be in [${range.fromDate}, ${range.toDate}], received ${returnDate}`,
+      range,
+    );
+  }
+
+  function createPart(fromDate, toDate) {
+    const period = createRequestPeriod({ fromDate, toDate, isAllDay: true }, timeZone);
+    const shifts = displacedShifts.filter((shift) => doesLeaveAffectShift(period, shift));
+    return {
+      ...leave,
+      ...period,
+      displacedShiftIds: shifts.map(({ id }) => id),
+      shiftCount: shifts.filter(({ status }) => status === 'published').length,
+    };
+  }
+  return [
+    createPart(leave.fromDate, addDays(returnDate, -1)),
+    createPart(returnDate, leave.toDate),
+  ];
+}

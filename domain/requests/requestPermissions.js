@@ -32,6 +32,14 @@ export function findApprovalErrorCode(request, now) {
   return isAwaitingColleague(request) ? 'coverNotAccepted' : null;
 }
 
+// Only someone who could approve their own request, an only manager, can take that approval back.
+function canRevokeApproval(member, request) {
+  return (
+    hasRequestAuthority(member, request) &&
+    (request.memberId !== member.id || request.decidedBy === member.id)
+  );
+}
+
 /**
  * The requester cancels a pending request, and approved leave until it starts. Someone with
  * authority cancels approved leave or an approved claim at any time.
@@ -40,9 +48,14 @@ export function canCancelRequest(member, request, now) {
   const isRequester = request.memberId === member.id;
   if (request.status === 'pending') return isRequester;
   if (request.status !== 'approved' || request.shiftId) return false;
-  if (hasRequestAuthority(member, request) && (!isRequester || request.decidedBy === member.id))
-    return true;
+  if (canRevokeApproval(member, request)) return true;
   return isRequester && isLeaveRequest(request) && request.from > now;
+}
+
+/** Returns whether `member` can cancel the last days of `request` and keep the rest. */
+export function canEndLeaveEarly(member, request) {
+  const hasSeveralDays = request.isAllDay && request.fromDate < request.toDate;
+  return request.status === 'approved' && hasSeveralDays && canRevokeApproval(member, request);
 }
 
 /** Returns whether `member` can put the requester of cancelled `leave` back on a shift that it displaced. */

@@ -90,7 +90,16 @@ export const restoreLeaveShiftsSchema = requestIdSchema.extend({
   override: overrideSchema.nullish(),
 });
 
+export const endLeaveEarlySchema = requestIdSchema.extend({
+  returnDate: dateSchema,
+  remainderId: idSchema,
+});
+
 export const coverShiftSchema = z.object({ shiftId: idSchema });
+
+export const listCoverCandidatesSchema = coverShiftSchema.extend({
+  isWholeSite: z.boolean().default(false),
+});
 
 export const checkOpenShiftsSchema = z.object({
   shiftIds: z.array(idSchema).max(MAX_CHECKED_SHIFT_COUNT),

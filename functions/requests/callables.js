@@ -3,6 +3,8 @@ import {
   checkOpenShiftsSchema,
   coverShiftSchema,
   decideRequestSchema,
+  endLeaveEarlySchema,
+  listCoverCandidatesSchema,
   recordAbsenceSchema,
   requestIdSchema,
   restoreLeaveShiftsSchema,
@@ -14,6 +16,7 @@ import { answerCoverRequest } from './answerCoverRequest.js';
 import { cancelRequest } from './cancelRequest.js';
 import { checkOpenShifts } from './checkOpenShifts.js';
 import { decideRequest } from './decideRequest.js';
+import { endLeaveEarly } from './endLeaveEarly.js';
 import { listCoverCandidates } from './listCoverCandidates.js';
 import { listCoverColleagues } from './listCoverColleagues.js';
 import { previewRequest } from './previewRequest.js';
@@ -34,6 +37,7 @@ export const requestCallables = {
   previewRequest: { access: 'supervisor', schema: requestIdSchema, handler: previewRequest },
   decideRequest: { access: 'supervisor', schema: decideRequestSchema, handler: decideRequest },
   recordAbsence: { access: 'supervisor', schema: recordAbsenceSchema, handler: recordAbsence },
+  endLeaveEarly: { access: 'supervisor', schema: endLeaveEarlySchema, handler: endLeaveEarly },
   restoreLeaveShifts: {
     access: 'supervisor',
     schema: restoreLeaveShiftsSchema,
@@ -41,7 +45,7 @@ export const requestCallables = {
   },
   listCoverCandidates: {
     access: 'supervisor',
-    schema: coverShiftSchema,
+    schema: listCoverCandidatesSchema,
     handler: listCoverCandidates,
   },
   announceOpenShift: { access: 'supervisor', schema: coverShiftSchema, handler: announceOpenShift },

@@ -21,7 +21,7 @@ export function cancelRequest(callContext, { requestId }) {
       );
     }
 
-    const after = { ...applyRequestStatus(context, before, 'cancelled'), decisionNote: '' };
+    const after = applyRequestStatus(context, before, 'cancelled');
     writeRequestChange(
       context,
       { before, after },

@@ -4,9 +4,10 @@ import {
   getScheduleRange,
   rankCoverCandidates,
 } from '@rotaline/domain';
-import { pick, uniqBy } from 'es-toolkit';
+import { chunk, intersection, pick, sum, uniqBy } from 'es-toolkit';
 
-import { getEditableShift, listMemberShifts } from '../roster/index.js';
+import { MAX_DISJUNCTION_COUNT } from '../core/index.js';
+import { getEditableShift, listMemberShifts, MAX_FILTERED_MEMBER_COUNT } from '../roster/index.js';
 import {
   createRequestStatusQuery,
   listApprovedRequests,
@@ -19,6 +20,29 @@ async function listSiteDepartmentIds({ store }, departmentId) {
     store.getCollection('departments').where('siteId', '==', siteId),
   );
   return departments.map(({ id }) => id);
+}
+
+async function countDepartmentMembers({ store }, departmentIds) {
+  const counts = await Promise.all(
+    chunk(departmentIds, MAX_DISJUNCTION_COUNT).map((ids) =>
+      store.countDocuments(
+        store.getCollection('members').where('departmentIds', 'array-contains-any', ids),
+      ),
+    ),
+  );
+  return sum(counts);
+}
+
+// A large site is searched in full only on request, so that the usual cost does not grow with it.
+async function selectDepartments(context, shift, isWholeSite) {
+  const siteDepartmentIds = await listSiteDepartmentIds(context, shift.departmentId);
+  const includesAll =
+    isWholeSite ||
+    (await countDepartmentMembers(context, siteDepartmentIds)) <= MAX_FILTERED_MEMBER_COUNT;
+  const departmentIds = includesAll
+    ? siteDepartmentIds
+    : intersection(siteDepartmentIds, [shift.departmentId, ...context.caller.departmentIds]);
+  return { departmentIds, isPartial: departmentIds.length < siteDepartmentIds.length };
 }
 
 async function listDisplacingLeave({ store }, shift) {
@@ -54,17 +78,17 @@ async function listRecentShifts(context, { shift, schedules, constraints }) {
 
 /**
  * Ranks the people of the shift's site as cover for it. The number of queries is bounded.
- * @returns {Promise<{ eligibleCandidates: object[], blockedCandidates: object[], displacingLeave: object[] }>}
- *   `displacingLeave` names who is off, without a reason.
+ * @returns {Promise<object>} The result of `rankCoverCandidates`, with `displacingLeave` (who is
+ *   off, without a reason) and `isPartial` (whether some of the site's departments were left out).
  */
-export async function listCoverCandidates(context, { shiftId }) {
+export async function listCoverCandidates(context, { shiftId, isWholeSite }) {
   const { store } = context;
   const [shift, constraints, { timeZone }] = await Promise.all([
     getEditableShift(context, shiftId),
     store.getConstraints(),
     store.getOrganisation(),
   ]);
-  const departmentIds = await listSiteDepartmentIds(context, shift.departmentId);
+  const { departmentIds, isPartial } = await selectDepartments(context, shift, isWholeSite);
   const [schedules, requests, displacingLeave] = await Promise.all([
     loadDepartmentSchedules(context, { shift, departmentIds, constraints }),
     listApprovedRequests(context, { departmentIds, ...getRecentOvertimeRange(shift) }),
@@ -72,5 +96,5 @@ export async function listCoverCandidates(context, { shiftId }) {
   ]);
   const shifts = await listRecentShifts(context, { shift, schedules, constraints });
   const history = { shifts, requests, constraints, timeZone };
-  return { ...rankCoverCandidates({ shift, schedules, history }), displacingLeave };
+  return { ...rankCoverCandidates({ shift, schedules, history }), displacingLeave, isPartial };
 }

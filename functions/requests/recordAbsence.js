@@ -1,6 +1,5 @@
 import {
   canEditDepartment,
-  compareShiftsByStart,
   createRequest,
   createRequestPeriod,
   DomainError,
@@ -9,7 +8,7 @@ import {
 import { union } from 'es-toolkit';
 
 import { runTransaction } from '../core/index.js';
-import { applyRequestToRoster } from './decideRequest.js';
+import { applyRequestToRoster, listOpenedShiftIds } from './applyRequestToRoster.js';
 import { applyRequestStatus, notifyAboutRequest, writeRequestChange } from './requestEvents.js';
 import { assertCanDecide, assertNotDuplicate, findRetriedRequest } from './requestGuards.js';
 import { loadLeaveShifts } from './requestQueries.js';
@@ -69,7 +68,7 @@ async function commitAbsence(context, input) {
 
 /**
  * Records an absence for someone, also backdated. It is approved at once.
- * @returns {Promise<{ openShiftIds: string[] }>} The vacated shifts that the caller can find cover for, earliest first.
+ * @returns {Promise<{ openShiftIds: string[] }>} See `listOpenedShiftIds`.
  */
 export async function recordAbsence(callContext, input) {
   const request = await runTransaction(
@@ -77,9 +76,5 @@ export async function recordAbsence(callContext, input) {
     async (context) =>
       (await findRetriedRequest(context, input.requestId)) ?? commitAbsence(context, input),
   );
-  const shifts = await callContext.store.getDocuments('shifts', request.displacedShiftIds);
-  const openShifts = shifts.filter(
-    (shift) => shift.isOpen && canEditDepartment(callContext.caller, shift.departmentId),
-  );
-  return { openShiftIds: openShifts.sort(compareShiftsByStart).map(({ id }) => id) };
+  return { openShiftIds: await listOpenedShiftIds(callContext, request) };
 }

@@ -34,9 +34,16 @@ export function writeRequestChange(context, change, event) {
   recordRequestChange(context, change, event);
 }
 
-/** Returns `request` with `status`, as set by the caller now. */
-export function applyRequestStatus({ caller, now }, request, status) {
-  return { ...request, status, decidedBy: caller.id, decidedByName: caller.name, decidedAt: now };
+/** Returns `request` with `status` and `decisionNote`, as set by the caller now. */
+export function applyRequestStatus({ caller, now }, request, status, decisionNote = '') {
+  return {
+    ...request,
+    status,
+    decidedBy: caller.id,
+    decidedByName: caller.name,
+    decidedAt: now,
+    decisionNote,
+  };
 }
 
 /** Notifies `memberIds` about `request`. Nulls and the caller are skipped. */

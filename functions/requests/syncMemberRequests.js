@@ -1,18 +1,27 @@
 import { isLeaveRequest } from '@rotaline/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition, uniqBy, xor } from 'es-toolkit';
 
 import { notifyAboutRequest, writeRequestChange } from './requestEvents.js';
 
-async function listRequestsInvolving({ store }, memberId) {
-  const results = await Promise.all(
-    ['memberId', 'coverMemberId'].map((fieldName) =>
-      store.listDocuments(store.getCollection('requests').where(fieldName, '==', memberId)),
-    ),
+function affectsRequests({ before, after }) {
+  if (!before) return false;
+  return (
+    after.status === 'removed' ||
+    before.name !== after.name ||
+    xor(before.departmentIds, after.departmentIds).length > 0
   );
-  return results.flat();
 }
 
-function cancelPendingRequest(context, before) {
+async function listRequestsInvolving({ store }, memberIds) {
+  const results = await Promise.all(
+    ['memberId', 'coverMemberId'].map((fieldName) =>
+      store.listDocumentsIn(store.getCollection('requests'), fieldName, 'in', memberIds),
+    ),
+  );
+  return uniqBy(results.flat(), ({ id }) => id);
+}
+
+function cancelPendingRequest(context, before, remainingMemberIds) {
   const after = {
     ...before,
     status: 'cancelled',
@@ -24,18 +33,20 @@ function cancelPendingRequest(context, before) {
     { before, after },
     { action: 'update', eventName: 'requestCancelled' },
   );
-  return after;
+  notifyAboutRequest(context, after, 'requestCancelled', remainingMemberIds);
 }
 
 // Leave that is over stays with the departments that decided it.
-function copyMemberFields(request, member, now) {
-  if (request.memberId !== member.id) return { ...request, coverMemberName: member.name };
+function copyMemberFields(request, membersById, now) {
+  const requester = membersById.get(request.memberId);
+  const colleague = membersById.get(request.coverMemberId);
   const isCurrentLeave =
     isLeaveRequest(request) && (request.status === 'pending' || request.to > now);
   return {
     ...request,
-    memberName: member.name,
-    departmentIds: isCurrentLeave ? member.departmentIds : request.departmentIds,
+    ...(requester && { memberName: requester.name }),
+    ...(requester && isCurrentLeave && { departmentIds: requester.departmentIds }),
+    ...(colleague && { coverMemberName: colleague.name }),
   };
 }
 
@@ -43,31 +54,23 @@ function copyMemberFields(request, member, now) {
  * Updates what requests copy from a member after a rename or a change of departments. After a
  * removal it cancels the pending requests that the member made or is named in.
  * @param {import('../core/runCallable.js').Context} context In a transaction.
- * @param {{ before: object, after: object }} memberChange
+ * @param {{ before: ?object, after: object }[]} memberChanges `before` is null for a new member.
  */
-export async function syncMemberRequests(context, { before, after }) {
-  const isRemoved = after.status === 'removed';
-  if (
-    !isRemoved &&
-    before.name === after.name &&
-    isEqual(before.departmentIds, after.departmentIds)
-  )
-    return;
+export async function syncMemberRequests(context, memberChanges) {
+  const membersById = new Map(
+    memberChanges.filter(affectsRequests).map(({ after }) => [after.id, after]),
+  );
 
-  for (const request of await listRequestsInvolving(context, after.id)) {
-    if (isRemoved && request.status === 'pending') {
-      const otherMemberIds = [request.memberId, request.coverMemberId].filter(
-        (memberId) => memberId !== after.id,
-      );
-      notifyAboutRequest(
-        context,
-        cancelPendingRequest(context, request),
-        'requestCancelled',
-        otherMemberIds,
-      );
+  for (const request of await listRequestsInvolving(context, [...membersById.keys()])) {
+    const [removedIds, remainingIds] = partition(
+      [request.memberId, request.coverMemberId],
+      (id) => membersById.get(id)?.status === 'removed',
+    );
+    if (request.status === 'pending' && removedIds.length > 0) {
+      cancelPendingRequest(context, request, remainingIds);
       continue;
     }
-    const updatedRequest = copyMemberFields(request, after, context.now);
+    const updatedRequest = copyMemberFields(request, membersById, context.now);
     if (!isEqual(updatedRequest, request)) context.store.setDocument('requests', updatedRequest);
   }
 }

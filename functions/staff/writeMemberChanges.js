@@ -1,6 +1,3 @@
-import { getChangedProfileFields } from '@rotaline/domain';
-import { intersection } from 'es-toolkit';
-
 import { deleteMembership, saveMembership } from '../core/index.js';
 import { syncMemberRequests } from '../requests/syncMemberRequests.js';
 import { updateSkillCatalogue } from './skillCatalogue.js';
@@ -14,15 +11,6 @@ import { updateSkillCatalogue } from './skillCatalogue.js';
 
 function needsMembership(member) {
   return member?.status === 'active' || (member?.status === 'invited' && member.invitedAt !== null);
-}
-
-function affectsRequests({ before, after }) {
-  if (!before) return false;
-  const copiedFieldNames = intersection(getChangedProfileFields(before, after), [
-    'name',
-    'departmentIds',
-  ]);
-  return after.status === 'removed' || copiedFieldNames.length > 0;
 }
 
 /**
@@ -39,8 +27,6 @@ export async function writeMemberChanges(context, changes) {
     if (needsMembership(after)) saveMembership(context, after);
     else if (needsMembership(before)) deleteMembership(context, before);
   }
-  await Promise.all(
-    storedChanges.filter(affectsRequests).map((change) => syncMemberRequests(context, change)),
-  );
+  await syncMemberRequests(context, storedChanges);
   return storedChanges;
 }

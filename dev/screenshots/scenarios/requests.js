@@ -62,6 +62,9 @@ export const scenarios = [
     plant: 'own',
     async run(app) {
       await app.navigate('RequestDetail', { requestId: 'asha-holiday' });
+      await app.press('Back early');
+      await app.capture('end-leave');
+      await app.press('Cancel');
       await app.press('Cancel holiday');
       await app.capture('cancel-leave');
       await app.press('Cancel holiday');

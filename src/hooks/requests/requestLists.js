@@ -61,14 +61,17 @@ export function useRequestQueue() {
   return { ...state, data };
 }
 
-/** Returns the requests in the queue that are ready for this supervisor's decision. */
+/** Returns the other people's requests that are ready for this supervisor's decision. */
 export function usePendingRequests() {
   const { member } = useSession();
   const state = useRequestQueue();
   const data = useMemo(
     () =>
       state.data?.filter(
-        (request) => hasRequestAuthority(member, request) && !isAwaitingColleague(request),
+        (request) =>
+          request.memberId !== member.id &&
+          hasRequestAuthority(member, request) &&
+          !isAwaitingColleague(request),
       ),
     [state.data, member],
   );

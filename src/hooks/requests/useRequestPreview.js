@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { useCallable } from '../useCallable';
 import { useCallableQuery } from '../useCallableQuery';
 
 /** Returns the effect of approving a pending request. It is read again whenever `enabled` turns true. */
@@ -8,15 +8,12 @@ export function useRequestPreview(requestId, { enabled }) {
   return useCallableQuery('previewRequest', { requestId }, { enabled });
 }
 
-/** Returns the `decideRequest` mutation. A decision changes the effect of the other pending requests. */
-export function useDecideRequest() {
+/** Reads the previews again when `pendingRequests` changes: one decision alters the effect of the rest. */
+export function useRefreshPreviews(pendingRequests) {
   const queryClient = useQueryClient();
-  return useCallable('decideRequest', {
-    onSuccess(_result, { requestId }) {
-      queryClient.invalidateQueries({
-        queryKey: ['previewRequest'],
-        predicate: ({ queryKey: [, input] }) => input.requestId !== requestId,
-      });
-    },
-  });
+  useEffect(() => {
+    for (const { id } of pendingRequests ?? []) {
+      queryClient.invalidateQueries({ queryKey: ['previewRequest', { requestId: id }] });
+    }
+  }, [queryClient, pendingRequests]);
 }

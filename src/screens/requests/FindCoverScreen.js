@@ -16,7 +16,8 @@ export function FindCoverScreen({ route }) {
   const { shiftId, nextShiftIds = [], requestId, note } = route.params;
   const { t } = useTranslation();
   const now = useNow();
-  const { shift, candidates, displacingLeave, queries } = useCoverCandidates(shiftId);
+  const { shift, candidates, displacingLeave, queries, isRefreshing, includeWholeSite } =
+    useCoverCandidates(shiftId);
   const requestQuery = useRequest(requestId);
   const assignment = useCoverAssignment({ shift, coverRequest: requestQuery.data, note });
   const [searchText, setSearchText] = useState(null);
@@ -59,6 +60,7 @@ export function FindCoverScreen({ route }) {
     <Screen
       title={t('findCover.title')}
       isScrollable={false}
+      isRefreshing={isRefreshing}
       headerRight={
         <IconButton
           icon={isSearching ? 'close' : 'magnify'}
@@ -82,6 +84,7 @@ export function FindCoverScreen({ route }) {
           searchText={searchText ?? ''}
           assignment={assignment}
           header={shiftCard}
+          onIncludeWholeSite={includeWholeSite}
         />
       </QueryState>
       {assignment.overrideSheet}

@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { canCancelRequest, canReviewRequest, isAwaitingColleague } from '@rotaline/domain';
+import {
+  canCancelRequest,
+  canEndLeaveEarly,
+  canReviewRequest,
+  isAwaitingColleague,
+} from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +16,7 @@ import { RequestEffect } from './components/RequestEffect';
 import { describeRequestKind } from './describeRequest';
 import { CancelRequestButton } from './detail/CancelRequestButton';
 import { CoverAnswerButtons } from './detail/CoverAnswerButtons';
+import { EndLeaveButton } from './detail/EndLeaveButton';
 import { RequestProgress } from './detail/RequestProgress';
 import { RequestShifts } from './detail/RequestShifts';
 import { RequestSummaryCard } from './detail/RequestSummaryCard';
@@ -39,6 +45,7 @@ function RequestDetail({ request }) {
       </RequestSummaryCard>
       <RequestShifts request={request} preview={previewQuery.data} />
       <RequestProgress request={request} />
+      {canEndLeaveEarly(member, request) && <EndLeaveButton request={request} />}
       {canCancelRequest(member, request, now) && <CancelRequestButton request={request} />}
     </>
   );

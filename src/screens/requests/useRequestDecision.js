@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useOverridePrompt } from '../../components/shifts';
-import { useDecideRequest } from '../../hooks/requests';
+import { useCallable } from '../../hooks';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { showErrorSnackbar } from './showErrorSnackbar';
 
@@ -11,17 +12,29 @@ import { showErrorSnackbar } from './showErrorSnackbar';
  */
 export function useRequestDecision() {
   const { t } = useTranslation();
-  const mutation = useDecideRequest();
+  const navigation = useNavigation();
+  const mutation = useCallable('decideRequest');
   const { runWithOverride, overrideSheet } = useOverridePrompt();
+
+  function createFindCoverAction([shiftId, ...nextShiftIds]) {
+    if (!shiftId) return undefined;
+    return {
+      label: t('findCover.title'),
+      onPress: () => navigation.navigate('FindCover', { shiftId, nextShiftIds }),
+    };
+  }
 
   async function decideRequest({ id, memberName }, input) {
     try {
-      const { isCancelled } = await runWithOverride((override) =>
+      const { isCancelled, result } = await runWithOverride((override) =>
         mutation.mutateAsync({ ...input, requestId: id, override }),
       );
-      if (!isCancelled)
-        showSnackbar(t('requests.decision.done', { context: input.decision, memberName }));
-      return !isCancelled;
+      if (isCancelled) return false;
+      showSnackbar(
+        t('requests.decision.done', { context: input.decision, memberName }),
+        createFindCoverAction(result.openShiftIds),
+      );
+      return true;
     } catch (error) {
       showErrorSnackbar(error);
       return false;

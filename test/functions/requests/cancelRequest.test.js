@@ -102,14 +102,25 @@ describe('cancelling approved leave', () => {
 });
 
 describe('syncMemberRequests', () => {
-  function changeMember(before, fields) {
-    return runTransaction(plant.context, (context) =>
-      syncMemberRequests(context, { before, after: { ...before, ...fields } }),
-    );
+  function changeMembers(members, fields) {
+    const changes = members.map((before) => ({ before, after: { ...before, ...fields } }));
+    return runTransaction(plant.context, (context) => syncMemberRequests(context, changes));
   }
 
+  it('copies both new names to a cover request', async () => {
+    const colleague = await plant.addMember();
+    const coverRequestId = await submitCover(plant.worker, shift, { colleague });
+
+    await changeMembers([plant.worker, colleague], { name: 'Sam Rao' });
+
+    expect(await plant.findDocument('requests', coverRequestId)).toMatchObject({
+      memberName: 'Sam Rao',
+      coverMemberName: 'Sam Rao',
+    });
+  });
+
   it('copies a new name and new departments to pending leave', async () => {
-    await changeMember(plant.worker, { name: 'Asha Rao', departmentIds: [plant.packing.id] });
+    await changeMembers([plant.worker], { name: 'Asha Rao', departmentIds: [plant.packing.id] });
 
     expect(await plant.listDocuments('requests')).toMatchObject([
       { memberName: 'Asha Rao', departmentIds: [plant.packing.id] },
@@ -117,7 +128,7 @@ describe('syncMemberRequests', () => {
   });
 
   it('cancels the pending requests of a removed member', async () => {
-    await changeMember(plant.worker, { status: 'removed' });
+    await changeMembers([plant.worker], { status: 'removed' });
 
     expect(await plant.listDocuments('requests')).toMatchObject([
       { status: 'cancelled', closeCause: 'memberRemoved' },
@@ -128,7 +139,7 @@ describe('syncMemberRequests', () => {
     const colleague = await plant.addMember();
     await submitCover(plant.worker, shift, { colleague });
 
-    await changeMember(colleague, { status: 'removed' });
+    await changeMembers([colleague], { status: 'removed' });
 
     expect(await listNotificationTypes(plant, plant.worker)).toEqual(['requestCancelled']);
   });

@@ -1,7 +1,13 @@
 import { HOUR_MS, listDates } from '@rotaline/domain';
+import { range } from 'es-toolkit';
 
 import { FROZEN_NOW } from '../../support/emulators.js';
-import { createTestLeave, DAY_TIMES, LATE_TIMES } from '../../support/factories.js';
+import {
+  createTestLeave,
+  createTestMember,
+  DAY_TIMES,
+  LATE_TIMES,
+} from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import { approveRequest, submitRequest } from '../../support/requests.js';
 import { callAs } from '../../support/server.js';
@@ -15,8 +21,8 @@ beforeEach(async () => {
 });
 
 describe('listCoverCandidates', () => {
-  function listCandidates() {
-    return callAs(plant.supervisor, 'listCoverCandidates', { shiftId: shift.id });
+  function listCandidates(options) {
+    return callAs(plant.supervisor, 'listCoverCandidates', { shiftId: shift.id, ...options });
   }
 
   it('ranks the people of the site, own department first', async () => {
@@ -34,6 +40,24 @@ describe('listCoverCandidates', () => {
       { name: 'Abe Cox' },
     ]);
   });
+
+  it.each([
+    [false, 1],
+    [true, 301],
+  ])(
+    'on a site of over 300 people, with isWholeSite %s, ranks %d',
+    async (isWholeSite, expectedCount) => {
+      await plant.addDocuments(
+        'members',
+        range(300).map(() => createTestMember({ departmentIds: [plant.packing.id] })),
+      );
+
+      const { eligibleCandidates, isPartial } = await listCandidates({ isWholeSite });
+
+      expect(eligibleCandidates).toHaveLength(expectedCount);
+      expect(isPartial).toBe(!isWholeSite);
+    },
+  );
 
   it('adds rostered overtime from three weeks ago to approved claims', async () => {
     await plant.addShifts(

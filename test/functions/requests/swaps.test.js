@@ -55,6 +55,15 @@ describe('approving a swap', () => {
     expect(await plant.listDocuments('requests')).toMatchObject([{ status: 'pending' }]);
   });
 
+  it('rejects a swap whose shift in return has ended', async () => {
+    shift = await plant.addShift({ members: [plant.worker], startDate: '2027-03-15' });
+    const input = { requestId: await submitSwap(), decision: 'approve' };
+
+    await expect(
+      callAs(plant.supervisor, 'decideRequest', input, { now: swapShift.end }),
+    ).rejects.toMatchObject({ code: 'shiftEnded' });
+  });
+
   it('audits an override of the previewed violations', async () => {
     await plant.addShift({ members: [plant.worker], startDate: '2027-03-11' });
     const requestId = await submitSwap();

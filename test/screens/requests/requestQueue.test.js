@@ -56,6 +56,18 @@ describe('the effect of a request', () => {
     ).toBeOnTheScreen();
   });
 
+  it('is updated when someone else approves another request', async () => {
+    await plant.addShift({ startDate: NEXT_TUESDAY, members: [plant.worker, colleague] });
+    await submitHoliday(plant.worker);
+    const requestId = await submitHoliday(colleague);
+    await renderQueue();
+    await findText('No shift falls short.');
+
+    await approveRequest(plant.manager, requestId);
+
+    expect(await findText(/^Leaves Early on Tue 16 March at 0\/1/)).toBeOnTheScreen();
+  });
+
   it('states the overtime that an offer creates', async () => {
     await plant.addShifts(
       listDates('2027-03-08', '2027-03-12').map((startDate) => ({
@@ -77,6 +89,17 @@ describe('the effect of a request', () => {
 });
 
 describe('deciding', () => {
+  it('leads from approved leave to cover for the vacated shift', async () => {
+    await plant.addShift({ startDate: NEXT_TUESDAY, members: [plant.worker] });
+    await submitHoliday(plant.worker);
+    await renderQueue();
+
+    await press('Approve');
+    await press('Find cover');
+
+    expect(await findText('Asha Patel is on holiday')).toBeOnTheScreen();
+  });
+
   it('declines with a note', async () => {
     await submitHoliday(plant.worker);
     await renderQueue();
@@ -192,23 +215,4 @@ describe('filters', () => {
       expect(await findText('Tom Reid')).toBeOnTheScreen();
     },
   );
-});
-
-describe('cancelled leave', () => {
-  it('restores by default only the shifts that are still understaffed', async () => {
-    const toDate = addDays(NEXT_TUESDAY, 1);
-    const [shift, coveredShift] = await plant.addShifts(
-      [NEXT_TUESDAY, toDate].map((startDate) => ({ startDate, members: [plant.worker] })),
-    );
-    const requestId = await submitHoliday(plant.worker, { toDate });
-    await approveRequest(plant.supervisor, requestId);
-    await callAs(plant.supervisor, 'assign', { shiftId: coveredShift.id, memberId: colleague.id });
-    await callAs(plant.worker, 'cancelRequest', { requestId });
-    await renderDetail(requestId);
-
-    await press('Restore 1 shift');
-
-    await findText('Asha is back on 1 shift.');
-    expect((await plant.findShift(shift)).memberIds).toEqual([plant.worker.id]);
-  });
 });

@@ -114,7 +114,7 @@ describe('Open shifts', () => {
 
     await renderTab('OpenShiftsTab');
 
-    expect(await findText('Not enough rest · Only 8 h rest')).toBeOnTheScreen();
+    expect(await findText('You’d get 8 h of rest, and the minimum is 11 h.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Offer to take it')).toBeNull();
   });
 
@@ -126,11 +126,11 @@ describe('Open shifts', () => {
     expect(await app.waitForRoute('Roster')).toMatchObject({ name: 'Roster' });
   });
 
-  it('shows a supervisor who has offered', async () => {
+  it('shows a supervisor the number of offers', async () => {
     await submitOffer(plant.worker, await plant.addShift({ isOpen: true }));
 
     await renderApp({ member: plant.supervisor, route: 'OpenShifts' });
 
-    expect(await findText('Asha Patel has offered.')).toBeOnTheScreen();
+    expect(await findText('Tomorrow · Early · 1 offer')).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,12 @@
 import { hasErrors } from '@rotaline/domain';
+import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice } from '../../../components';
-import { describeViolation } from '../../../components/shifts';
+import { RULE_ICONS } from '../../../components/shifts';
 import { useCallable, useNow, useServices, useSession } from '../../../hooks';
 import { useOwnPendingRequests, useShiftAssessments } from '../../../hooks/requests';
 import { showSnackbar } from '../../../stores/snackbarStore';
-import { joinDetails } from '../../../utils';
 import { describeWorkload, joinSentences } from '../describeEffect';
 import { showErrorSnackbar } from '../showErrorSnackbar';
 import { NoticePlaceholder } from './NoticePlaceholder';
@@ -33,18 +33,22 @@ function WithdrawControls({ offer }) {
 
 function BlockedNotice({ violations }) {
   const { t } = useTranslation();
-  const descriptions = violations
-    .filter(({ severity }) => severity === 'error')
-    .map(describeViolation);
-  const message = descriptions
-    .map(({ title, shortText }) => joinDetails(title, shortText))
-    .join('\n');
+  const errors = uniqBy(
+    violations.filter(({ severity }) => severity === 'error'),
+    ({ ruleName }) => ruleName,
+  );
+  const reasons = errors.map((error) =>
+    t(`openShifts.reasons.${error.ruleName}`, {
+      ...error,
+      context: error.averagingWeeks > 1 ? 'averaged' : undefined,
+    }),
+  );
   return (
     <Notice
-      tone="danger"
-      icon={descriptions[0].icon}
+      tone="neutral"
+      icon={RULE_ICONS[errors[0].ruleName]}
       title={t('openShifts.blocked')}
-      message={message}
+      message={joinSentences(...reasons)}
     />
   );
 }

@@ -7,11 +7,13 @@ import {
   NoMatchesState,
   QueryState,
 } from '../../../components';
+import { useRefreshPreviews } from '../../../hooks/requests';
 import { QueueCard } from './QueueCard';
 import { matchesFilters } from './RequestFilters';
 
 export function RequestQueue({ query, filters, notesByRequestId, onChangeNote }) {
   const { t } = useTranslation();
+  useRefreshPreviews(query.data);
 
   function renderCard({ item: request }) {
     // The key stops a recycled card from showing another request's open sheet or busy button.

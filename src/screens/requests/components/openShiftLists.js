@@ -1,11 +1,12 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { getVacancyCount } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, CardList, Notice, Pill, StaffingPill } from '../../../components';
+import { Card, CardList, GroupedList, Pill } from '../../../components';
 import { useRequestQueue, useShiftAssessments } from '../../../hooks/requests';
 import { OfferControls } from './OpenShiftOffer';
 import { ShiftHeading } from './ShiftHeading';
+import { VacantShiftRow } from './VacantShiftRow';
 
 export function WorkerOpenShiftList({ shifts, ...listProps }) {
   const { t } = useTranslation();
@@ -30,39 +31,14 @@ export function WorkerOpenShiftList({ shifts, ...listProps }) {
 
 export function SupervisorOpenShiftList({ shifts, ...listProps }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { data: pendingRequests = [] } = useRequestQueue();
 
-  function renderCard({ item: shift }) {
-    const names = pendingRequests
-      .filter(({ type, shiftId }) => type === 'offer' && shiftId === shift.id)
-      .map(({ memberName }) => memberName);
-    return (
-      <Card>
-        <ShiftHeading
-          shift={shift}
-          pill={
-            <StaffingPill
-              assignedCount={shift.memberIds.length}
-              requiredCount={shift.requiredCount}
-            />
-          }
-        />
-        {names.length > 0 && (
-          <Notice
-            icon="hand-back-right"
-            message={t('openShifts.offers', { count: names.length, names, maxCount: 3 })}
-          />
-        )}
-        <Button
-          requiresNetwork
-          variant="tonal"
-          label={t('findCover.title')}
-          onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
-        />
-      </Card>
-    );
+  function renderRow({ item: shift }) {
+    const count = pendingRequests.filter(
+      ({ type, shiftId }) => type === 'offer' && shiftId === shift.id,
+    ).length;
+    return <VacantShiftRow shift={shift} detail={count > 0 && t('openShifts.offers', { count })} />;
   }
 
-  return <CardList data={shifts} renderItem={renderCard} {...listProps} />;
+  return <GroupedList data={shifts} renderItem={renderRow} {...listProps} />;
 }

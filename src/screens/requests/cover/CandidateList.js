@@ -11,7 +11,7 @@ function isEligible({ errors }) {
 }
 
 /** `candidates` are in rank order; those who have offered are shown first. `assignment` is from `useCoverAssignment`. */
-export function CandidateList({ candidates, searchText, assignment, header }) {
+export function CandidateList({ candidates, searchText, assignment, header, onIncludeWholeSite }) {
   const { t } = useTranslation();
   const { assignCandidate, findOffer, busyMemberId } = assignment;
   const findCandidates = useMemo(() => createSearch(candidates, ({ name }) => name), [candidates]);
@@ -45,6 +45,14 @@ export function CandidateList({ candidates, searchText, assignment, header }) {
       ListHeaderComponent={
         <>
           {header}
+          {onIncludeWholeSite && (
+            <Notice
+              icon={null}
+              message={t('findCover.partial')}
+              actionLabel={t('findCover.wholeSite')}
+              onAction={onIncludeWholeSite}
+            />
+          )}
           {candidates.length > 0 && !candidates.some(isEligible) && (
             <Notice tone="warning" message={t('findCover.noneEligible')} />
           )}

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { Avatar, Button, IconButton, ListRow, Pill, WrapRow } from '../../../components';
+import { Avatar, Button, IconButton, ListRow, Pill } from '../../../components';
 import { describeViolation } from '../../../components/shifts';
 import { useSession } from '../../../hooks';
 import { dialPhoneNumber } from '../../../hooks/staff/contactLinks';
 import { joinDetails } from '../../../utils';
-
-const MIN_INLINE_ACTIONS_WIDTH = 350;
+import { ActionRow } from '../components/ActionRow';
 
 function useHomeDepartmentName({ isOwnDepartment, departmentIds }) {
   const { departmentsById } = useSession();
@@ -24,8 +22,6 @@ export function EligibleCandidateRow({
 }) {
   const { t } = useTranslation();
   const departmentName = useHomeDepartmentName(candidate);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_INLINE_ACTIONS_WIDTH;
   const hasOvertime = candidate.addedOvertimeHours > 0;
   const actions = (
     <>
@@ -50,7 +46,7 @@ export function EligibleCandidateRow({
   );
 
   return (
-    <ListRow
+    <ActionRow
       left={<Avatar name={candidate.name} />}
       title={candidate.distinctName}
       titleAccessory={hasOffered && <Pill tone="success" label={t('findCover.offered')} />}
@@ -60,10 +56,8 @@ export function EligibleCandidateRow({
         departmentName ?? t('findCover.hoursAfter', candidate),
         candidate.recentOvertimeHours > 0 && t('findCover.recentOvertime', candidate),
       )}
-      actions={!isNarrow && actions}
-    >
-      {isNarrow && <WrapRow>{actions}</WrapRow>}
-    </ListRow>
+      actions={actions}
+    />
   );
 }
 

@@ -1,25 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  canEditDepartment,
-  canReviewRequest,
-  isLeaveRequest,
-  isUnderstaffed,
-} from '@rotaline/domain';
+import { canReviewRequest, isLeaveRequest } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Avatar,
-  Button,
-  ListRow,
-  ListSkeleton,
-  QueryState,
-  SectionHeader,
-} from '../../../components';
+import { Avatar, ListRow, ListSkeleton, QueryState, SectionHeader } from '../../../components';
 import { ShiftRow } from '../../../components/shifts';
-import { useNow, useSession, useShift } from '../../../hooks';
+import { useSession, useShift } from '../../../hooks';
 import { useDisplacedShifts, useLeaveShifts } from '../../../hooks/requests';
 import { ExpandableRowGroup } from '../components/ExpandableRowGroup';
 import { LeaveShifts } from '../components/LeaveShifts';
+import { VacantShiftRow } from '../components/VacantShiftRow';
 import { RestorableShifts } from './RestorableShifts';
 
 function RowSection({ title, items, renderRow }) {
@@ -32,13 +21,12 @@ function RowSection({ title, items, renderRow }) {
   );
 }
 
-function LinkedShiftRow({ shift, ...rowProps }) {
+function LinkedShiftRow({ shift }) {
   const navigation = useNavigation();
   return (
     <ShiftRow
       shift={shift}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
-      {...rowProps}
     />
   );
 }
@@ -84,36 +72,14 @@ function LeavePreview({ preview }) {
 
 function DisplacedShifts({ request }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { member } = useSession();
-  const now = useNow();
   const shiftsQuery = useDisplacedShifts(request);
-
-  function renderShift(shift) {
-    const needsCover =
-      isUnderstaffed(shift) && shift.end > now && canEditDepartment(member, shift.departmentId);
-    return (
-      <LinkedShiftRow key={shift.id} shift={shift}>
-        {needsCover && (
-          <Button
-            isCompact
-            requiresNetwork
-            variant="tonal"
-            label={t('findCover.title')}
-            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
-          />
-        )}
-      </LinkedShiftRow>
-    );
-  }
-
   return (
     <QueryState query={shiftsQuery} skeleton={<ListSkeleton rowCount={1} />}>
       {(shifts) => (
         <RowSection
           title={t('requests.detail.vacatedShifts')}
           items={shifts.filter(({ status }) => status !== 'cancelled')}
-          renderRow={renderShift}
+          renderRow={(shift) => <VacantShiftRow key={shift.id} shift={shift} />}
         />
       )}
     </QueryState>

@@ -1,0 +1,70 @@
+import { createTestPlant } from '../../support/plant.js';
+import { approveRequest, NEXT_TUESDAY, submitHoliday } from '../../support/requests.js';
+import { callAs } from '../../support/server.js';
+
+const NEXT_WEDNESDAY = '2027-03-17';
+const REMAINDER_ID = 'remainder';
+
+let plant;
+let shifts;
+let requestId;
+
+beforeEach(async () => {
+  plant = await createTestPlant();
+  shifts = await plant.addShifts(
+    [NEXT_TUESDAY, NEXT_WEDNESDAY].map((startDate) => ({ startDate, members: [plant.worker] })),
+  );
+  requestId = await submitHoliday(plant.worker, { toDate: NEXT_WEDNESDAY });
+  await approveRequest(plant.supervisor, requestId);
+});
+
+function endLeave(returnDate = NEXT_WEDNESDAY) {
+  return callAs(plant.supervisor, 'endLeaveEarly', {
+    requestId,
+    returnDate,
+    remainderId: REMAINDER_ID,
+  });
+}
+
+describe('endLeaveEarly', () => {
+  it('keeps the days before returnDate approved, with their shifts', async () => {
+    await endLeave();
+
+    expect(await plant.findDocument('requests', requestId)).toMatchObject({
+      status: 'approved',
+      to: Date.parse(NEXT_WEDNESDAY),
+      displacedShiftIds: [shifts[0].id],
+      shiftCount: 1,
+    });
+  });
+
+  it('stores the remaining days as a cancelled request', async () => {
+    await endLeave();
+
+    expect(await plant.findDocument('requests', REMAINDER_ID)).toMatchObject({
+      status: 'cancelled',
+      fromDate: NEXT_WEDNESDAY,
+      displacedShiftIds: [shifts[1].id],
+    });
+  });
+
+  it('accepts a retry', async () => {
+    await endLeave();
+    await endLeave();
+
+    expect(await plant.listDocuments('requests')).toHaveLength(2);
+  });
+
+  it.each([NEXT_TUESDAY, '2027-03-18'])(
+    'rejects returnDate %s, which leaves one part empty',
+    async (returnDate) => {
+      await expect(endLeave(returnDate)).rejects.toMatchObject({ code: 'invalidReturnDate' });
+    },
+  );
+
+  it('rejects leave that is not approved', async () => {
+    await callAs(plant.worker, 'cancelRequest', { requestId });
+
+    await expect(endLeave()).rejects.toMatchObject({ code: 'requestNotCancellable' });
+  });
+});

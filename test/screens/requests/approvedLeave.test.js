@@ -1,0 +1,62 @@
+import { findText, pickDate, press, renderApp } from '../../support/app';
+import { createTestPlant } from '../../support/plant';
+import { approveRequest, NEXT_TUESDAY, submitHoliday } from '../../support/requests';
+import { callAs } from '../../support/server';
+
+const NEXT_WEDNESDAY = '2027-03-17';
+
+let plant;
+let shifts;
+let requestId;
+
+beforeEach(async () => {
+  plant = await createTestPlant();
+  shifts = await plant.addShifts(
+    [NEXT_TUESDAY, NEXT_WEDNESDAY].map((startDate) => ({ startDate, members: [plant.worker] })),
+  );
+  requestId = await submitHoliday(plant.worker, { toDate: NEXT_WEDNESDAY });
+  await approveRequest(plant.supervisor, requestId);
+});
+
+function renderDetail() {
+  return renderApp({ member: plant.supervisor, route: 'RequestDetail', params: { requestId } });
+}
+
+async function restoreOneShift() {
+  await press('Restore 1 shift');
+  await findText('Asha is back on 1 shift.');
+  const storedShifts = await Promise.all(shifts.map(plant.findShift));
+  return storedShifts.map(({ memberIds }) => memberIds);
+}
+
+describe('approved leave', () => {
+  it('leads to cover for each vacated shift', async () => {
+    const app = await renderDetail();
+
+    await press('Find cover', { index: 0 });
+
+    expect(await app.waitForRoute('FindCover')).toMatchObject({
+      params: { shiftId: shifts[0].id },
+    });
+  });
+
+  it('once cancelled, restores by default only the shifts that are still understaffed', async () => {
+    const colleague = await plant.addMember({ name: 'Tom Reid' });
+    await callAs(plant.supervisor, 'assign', { shiftId: shifts[1].id, memberId: colleague.id });
+    await callAs(plant.worker, 'cancelRequest', { requestId });
+
+    await renderDetail();
+
+    expect(await restoreOneShift()).toEqual([[plant.worker.id], [colleague.id]]);
+  });
+
+  it('once ended early, restores only the shifts from the first day back', async () => {
+    await renderDetail();
+
+    await press('Back early');
+    await pickDate('First day back', NEXT_WEDNESDAY);
+    await press('Save');
+
+    expect(await restoreOneShift()).toEqual([[], [plant.worker.id]]);
+  });
+});
