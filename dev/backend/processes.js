@@ -21,6 +21,8 @@ export async function startProcess(command, args, { env, logPath } = {}) {
   const child = spawn(command, args, {
     env: { ...process.env, ...env },
     stdio: logFile ? ['ignore', logFile, logFile] : 'inherit',
+    // Ctrl-C must reach a background process only through stopChildrenAndExit, and so only once.
+    detached: Boolean(logFile),
   });
   try {
     await once(child, 'spawn');

@@ -1,6 +1,7 @@
 // Usage: npm run dev -- [--lan]
 
 import { networkInterfaces } from 'node:os';
+import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { MINUTE_MS } from '@rotaline/domain';
@@ -17,6 +18,9 @@ import { runScript, waitForExit } from '../backend/processes.js';
 import { startBackend } from '../backend/startBackend.js';
 import { getMetroUrl, startMetro } from '../backend/startMetro.js';
 import { seedDemoPlant } from '../demo/plant/seedDemoPlant.js';
+
+// Expo prints a long banner just after Metro starts. The instructions follow it.
+const EXPO_BANNER_DELAY_MS = 2_000;
 
 const { values: options } = parseArgs({ options: { lan: { type: 'boolean' } } });
 
@@ -61,6 +65,7 @@ await runScript(async () => {
   setInterval(() => sendDueReminders(dependencies).catch(console.error), MINUTE_MS);
 
   const metroProcess = await startMetro(environment, { lanHost });
+  await delay(EXPO_BANNER_DELAY_MS);
   printInstructions(lanHost);
   return Promise.race([...backendProcesses, metroProcess].map(waitForExit));
 });

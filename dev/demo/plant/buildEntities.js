@@ -1,9 +1,11 @@
 import {
   addDays,
   addShiftMember,
+  compareShiftsByStart,
   createMember,
   DAY_MS,
   getLocalDate,
+  getWeekday,
   getWeekStartDate,
   listDates,
   removeShiftMember,
@@ -15,6 +17,7 @@ import { DEMO_ORG_ID, getDemoId, getDemoIdentity } from './identities.js';
 import { buildRotationShifts } from './rotations.js';
 
 const TIME_ZONE = 'Europe/London';
+const SATURDAY = 5;
 
 // Each vacancy falls on the first such shift that is at least dayOffset days from today.
 const VACANCIES = [
@@ -66,6 +69,18 @@ function buildRoster(today) {
   );
 }
 
+/** Assembly works Monday to Friday. An extra shift gives a weekend a vacancy and an overlap too. */
+function buildWeekendShifts(today) {
+  if (getWeekday(today) < SATURDAY) return [];
+  return buildRotationShifts({
+    rotation: { pattern: 'L', teamOffsets: [0] },
+    departmentId: 'assembly',
+    teams: [[getDemoIdentity('Rosa Jiménez'), getDemoIdentity('Kit Walsh')]],
+    dates: [today],
+    timeZone: TIME_ZONE,
+  }).map((shift) => ({ ...shift, status: 'published', requiredCount: 3, notes: 'Rush order.' }));
+}
+
 function findNextShift(shifts, { departmentId, name }, fromDate) {
   return shifts.find(
     (shift) =>
@@ -99,7 +114,7 @@ function addOverlap(shifts, today) {
 /** Returns the demo plant at `now`: a roster from last week to three weeks ahead. */
 export function buildEntities(now) {
   const today = getLocalDate(now, TIME_ZONE);
-  const shifts = buildRoster(today);
+  const shifts = [...buildRoster(today), ...buildWeekendShifts(today)].sort(compareShiftsByStart);
   for (const vacancy of VACANCIES) addVacancy(shifts, vacancy, today);
   addOverlap(shifts, today);
 
