@@ -64,24 +64,22 @@ export function saveSite(context, { siteId, name }) {
 export function saveDepartment(context, { departmentId, siteId, name }) {
   return runTransaction(context, async (transactionContext) => {
     const { store } = transactionContext;
-    const [site, departments] = await Promise.all([
+    const collection = store.getCollection('departments');
+    const [site, storedDepartment, siblings] = await Promise.all([
       store.getDocument('sites', siteId),
-      store.listDocuments(store.getCollection('departments')),
+      store.findDocument('departments', departmentId),
+      store.listDocuments(collection.where('siteId', '==', siteId)),
     ]);
-    const storedDepartment = departments.find(({ id }) => id === departmentId);
     if (!storedDepartment) {
       assertSiteActive(site);
-      assertWithinLimit('departmentCount', departments.length + 1);
+      assertWithinLimit('departmentCount', (await store.countDocuments(collection)) + 1);
     } else if (storedDepartment.siteId !== siteId) {
       throw new DomainError('notFound', `siteId ${siteId} has no departmentId ${departmentId}`);
     }
     if (storedDepartment?.name === name) return;
 
     const department = { id: departmentId, siteId, archived: false, ...storedDepartment, name };
-    assertNameUnique(
-      departments.filter((sibling) => sibling.siteId === siteId),
-      department,
-    );
+    assertNameUnique(siblings, department);
     store.setDocument('departments', department);
     recordAuditEntry(transactionContext, {
       entity: 'department',

@@ -9,6 +9,8 @@ export const scenarios = [
       await app.capture('delete');
       await app.press('Cancel');
       await app.press('Add a closure');
+      await app.press('Continue');
+      await app.capture('form-invalid');
       await app.typeText('Name', 'Power outage');
       await app.press('Dates');
       await app.press('Thursday 11 March');
