@@ -1,7 +1,7 @@
 // Local search with dynamic weights. A vacant position takes a candidate and ejects whatever blocks
 // it, so the vacancy moves between shifts until it reaches one that someone can take. Each attempt
-// raises its shift's weight, and only lighter positions can be ejected, which steers vacancies from
-// shifts that are hard to fill towards easy ones.
+// raises its shift's weight, and only positions of lower weight can be ejected, which moves
+// vacancies from shifts that are hard to fill to easy ones.
 
 import {
   findBlockingPosition,
@@ -12,16 +12,17 @@ import {
 } from './moves.js';
 import { sampleElement } from './random.js';
 
+// Ejected positions may exceed the inserted position's weight by this much.
 const WEIGHT_TOLERANCE = 10;
 const SWAP_PERCENT = 30;
-const SWAP_DAY_COUNT = 7;
-const ITERATIONS_PER_VACANCY = 50;
-const MAX_STALL_LIMIT = 4_000_000;
+const SWAP_DAY_COUNT = 14;
+const ITERATIONS_PER_VACANCY = 100;
+const MAX_STALL_LIMIT = 7_000_000;
 
 // Ejecting two positions adds a vacancy. That escapes a local optimum but slows the descent, so it
 // starts only once single ejections have stalled.
 const SINGLE_EJECTION_STAGE = { maxEjectionCount: 1, stallLimitPerPosition: 500 };
-const DOUBLE_EJECTION_STAGE = { maxEjectionCount: 2, stallLimitPerPosition: 8_000 };
+const DOUBLE_EJECTION_STAGE = { maxEjectionCount: 2, stallLimitPerPosition: 15_000 };
 
 // Returns the positions that were ejected in favour of `position`, or null when nothing changed.
 function tryInsertion(search, position, maxEjectionCount) {
