@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { mapValues } from 'es-toolkit';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 import { darkColors, darkTones, lightColors, lightTones } from './colors';
 
@@ -14,7 +15,11 @@ export const sizes = {
 export const motion = { durationMs: 200 };
 export const opacities = { disabled: 0.45, pressed: 0.6 };
 
-const baseFonts = configureFonts({ config: { letterSpacing: 0, fontVariant: ['tabular-nums'] } });
+const baseFonts = mapValues(MD3LightTheme.fonts, (font) => ({
+  ...font,
+  letterSpacing: 0,
+  fontVariant: ['tabular-nums'],
+}));
 
 const fonts = {
   ...baseFonts,

@@ -23,9 +23,13 @@ function hasLowContrast(colorPair) {
 describe.each([
   ['lightTheme', lightTheme],
   ['darkTheme', darkTheme],
-])('%s', (_name, { colors, tones }) => {
+])('%s', (_name, { colors, tones, fonts }) => {
   it('defines every colour that Paper reads', () => {
     expect(Object.keys(colors)).toEqual(expect.arrayContaining(Object.keys(MD3LightTheme.colors)));
+  });
+
+  it('uses tabular figures', () => {
+    expect(fonts.bodyMedium.fontVariant).toEqual(['tabular-nums']);
   });
 
   it('has 4.5:1 contrast in every opaque tone', () => {

@@ -5,10 +5,8 @@ import {
   formatDateWithYear,
   formatDayMonth,
   formatDecimal,
-  formatDecimalHours,
   formatHours,
   formatList,
-  formatLongDate,
   formatNumber,
   getFirstName,
 } from '../utils';
@@ -16,14 +14,12 @@ import {
 /** The formats that catalogue texts can apply to a parameter, as in `{{startDate, date}}`. */
 export const formatters = {
   date: formatDate,
-  longDate: formatLongDate,
   dateWithYear: formatDateWithYear,
   dayMonth: formatDayMonth,
   dateRange: (fromDate, { toDate }) => formatDateRange(fromDate, toDate),
   number: formatNumber,
   decimal: formatDecimal,
   hours: formatHours,
-  decimalHours: formatDecimalHours,
   countdown: formatCountdown,
   firstName: getFirstName,
   list: (names, { maxCount }) => formatList(names, maxCount),

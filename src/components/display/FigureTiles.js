@@ -5,13 +5,21 @@ import { Card } from '../layout/Card';
 import { Columns } from '../layout/Row';
 import { Text } from './Text';
 
+const MAX_HEADLINE_LENGTH = 8;
+
 /** `figures` is `[{ value, label, tone }]`. Three share a line; four form a 2×2 grid on a phone. */
 export function FigureTiles({ figures }) {
+  const hasLongValue = figures.some(({ value }) => String(value).length > MAX_HEADLINE_LENGTH);
   return (
     <Columns gap={spacing.sm} minColumnWidth={figures.length === 3 ? 88 : 136}>
       {figures.map(({ value, label, tone }) => (
         <Card key={label} accessible accessibilityLabel={`${value} ${label}`} style={styles.tile}>
-          <Text variant="headlineMedium" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={hasLongValue ? 'titleLarge' : 'headlineMedium'}
+            tone={tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {value}
           </Text>
           <Text variant="bodySmall" isMuted>
