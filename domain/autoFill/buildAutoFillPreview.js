@@ -42,10 +42,11 @@ function createWeekSuggestions(assignments, constraints) {
 
 function createSuggestions({ assignments, entriesByShiftId, droppedIds, constraints }) {
   const sortedAssignments = assignments
-    .map((assignment) => {
-      const id = `${assignment.shiftId}/${assignment.memberId}`;
-      const entry = entriesByShiftId[assignment.shiftId];
-      return { ...assignment, id, entry, isDropped: droppedIds.has(id) };
+    .map(({ shiftId, memberId, weekMinutes, isOutsideAvailability }) => {
+      const id = `${shiftId}/${memberId}`;
+      const entry = entriesByShiftId[shiftId];
+      const isDropped = droppedIds.has(id);
+      return { id, entry, memberId, weekMinutes, isOutsideAvailability, isDropped };
     })
     .sort((first, second) => first.entry.start - second.entry.start);
   const assignmentsByMemberWeek = groupBy(
