@@ -22,11 +22,6 @@ export function formatHours(hours) {
   return t('units.hours', { value: formatNumber(hours) });
 }
 
-/** "189.0 h" */
-export function formatDecimalHours(hours) {
-  return t('units.hours', { value: formatDecimal(hours) });
-}
-
 /** "28 min", "3 h", "3 h 5 min" or "2 days". Minutes are rounded up. */
 export function formatCountdown(durationMs) {
   const totalMinutes = Math.ceil(durationMs / MINUTE_MS);
