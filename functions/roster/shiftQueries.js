@@ -4,6 +4,8 @@ import { MAX_DISJUNCTION_COUNT } from '../core/index.js';
 // count. Below it the read count depends on those members only, not on the size of the plant.
 export const MAX_FILTERED_MEMBER_COUNT = 10 * MAX_DISJUNCTION_COUNT;
 
+const MAX_UNFILTERED_READS_PER_MEMBER = 5;
+
 /** Returns a query for the shifts whose startDate is in [fromDate, toDate]; `toDate` is optional. */
 export function createShiftRangeQuery(store, { fromDate, toDate }) {
   const query = store.getCollection('shifts').where('startDate', '>=', fromDate);
@@ -20,10 +22,17 @@ export function listDepartmentShifts({ store }, { departmentIds, fromDate, toDat
   );
 }
 
+// One unfiltered query is faster than several filtered ones while the range holds few shifts.
+async function shouldFilterByMember(store, query, memberCount) {
+  if (memberCount <= MAX_DISJUNCTION_COUNT) return true;
+  if (memberCount > MAX_FILTERED_MEMBER_COUNT) return false;
+  return (await store.countDocuments(query)) > MAX_UNFILTERED_READS_PER_MEMBER * memberCount;
+}
+
 /** Returns the members' shifts of every status whose startDate is in the range. */
 export async function listMemberShifts({ store }, { memberIds, fromDate, toDate }) {
   const query = createShiftRangeQuery(store, { fromDate, toDate });
-  if (memberIds.length <= MAX_FILTERED_MEMBER_COUNT) {
+  if (await shouldFilterByMember(store, query, memberIds.length)) {
     return store.listDocumentsIn(query, 'memberIds', 'array-contains-any', memberIds);
   }
   const memberIdSet = new Set(memberIds);
