@@ -18,7 +18,7 @@ const HEADER_PATTERNS = {
     /^(personal|home|private)e?mail(address)?$/,
   ],
   phone: [
-    /^(work|personal)?(mobile|mob|cell)(phone|tel)?(number|no)?$/,
+    /^(work|personal|phone|tel)?(mobile|mob|cell)(phone|tel)?(number|no)?$/,
     /^(work|contact|primary)?(phone|telephone|tel)(number|no|1)?$/,
     /^(contact(number|no)|home(phone|telephone|tel))$/,
   ],
@@ -33,8 +33,8 @@ const HEADER_PATTERNS = {
   departmentNames: [/^(home)?(department|dept)s?(names?)?$/, /^(productionline|workarea)$/],
   skillTags: [/^skill(s|tags?|set)?$/, /^(qualifications?|competenc(y|ies)|certifications?|tags)$/],
   contractHoursWeek: [
-    /^(weekly)?contract(ed|ual)?(weekly)?(hours|hrs)((per|a)?(week|wk))?h?$/,
-    /^(weekly|standard|std|basic)?(hours|hrs)((per|a)?(week|wk)|pw)?h?$/,
+    /^(weekly)?contract(ed|ual)?(weekly)?(hours|hrs)((per|a)?(week|wk)|weekly|pw)?h?$/,
+    /^(weekly|standard|std|basic)?(hours|hrs)((per|a)?(week|wk)|weekly|pw)?h?$/,
   ],
 };
 
@@ -43,7 +43,8 @@ const HONORIFIC_PATTERN = /^(mr|mrs|ms|miss|mx|dr)\.?$/i;
 /** "E-mail Address" becomes "emailaddress", and "Employee #" becomes "employeeno". */
 export function getHeaderKey(header) {
   return normaliseSearchText(header)
-    .replace(/#$/, 'no')
+    .replace(/\((optional|required)\)/, '')
+    .replace(/(employee|emp|staff|payroll|clock|badge) ?#/, '$1no')
     .replace(/[^a-z0-9]/g, '');
 }
 

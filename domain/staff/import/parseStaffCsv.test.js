@@ -118,6 +118,20 @@ Asha Patel,Asha@Example.com,07700 900123,"Lead, nights",0042,Supervisor,Leeds,As
     });
   });
 
+  it.each([
+    'Employee #',
+    'Staff ID#',
+    'Phone (mobile)',
+    'E-mail (optional)',
+    'Contracted hrs (weekly)',
+    'Department(s)',
+  ])('recognises the header %s', (header) => {
+    expect(parseStaffCsv(`Name*,${header}\nAsha Patel,`)).toMatchObject({
+      rows: [{ name: 'Asha Patel' }],
+      ignoredColumnNames: [],
+    });
+  });
+
   it('prefers the mobile number to the other phone column', () => {
     expect(parseFirstRow('Name,Phone,Mobile\nAsha Patel,0113 496 0000,07700 900123').phone).toBe(
       '07700 900123',

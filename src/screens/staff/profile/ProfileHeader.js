@@ -10,7 +10,7 @@ export function ProfileHeader({ member }) {
   return (
     <HeroCard>
       <View style={styles.row}>
-        <Avatar name={name} tone="hero" size={64} />
+        <Avatar name={name} tone="hero" size={56} />
         <View style={styles.details}>
           <Text variant="titleLarge" tone="hero" accessibilityRole="header">
             {name}
@@ -34,7 +34,7 @@ export function ProfileHeader({ member }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
   pills: { marginTop: spacing.sm },
 });
