@@ -87,7 +87,6 @@ export const saveAvailabilitySchema = z.object({
 
 /** `siteId` is the site of a new department whose row names none. */
 export const previewStaffImportSchema = z.object({
-  importId: idSchema.max(100),
   text: z.string(),
   siteId: idSchema,
 });

@@ -109,7 +109,7 @@ export async function importStaff(callContext, { roleChangeMemberIds, ...input }
   for (const [chunkIndex, members] of chunk(newMembers, CHUNK_MEMBER_COUNT).entries()) {
     const expectedCount = plan.storedMemberCount + chunkIndex * CHUNK_MEMBER_COUNT;
     await runTransaction(callContext, (context) =>
-      addMembers(context, members, { importId: input.importId, expectedCount }),
+      addMembers(context, members, { importId: plan.importId, expectedCount }),
     );
   }
   return {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describeProfileFields, parseStaffCsv, planStaffImport } from '@rotaline/domain';
 import { keyBy, sortBy } from 'es-toolkit';
 
@@ -8,10 +10,11 @@ const ADDITION_FIELD_NAMES = ['name', 'jobTitle', 'email', 'appRole', 'departmen
 /**
  * Parses `text` and compares it with the stored organisation.
  * @returns {Promise<import('@rotaline/domain/staff/import/planStaffImport.js').StaffImportPlan & {
- *   ignoredColumnNames: string[], storedMemberCount: number, storedDepartmentCount: number,
- *   sitesById: object, departmentsById: object }>} The maps include the new entities.
+ *   importId: string, ignoredColumnNames: string[], storedMemberCount: number,
+ *   storedDepartmentCount: number, sitesById: object, departmentsById: object }>} The maps include
+ *   the new entities.
  */
-export async function loadImportPlan({ store, caller }, { importId, text, siteId }) {
+export async function loadImportPlan({ store, caller }, { text, siteId }) {
   const { rows, errors, ignoredColumnNames } = parseStaffCsv(text);
   const listCollection = (collectionName) =>
     store.listDocuments(store.getCollection(collectionName));
@@ -23,9 +26,11 @@ export async function loadImportPlan({ store, caller }, { importId, text, siteId
   ]);
   assertSiteActive(site);
 
+  const importId = randomUUID();
   const plan = planStaffImport({ rows, members, sites, departments, siteId, importId, caller });
   return {
     ...plan,
+    importId,
     errors: sortBy([...errors, ...plan.errors], ['rowNumber']),
     ignoredColumnNames,
     storedMemberCount: members.length,

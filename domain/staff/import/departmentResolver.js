@@ -5,7 +5,6 @@ import { groupByName } from '../namesakes.js';
 
 /**
  * Resolves the site and department names of import rows to ids, and creates the missing entities.
- * Their ids derive from `importId` and the row, so a retry creates the same ones.
  * @param {{ sites: object[], departments: object[], siteId: string, importId: string }} options
  *   `siteId` is the site of a row that names none.
  */

@@ -28,7 +28,7 @@ import { matchMembers } from './matchMembers.js';
  * @param {object[]} options.sites
  * @param {object[]} options.departments
  * @param {string} options.siteId The site of a new department whose row names none.
- * @param {string} options.importId The prefix of the ids of new entities.
+ * @param {string} options.importId A unique prefix for the ids of new entities.
  * @param {object} options.caller The manager who imports.
  * @returns {StaffImportPlan}
  */

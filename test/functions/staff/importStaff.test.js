@@ -1,7 +1,6 @@
 import { range, sumBy } from 'es-toolkit';
 
 import { FROZEN_NOW } from '../../support/emulators.js';
-import { createTestId } from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
 import { findMembership } from './findMembership.js';
@@ -19,7 +18,6 @@ beforeEach(async () => {
 
 function callImport(name, text, fields) {
   return callAs(plant.manager, name, {
-    importId: createTestId(),
     siteId: plant.site.id,
     text,
     ...fields,
@@ -61,11 +59,15 @@ describe('previewStaffImport', () => {
 
 describe('importStaff', () => {
   it('creates the valid rows with their departments and skills', async () => {
-    const result = await callImport('importStaff', STAFF_CSV, { importId: 'import' });
+    const result = await callImport('importStaff', STAFF_CSV);
 
-    const member = await plant.findDocument('members', 'import-2');
+    const member = (await plant.listDocuments('members')).find(({ name }) => name === 'Tom Reid');
     expect(result).toEqual({ addedCount: 2, updatedCount: 0 });
-    expect(member).toMatchObject({ name: 'Tom Reid', employeeNumber: '0042', orgId: plant.orgId });
+    expect(member).toMatchObject({
+      employeeNumber: '0042',
+      contractHoursWeek: 37.5,
+      orgId: plant.orgId,
+    });
     expect(await plant.findDocument('departments', member.departmentIds[0])).toMatchObject({
       name: 'Dispatch',
     });
@@ -138,9 +140,9 @@ describe('importStaff', () => {
 
   it('finishes an interrupted import of several chunks', async () => {
     const lines = ['Name,Skills', ...range(700).map((index) => `Person ${index},Forklift`)];
-    await callImport('importStaff', lines.slice(0, 100).join('\n'), { importId: 'import' });
+    await callImport('importStaff', lines.slice(0, 100).join('\n'));
 
-    await callImport('importStaff', lines.join('\n'), { importId: 'import' });
+    await callImport('importStaff', lines.join('\n'));
 
     expect(
       sumBy(await plant.listDocuments('auditEntries'), (entry) => entry.messageParams.count),

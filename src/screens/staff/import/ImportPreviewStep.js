@@ -12,7 +12,7 @@ import {
   WrapRow,
 } from '../../../components';
 import { BULK_CALL_TIMEOUT_MS } from '../../../constants/timeouts';
-import { useCallable, useCallableQuery, useServices, useSession } from '../../../hooks';
+import { useCallable, useCallableQuery, useSession } from '../../../hooks';
 import { SubmitFooter } from '../SubmitFooter';
 import { ImportPreviewList } from './ImportPreviewList';
 
@@ -44,10 +44,9 @@ function SiteSelector({ sites, siteId, onChange }) {
 export function ImportPreviewStep({ source: { fileName, text }, onBack, onImported }) {
   const { t } = useTranslation();
   const { activeSites } = useSession();
-  const [importId] = useState(useServices().createId);
   const [siteId, setSiteId] = useState(activeSites[0].id);
   const [roleChangeMemberIds, setRoleChangeMemberIds] = useState([]);
-  const input = { importId, text, siteId };
+  const input = { text, siteId };
   const query = useCallableQuery('previewStaffImport', input, {
     timeoutMs: BULK_CALL_TIMEOUT_MS,
     gcTime: 0,
