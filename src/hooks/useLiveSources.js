@@ -21,8 +21,9 @@ export function useLiveSources(sources) {
       ...createLiveQueryOptions({
         ...source,
         onServerData(data) {
-          connectionStore.setState({ lastUpdatedAt: clock.now() });
-          writeCache?.(data);
+          const now = clock.now();
+          connectionStore.setState({ lastUpdatedAt: now });
+          writeCache?.(data, now);
         },
       }),
     })),

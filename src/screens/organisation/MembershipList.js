@@ -3,14 +3,14 @@ import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Button, ErrorNotice, ListRow, Notice, Pill, RowGroup } from '../../components';
+import { Button, EmptyState, ErrorNotice, ListRow, Notice, Pill, RowGroup } from '../../components';
 import { useOpenOrganisation } from '../../hooks/auth/useOpenOrganisation';
 import { useIdentity } from '../../hooks/useIdentity';
 
 function MembershipRow({ membership, isCurrent, openOrganisation }) {
   const { t } = useTranslation();
   const { orgId, organisationName, appRole, status } = membership;
-  const role = t(`organisation.roles.${appRole}`);
+  const role = t(`values.appRole.${appRole}`);
 
   function renderStatus() {
     if (openOrganisation.isPending && openOrganisation.variables.orgId === orgId) {
@@ -42,6 +42,7 @@ export function MembershipList({ memberships }) {
     memberships,
     ({ status }) => status === 'expired',
   );
+  const ExpiredInvite = memberships.length === 1 ? EmptyState : Notice;
 
   return (
     <>
@@ -59,7 +60,7 @@ export function MembershipList({ memberships }) {
         </RowGroup>
       )}
       {expiredInvites.map(({ orgId, organisationName }) => (
-        <Notice
+        <ExpiredInvite
           key={orgId}
           tone="warning"
           icon="email-alert-outline"

@@ -23,7 +23,9 @@ export function createWorkerWeekAccessors(offlineCache, weekStartDate) {
   const entryName = getWeekEntryName(weekStartDate, 'worker');
   return {
     readCache: () => offlineCache.readEntries([entryName]),
-    writeCache: (shifts) => offlineCache.writeWeek(weekStartDate, { [entryName]: shifts }),
+    readUpdatedAt: () => offlineCache.readUpdatedAt(weekStartDate, [entryName]),
+    writeCache: (shifts, updatedAt) =>
+      offlineCache.writeWeek(weekStartDate, { [entryName]: shifts }, updatedAt),
   };
 }
 
@@ -33,13 +35,14 @@ export function createDepartmentWeekAccessors(offlineCache, weekStartDate, depar
     getWeekEntryName(weekStartDate, `departments/${departmentId}`);
   return {
     readCache: () => offlineCache.readEntries(departmentIds.map(getEntryName)),
-    writeCache(shifts) {
+    readUpdatedAt: () => offlineCache.readUpdatedAt(weekStartDate, departmentIds.map(getEntryName)),
+    writeCache(shifts, updatedAt) {
       const shiftsByDepartmentId = groupBy(shifts, (shift) => shift.departmentId);
       const entries = departmentIds.map((departmentId) => [
         getEntryName(departmentId),
         shiftsByDepartmentId[departmentId] ?? [],
       ]);
-      return offlineCache.writeWeek(weekStartDate, Object.fromEntries(entries));
+      return offlineCache.writeWeek(weekStartDate, Object.fromEntries(entries), updatedAt);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { Mutex, uniqBy } from 'es-toolkit';
+import { minBy, Mutex, unionBy } from 'es-toolkit';
 import { shallow } from 'zustand/shallow';
 
 import { createPieces, readPieces } from './cachePieces';
@@ -8,6 +8,7 @@ const CACHE_VERSION = 1;
 const ROOT_PREFIX = 'offlineCache/';
 const MAX_WEEK_COUNT = 8;
 const LOADED_WEEKS_ENTRY = 'loadedWeeks';
+const UPDATES_PART = 'updates';
 
 // Operations run one at a time, so that a queued write cannot land after an erasure.
 const mutex = new Mutex();
@@ -86,13 +87,34 @@ export function createOfflineCache(storage, identity) {
     );
   }
 
-  async function writeWeek(weekStartDate, entitiesByName) {
+  // Resolves with `[{ id: entryName, updatedAt }]`.
+  async function readWeekUpdates(weekStartDate) {
+    return (await readEntries([getWeekEntryName(weekStartDate, UPDATES_PART)])) ?? [];
+  }
+
+  async function readUpdatedAt(weekStartDate, entryNames) {
+    const updates = (await readWeekUpdates(weekStartDate)).filter(({ id }) =>
+      entryNames.includes(id),
+    );
+    return minBy(updates, (update) => update.updatedAt)?.updatedAt;
+  }
+
+  async function writeWeek(weekStartDate, entitiesByName, updatedAt) {
+    const updates = unionBy(
+      Object.keys(entitiesByName).map((entryName) => ({ id: entryName, updatedAt })),
+      await readWeekUpdates(weekStartDate),
+      (update) => update.id,
+    );
     const previousWeeks = (await readEntries([LOADED_WEEKS_ENTRY])) ?? [];
-    const weeks = uniqBy([{ id: weekStartDate }, ...previousWeeks], (week) => week.id);
+    const weeks = unionBy([{ id: weekStartDate }], previousWeeks, (week) => week.id);
     for (const evictedWeek of weeks.slice(MAX_WEEK_COUNT)) {
       await removeEntries(getWeekEntryName(evictedWeek.id, ''));
     }
-    await writeEntries({ ...entitiesByName, [LOADED_WEEKS_ENTRY]: weeks.slice(0, MAX_WEEK_COUNT) });
+    await writeEntries({
+      ...entitiesByName,
+      [getWeekEntryName(weekStartDate, UPDATES_PART)]: updates,
+      [LOADED_WEEKS_ENTRY]: weeks.slice(0, MAX_WEEK_COUNT),
+    });
   }
 
   return {
@@ -100,7 +122,10 @@ export function createOfflineCache(storage, identity) {
     readEntries: (entryNames) => runExclusively(() => readEntries(entryNames)),
     writeEntries: (entitiesByName) => runExclusively(() => writeEntries(entitiesByName)),
     /** Writes the entries of a week, and evicts all but the 8 most recently loaded weeks. */
-    writeWeek: (weekStartDate, entitiesByName) =>
-      runExclusively(() => writeWeek(weekStartDate, entitiesByName)),
+    writeWeek: (weekStartDate, entitiesByName, updatedAt) =>
+      runExclusively(() => writeWeek(weekStartDate, entitiesByName, updatedAt)),
+    /** Resolves with the earliest `updatedAt` among the entries of a week, or with undefined. */
+    readUpdatedAt: (weekStartDate, entryNames) =>
+      runExclusively(() => readUpdatedAt(weekStartDate, entryNames)),
   };
 }

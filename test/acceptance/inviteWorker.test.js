@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import { findLabel, findText, press, renderApp, typeText } from '../support/app';
+import { createTestEmail } from '../support/factories';
+import { waitForMail } from '../support/inbox';
+import { createTestPlant } from '../support/plant';
+import { parseSignInMail } from '../support/signIn';
+
+it('activates an invited worker at sign-in, with a read-only roster', async () => {
+  const email = createTestEmail();
+  const plant = await createTestPlant();
+  await plant.addShift({ members: [plant.worker] });
+  await renderApp({ member: plant.manager, route: 'Invite' });
+
+  await typeText('E-mail address', email);
+  await press('Departments');
+  await press('Assembly');
+  await press('Done');
+  await press('Send invitation');
+  await findText(`Invitation sent to ${email}`);
+
+  await renderApp();
+  await typeText('E-mail address', email);
+  await press('Send sign-in link');
+  await typeText('Code', parseSignInMail(await waitForMail(email, 2)).code);
+  await press('Sign in');
+  await press('Roster');
+
+  expect(await findLabel(/^Early, Assembly/)).toBeOnTheScreen();
+  expect(await findText('View only. Your supervisor makes changes.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Create a shift')).not.toBeOnTheScreen();
+  expect(screen.queryByTestId('drag-handle')).not.toBeOnTheScreen();
+  expect(await plant.listDocuments('members')).toContainEqual(
+    expect.objectContaining({ email, appRole: 'worker', status: 'active' }),
+  );
+});
