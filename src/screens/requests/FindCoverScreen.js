@@ -7,8 +7,8 @@ import { useNow } from '../../hooks';
 import { useCoverCandidates, useRequest } from '../../hooks/requests';
 import { AnnounceButton } from './cover/AnnounceButton';
 import { CandidateList } from './cover/CandidateList';
+import { CoveredShiftScreen } from './cover/CoveredShiftScreen';
 import { CoverShiftCard } from './cover/CoverShiftCard';
-import { ShiftCoveredState } from './cover/ShiftCoveredState';
 import { useCoverAssignment } from './cover/useCoverAssignment';
 
 /** With `requestId`, the chosen person replaces that cover request's requester, and `note` goes with the approval. */
@@ -43,12 +43,7 @@ export function FindCoverScreen({ route }) {
     />
   );
   if (shift && !isUnderstaffed(shift) && !requestId) {
-    return (
-      <Screen title={t('findCover.title')}>
-        {shiftCard}
-        <ShiftCoveredState shift={shift} nextShiftIds={nextShiftIds} />
-      </Screen>
-    );
+    return <CoveredShiftScreen shift={shift} nextShiftIds={nextShiftIds} header={shiftCard} />;
   }
 
   const isSearching = searchText !== null;

@@ -1,12 +1,15 @@
-import { addDays, listDates } from '@rotaline/domain';
-import { screen } from '@testing-library/react-native';
+import { addDays, createRequest, listDates } from '@rotaline/domain';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
+import { GroupedList } from '../../../src/components';
 import {
   findLabel,
   findText,
   press,
   renderApp,
   typeText,
+  waitForScreen,
   waitForTextRemoval,
 } from '../../support/app';
 import { createTestLeave, LATE_TIMES } from '../../support/factories';
@@ -174,6 +177,28 @@ describe('deciding', () => {
 
     await findText(/You can’t decide your own request/);
     expect(screen.queryByLabelText('Approve')).toBeNull();
+  });
+});
+
+describe('the decided requests', () => {
+  it('load older ones when the list is scrolled to its end', async () => {
+    const requests = range(25).map((index) =>
+      createRequest(colleague, {
+        ...createTestLeave({ member: colleague, fromDate: NEXT_TUESDAY }),
+        memberName: `Person ${index}`,
+        decidedAt: index + 1,
+      }),
+    );
+    await plant.addDocuments('requests', requests);
+    await renderQueue();
+    await press('Decided');
+
+    await fireEventAsync(await findText('Person 24'), 'endReached');
+
+    // The list renders only its first rows, so the oldest is asserted in its data.
+    const listRequests = () => screen.UNSAFE_getByType(GroupedList).props.data;
+    await waitForScreen('25 rows', () => listRequests().length === 25);
+    expect(listRequests().at(-1).memberName).toBe('Person 0');
   });
 });
 

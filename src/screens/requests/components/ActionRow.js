@@ -1,14 +1,10 @@
-import { useWindowDimensions } from 'react-native';
-
 import { ListRow, WrapRow } from '../../../components';
-
-const MIN_INLINE_ACTIONS_WIDTH = 350;
+import { useIsNarrow } from './useIsNarrow';
 
 /** A `ListRow` whose `actions` move under its text on a narrow screen or at a large text size. */
 export function ActionRow({ actions, ...rowProps }) {
-  const { width, fontScale } = useWindowDimensions();
-  if (!actions || width / fontScale >= MIN_INLINE_ACTIONS_WIDTH)
-    return <ListRow actions={actions} {...rowProps} />;
+  const isNarrow = useIsNarrow();
+  if (!actions || !isNarrow) return <ListRow actions={actions} {...rowProps} />;
   return (
     <ListRow {...rowProps}>
       <WrapRow>{actions}</WrapRow>

@@ -6,6 +6,7 @@ import { Avatar, ListRow } from '../../../components';
 import { useSession } from '../../../hooks';
 import { describeRequestKind, formatRequestSummary } from '../describeRequest';
 import { RequestStatusPill } from './RequestStatusPill';
+import { useIsNarrow } from './useIsNarrow';
 
 /** A row that opens the request. It is titled by type for the member's own, and otherwise by person. */
 export function RequestRow({ request }) {
@@ -14,6 +15,9 @@ export function RequestRow({ request }) {
   const { member } = useSession();
   const openRequest = () => navigation.navigate('RequestDetail', { requestId: request.id });
   const statusPill = <RequestStatusPill request={request} />;
+  const statusProps = useIsNarrow()
+    ? { titleAccessory: statusPill, right: null }
+    : { right: statusPill };
 
   if (request.memberId === member.id) {
     const { label, icon, tone } = describeRequestKind(request);
@@ -23,13 +27,14 @@ export function RequestRow({ request }) {
         tone={tone}
         title={label}
         subtitle={formatRequestSummary(request)}
-        right={statusPill}
+        {...statusProps}
         onPress={openRequest}
       />
     );
   }
 
   const isIncoming = request.coverMemberId === member.id && request.status === 'pending';
+  const hasStatus = isIncoming || request.status !== 'pending';
   return (
     <ListRow
       left={<Avatar name={request.memberName} />}
@@ -38,7 +43,7 @@ export function RequestRow({ request }) {
         isIncoming ? 'requests.incomingSummary' : 'requests.summary',
         getRequestMessageParams(request),
       )}
-      right={isIncoming || request.status !== 'pending' ? statusPill : undefined}
+      {...(hasStatus && statusProps)}
       onPress={openRequest}
     />
   );
