@@ -5,7 +5,7 @@ import {
   getShiftDateRange,
   getViolationKey,
 } from '@rotaline/domain';
-import { partition } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 
 import { loadSchedules } from '../roster/index.js';
 import { createDigest } from './digest.js';
@@ -26,11 +26,18 @@ const EMPTY_PLAN = {
   schedules: new Map(),
 };
 
+// `loadSchedules` reads by id only, so the member documents load concurrently with it.
 async function loadCurrentSchedules(context, drafts, selection) {
-  const memberIds = drafts.flatMap((draft) => draft.memberIds);
-  const members = await context.store.getDocuments('members', memberIds);
-  const currentMembers = members.filter(({ status }) => status !== 'removed');
-  return loadSchedules(context, { members: currentMembers, ...selection });
+  const memberIds = uniq(drafts.flatMap((draft) => draft.memberIds));
+  const [members, schedules] = await Promise.all([
+    context.store.getDocuments('members', memberIds),
+    loadSchedules(context, { members: memberIds.map((id) => ({ id })), ...selection }),
+  ]);
+  return new Map(
+    members
+      .filter(({ status }) => status !== 'removed')
+      .map((member) => [member.id, { ...schedules.get(member.id), member }]),
+  );
 }
 
 // Recognises a shift that exists under another id, as it does after its team was created again.

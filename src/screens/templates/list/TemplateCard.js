@@ -1,6 +1,6 @@
 import { getPatternCoverage, getPatternStatistics } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { ListRow, Pill, RowGroup, Text } from '../../../components';
@@ -8,13 +8,15 @@ import { opacities, spacing } from '../../../constants/theme';
 import { joinDetails } from '../../../utils';
 import { getEntrySymbol } from '../labels';
 
-const MAX_LETTERED_DAY_COUNT = 28;
+// The window width that a day needs, with its share of the margins, to fit a letter.
+const MIN_LETTERED_DAY_WIDTH = 13;
 
 function PatternStrip({ pattern }) {
   const { tones } = useTheme();
+  const hasLetters = useWindowDimensions().width / pattern.length >= MIN_LETTERED_DAY_WIDTH;
   return pattern.map(getEntrySymbol).map(({ text, tone }, day) => (
     <View key={day} style={[styles.day, { backgroundColor: tones[tone].fill }]}>
-      {pattern.length <= MAX_LETTERED_DAY_COUNT && (
+      {hasLetters && (
         <Text variant="labelSmall" isBold tone={tone} allowFontScaling={false}>
           {text}
         </Text>

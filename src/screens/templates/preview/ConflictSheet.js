@@ -1,22 +1,11 @@
 import { groupOverrideSchema } from '@rotaline/domain';
 import { intersection } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import {
-  Avatar,
-  Button,
-  FormSheet,
-  ListRow,
-  MultiSelectField,
-  TextField,
-  useSchemaForm,
-} from '../../../components';
+import { Button, FormSheet, MultiSelectField, TextField, useSchemaForm } from '../../../components';
 import { RULE_ICONS } from '../../../components/shifts';
 import { useSession } from '../../../hooks';
-import { describeConflictGroup } from './conflictRows';
-
-const MAX_LISTED_GROUP_COUNT = 3;
+import { describeConflictGroup, describeConflictRow } from './conflictRows';
 
 /** Takes one reason for `groups`, which share a rule. `onSubmit` receives an override, or null. */
 export function ConflictSheet({ groups, overrides, onSubmit, onDismiss }) {
@@ -41,7 +30,7 @@ export function ConflictSheet({ groups, overrides, onSubmit, onDismiss }) {
   return (
     <FormSheet
       title={t(`rules.${ruleName}.title`)}
-      subtitle={t('units.people', { count: groups.length })}
+      subtitle={describeConflictRow(groups, constraints)}
       icon={RULE_ICONS[ruleName]}
       tone="danger"
       submitLabel={t('override.submit')}
@@ -50,17 +39,6 @@ export function ConflictSheet({ groups, overrides, onSubmit, onDismiss }) {
       onSubmit={handleSubmit((override) => onSubmit(override))}
       onDismiss={onDismiss}
     >
-      <View>
-        {options.slice(0, MAX_LISTED_GROUP_COUNT).map(({ value, label, description }) => (
-          <ListRow
-            key={value}
-            left={<Avatar name={label} />}
-            title={label}
-            subtitle={description}
-            style={styles.row}
-          />
-        ))}
-      </View>
       {groups.length > 1 && (
         <MultiSelectField control={control} name="groupKeys" options={options} />
       )}
@@ -80,7 +58,3 @@ export function ConflictSheet({ groups, overrides, onSubmit, onDismiss }) {
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0 },
-});

@@ -1,7 +1,7 @@
 import { groupBy, maxBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import { t } from 'i18next';
 
-import { formatList, getDistinctNames, joinDetails } from '../../../utils';
+import { getDistinctNames, joinDetails } from '../../../utils';
 
 const MAX_ROW_COUNT_PER_RULE = 3;
 const RULES_WITH_AMOUNT = ['minRestHours', 'maxHoursWeek', 'maxConsecutiveDays'];
@@ -16,8 +16,8 @@ function describeAmount({ ruleName, actualValue }, { averagingWeeks }) {
 export function describeConflictGroup(group, constraints) {
   const { shiftCount, fromDate, toDate } = group;
   return joinDetails(
-    describeAmount(group, constraints),
     t('templates.preview.groupShifts', { count: shiftCount, fromDate, toDate }),
+    describeAmount(group, constraints),
   );
 }
 
