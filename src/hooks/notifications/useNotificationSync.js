@@ -36,6 +36,13 @@ function useDeviceRegistration(isPermitted) {
   return isRegistered;
 }
 
+/** The offline cache may be older than the last background sync, so its shifts are not returned. */
+function useConfirmedShifts() {
+  const isOffline = useIsOffline();
+  const { data, isRefreshing } = useOwnShifts();
+  return isOffline || isRefreshing ? undefined : data;
+}
+
 function useLocalReminders(shifts, isPermitted) {
   const services = useServices();
   const { reminderLeadMinutes } = useSession().member;
@@ -65,13 +72,12 @@ function usePushMessages(shifts, isEnabled) {
 export function useNotificationSync() {
   const services = useServices();
   const isPermitted = useNotificationPermission().permissionStatus === 'granted';
-  const { data: shifts, isRefreshing } = useOwnShifts();
+  const shifts = useConfirmedShifts();
   const isRegistered = useDeviceRegistration(isPermitted);
   const openTarget = useOpenTarget();
 
   useLocalReminders(shifts, isPermitted);
-  // A waiting reminder is checked against the shifts, so those must come from the server first.
-  usePushMessages(shifts, isRegistered && Boolean(shifts) && !isRefreshing);
+  usePushMessages(shifts, isRegistered && Boolean(shifts));
   useEffect(() => services.notifier.onOpen(openTarget), [services, openTarget]);
   useSignOutTask(
     useCallback(

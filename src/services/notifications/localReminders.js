@@ -1,8 +1,14 @@
 // A reminder reaches the phone twice: from its own schedule and as a push message. The stored
 // record of each reminder's time on this phone lets the second arrival be recognised.
 
-import { getReminderId, getShiftMessageParams, MINUTE_MS, REMINDER_TYPE } from '@rotaline/domain';
-import { difference, Mutex, pick } from 'es-toolkit';
+import {
+  DAY_MS,
+  getReminderId,
+  getShiftMessageParams,
+  MINUTE_MS,
+  REMINDER_TYPE,
+} from '@rotaline/domain';
+import { difference, Mutex, omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createLocalNotification } from './notificationContent';
@@ -58,9 +64,14 @@ export function reconcileReminders(services, { shifts, reminderLeadMinutes }) {
       .filter((shift) => shift.start > clock.now())
       .map((shift) => createReminder(shift, reminderLeadMinutes));
     const reminderIds = reminders.map(({ id }) => id);
-    for (const id of difference(scheduledIds, reminderIds)) await notifier.cancel(id);
+    const obsoleteIds = difference(scheduledIds, reminderIds);
+    for (const id of obsoleteIds) await notifier.cancel(id);
 
-    const newTimesById = pick(timesById, reminderIds);
+    // The longest lead time is a day, so no push message can follow an older reminder.
+    const newTimesById = omitBy(
+      timesById,
+      (at, id) => obsoleteIds.includes(id) || at < clock.now() - DAY_MS,
+    );
     for (const reminder of reminders) {
       if (reminder.at <= clock.now() || isDisplayed(reminder.id)) continue;
       await notifier.schedule(reminder);

@@ -123,6 +123,15 @@ describe('displayPushMessage', () => {
     expect(phone.listScheduledTimes()).toEqual([]);
   });
 
+  it('displays a reminder once when its shift is missing from one sync', async () => {
+    phone.fireAlarms();
+    await phone.syncShifts([]);
+
+    await phone.receiveReminder();
+
+    expect(phone.notifier.displayedNotifications).toHaveLength(1);
+  });
+
   it('displays a reminder that was too late to schedule', async () => {
     await phone.syncShifts([]);
     await phone.syncShifts([shift]);

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
 import { findLabel, findText, listVisibleTexts, press, renderApp } from '../../support/app';
+import { createTestDevice } from '../../support/device';
 import { FROZEN_NOW } from '../../support/emulators';
 import { createTestId } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
@@ -183,6 +184,22 @@ describe('reminders', () => {
 
     expect(notifier.listScheduled()).toEqual([]);
     expect(await plant.listDocuments('deviceTokens')).toEqual([]);
+  });
+
+  it('keeps a reminder that is newer than the offline cache', async () => {
+    const device = await createTestDevice();
+    const services = { notifier: createFakeNotifier() };
+    await device.startApp({ member: plant.worker, services });
+    await waitUntil(async () => (await device.readStoredText()).includes('ownShifts'));
+    device.network.setConnected(false);
+    device.disconnect();
+    await services.notifier.schedule({ id: 'scheduled-in-background' });
+
+    await device.startApp({ services });
+    await findText('Your next shift');
+    await device.close();
+
+    expect(await services.notifier.listScheduledIds()).toContain('scheduled-in-background');
   });
 
   it('opens the shift of a tapped reminder', async () => {
