@@ -1,4 +1,4 @@
-import { selectCurrentMessages } from '@rotaline/domain';
+import { DomainError, selectCurrentMessages } from '@rotaline/domain';
 import {
   deleteDoc,
   doc,
@@ -17,7 +17,7 @@ import { getIdentity } from '../identity';
 const INSTALLATION_ID_KEY = 'installationId';
 
 // The rules refuse everything as soon as the member is removed or changes role.
-const EXPECTED_ERROR_CODES = ['permission-denied', 'unavailable'];
+const EXPECTED_ERROR_CODES = ['permission-denied', 'memberInactive', 'unavailable'];
 
 /** Logs a failure of the gateway, unless a lost connection or membership explains it. */
 export function reportPushError(error) {
@@ -62,6 +62,9 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
       );
       registration = { tokenReference, messagesQuery };
       const memberSnapshot = await getDoc(doc(getCollection('members'), memberId));
+      if (!memberSnapshot.exists()) {
+        throw new DomainError('memberInactive', `memberId ${memberId} has no document`);
+      }
       const reminderLeadMinutes = memberSnapshot.get('reminderLeadMinutes');
       await setDoc(tokenReference, { memberId, token, platform: Platform.OS, reminderLeadMinutes });
       return token;
