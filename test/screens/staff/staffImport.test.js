@@ -52,7 +52,7 @@ describe('the staff import', () => {
 
   it('updates a person from pasted rows', async () => {
     await pasteRows('Name\tHours\nAsha Patel\t0');
-    await findText('Contract hours 40 → 0');
+    await findText('Contract hours 40 h → 0 h');
 
     await press('Import 1 person');
 

@@ -1,5 +1,4 @@
 import { createCsvFile, exceedsImportByteLimit } from '@rotaline/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,16 +13,13 @@ import {
   SectionHeader,
   TextInput,
 } from '../../../components';
-import { useServices } from '../../../hooks';
+import { useShareFile } from '../../../hooks/reports/useShareFile';
 import { useStaffFilePicker } from '../../../hooks/staff/useStaffFilePicker';
 
 function ExampleFileRow() {
   const { t } = useTranslation();
-  const { files } = useServices();
-  const { mutate, error } = useMutation({
-    mutationFn: () =>
-      files.shareFile(createCsvFile(t('staff.import.exampleFile', { returnObjects: true }))),
-  });
+  const { mutate: shareFile, error } = useShareFile();
+  const exampleTable = t('staff.import.exampleFile', { returnObjects: true });
   return (
     <>
       <RowGroup>
@@ -31,7 +27,7 @@ function ExampleFileRow() {
           icon="file-download-outline"
           title={t('staff.import.example')}
           subtitle={t('staff.import.exampleDetail')}
-          onPress={() => mutate()}
+          onPress={() => shareFile(createCsvFile(exampleTable))}
         />
       </RowGroup>
       <ErrorNotice error={error} />

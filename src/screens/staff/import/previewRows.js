@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Avatar, ListRow, Notice, OptionRow, Pill, Text } from '../../../components';
+import { Avatar, ListRow, Notice, OptionRow, Pill } from '../../../components';
+import { useSession } from '../../../hooks';
 import { formatList, joinDetails } from '../../../utils';
+import { ChangeList } from '../../audit/components/ChangeList';
+import { describeAuditChanges } from '../../audit/describeAuditChanges';
 import { RolePill } from '../MemberPills';
 
 export function ErrorRow({ item: { code, ...details } }) {
@@ -48,27 +50,14 @@ export function NewDepartmentRow({ item: { name, siteName, isNewSite } }) {
 
 export function UpdateRow({ item: { name, rowNumber, before, after } }) {
   const { t } = useTranslation();
-  const formatValue = (value) => formatList([value ?? []].flat()) || t('common.none');
+  const { timeZone } = useSession();
   return (
     <ListRow
       left={<Avatar name={name} />}
       title={name}
       subtitle={t('staff.import.rowNumber', { rowNumber })}
     >
-      <Notice tone="neutral" icon={null}>
-        {Object.keys(after).map((fieldName) => (
-          <Text key={fieldName} variant="bodySmall" isMuted>
-            {t(`fields.${fieldName}`)}{' '}
-            <Text variant="bodySmall" isMuted style={styles.oldValue}>
-              {formatValue(before[fieldName])}
-            </Text>
-            {' → '}
-            <Text variant="bodySmall" isBold>
-              {formatValue(after[fieldName])}
-            </Text>
-          </Text>
-        ))}
-      </Notice>
+      <ChangeList changes={describeAuditChanges({ before, after }, timeZone)} />
     </ListRow>
   );
 }
@@ -88,7 +77,3 @@ export function AdditionRow({
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  oldValue: { textDecorationLine: 'line-through' },
-});
