@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { closeApp, findLabel, findText, press } from '../support/app';
+import { findLabel, findText, press } from '../support/app';
 import { createTestDevice } from '../support/device';
 import { LATE_TIMES } from '../support/factories';
 import { createTestPlant } from '../support/plant';
@@ -11,10 +11,7 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
-afterEach(async () => {
-  await closeApp();
-  await device.close();
-});
+afterEach(() => device.close());
 
 it('opens the loaded weeks read-only in airplane mode', async () => {
   const plant = await createTestPlant();

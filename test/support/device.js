@@ -3,14 +3,25 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { createFakeNetwork } from '../../dev/standIns/createFakeNetwork';
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
 import { TEST_PORTS } from './clientBackend';
-import { renderApp } from './renderApp';
+import { closeApp, renderApp } from './renderApp';
 import { startTcpProxy } from './tcpProxy';
+
+// Firebase Auth leaves its 30-second timer running after a failed request, which would stop Jest
+// from exiting. Returns the function that restores `setTimeout`.
+function unrefNewTimers() {
+  const originalSetTimeout = global.setTimeout;
+  global.setTimeout = (...args) => originalSetTimeout(...args).unref();
+  return () => {
+    global.setTimeout = originalSetTimeout;
+  };
+}
 
 /**
  * Returns a device whose storage and Auth session outlive the app, and whose connections to the
  * emulators pass through TCP proxies. `startApp` takes the options of `renderApp`.
  */
 export async function createTestDevice() {
+  const restoreTimers = unrefNewTimers();
   const storage = createMemoryStorage();
   const network = createFakeNetwork();
   // Auth keeps one instance of each persistence class for the life of the process.
@@ -35,6 +46,10 @@ export async function createTestDevice() {
     disconnect: () => proxies.forEach((proxy) => proxy.disconnect()),
     pause: () => proxies.forEach((proxy) => proxy.pause()),
     reconnect: () => proxies.forEach((proxy) => proxy.reconnect()),
-    close: () => Promise.all(proxies.map((proxy) => proxy.close())),
+    async close() {
+      await closeApp();
+      await Promise.all(proxies.map((proxy) => proxy.close()));
+      restoreTimers();
+    },
   };
 }

@@ -1,4 +1,4 @@
-import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
+import { rawTimeZones } from '@vvo/tzdb';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@rotaline/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeLinks } from '../../../dev/standIns/createFakeLinks';
-import { closeApp, findLabel, findText, press, typeText, waitForScreen } from '../../support/app';
+import { findLabel, findText, press, typeText, waitForScreen } from '../../support/app';
 import { createTestDevice } from '../../support/device';
 import { FROZEN_NOW } from '../../support/emulators';
 import { createTestEmail } from '../../support/factories';
@@ -16,10 +16,7 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
-afterEach(async () => {
-  await closeApp();
-  await device.close();
-});
+afterEach(() => device.close());
 
 async function createSignInUrl(email, options) {
   const { token } = await requestCredential(email, options);

@@ -29,7 +29,6 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await closeApp();
   await device.close();
   jest.restoreAllMocks();
 });

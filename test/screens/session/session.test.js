@@ -18,10 +18,7 @@ beforeEach(async () => {
   [device, plant] = await Promise.all([createTestDevice(), createTestPlant()]);
 });
 
-afterEach(async () => {
-  await closeApp();
-  await device.close();
-});
+afterEach(() => device.close());
 
 function listTabLabels() {
   return screen.queryAllByTestId(/^tab-/).map(({ props }) => props.accessibilityLabel);
