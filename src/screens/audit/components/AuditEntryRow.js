@@ -10,6 +10,7 @@ import { useSession } from '../../../hooks';
 import { formatList, joinDetails } from '../../../utils';
 import { describeAuditChanges } from '../describeAuditChanges';
 import { getAuditIcon } from '../getAuditIcon';
+import { ChangeList } from './ChangeList';
 
 /** Returns one violation per rule: the one furthest from its limit. */
 function listWorstViolations(violations) {
@@ -30,27 +31,6 @@ function OverrideNotice({ entry }) {
       title={t('audit.overrode', { rules: formatList(ruleTexts) })}
       message={t('audit.quotedReason', { reason: entry.overrideReason })}
     />
-  );
-}
-
-function ChangeLine({ change }) {
-  const { t } = useTranslation();
-  const { label, beforeText, afterText } = change;
-  if (beforeText === null || afterText === null) {
-    return (
-      <Text isMuted>
-        {label} <Text variant="labelLarge">{afterText ?? beforeText}</Text>
-      </Text>
-    );
-  }
-  return (
-    <Text isMuted accessibilityLabel={t('audit.changeLabel', change)}>
-      {label}{' '}
-      <Text isMuted style={styles.before}>
-        {beforeText}
-      </Text>{' '}
-      → <Text variant="labelLarge">{afterText}</Text>
-    </Text>
   );
 }
 
@@ -95,13 +75,7 @@ export function AuditEntryRow({ entry }) {
       {(entry.overrideReason || areChangesVisible) && (
         <>
           {entry.overrideReason && <OverrideNotice entry={entry} />}
-          {areChangesVisible && (
-            <Notice tone="neutral" icon={null}>
-              {changes.map((change) => (
-                <ChangeLine key={change.fieldName} change={change} />
-              ))}
-            </Notice>
-          )}
+          {areChangesVisible && <ChangeList changes={changes} />}
         </>
       )}
     </ListRow>
@@ -110,5 +84,4 @@ export function AuditEntryRow({ entry }) {
 
 const styles = StyleSheet.create({
   time: { alignItems: 'flex-end' },
-  before: { textDecorationLine: 'line-through' },
 });

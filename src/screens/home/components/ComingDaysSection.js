@@ -24,7 +24,13 @@ const ICON_SIZE = 32;
 
 function CellText(textProps) {
   return (
-    <Text variant="labelMedium" numberOfLines={1} maxFontSizeMultiplier={1.15} {...textProps} />
+    <Text
+      variant="labelMedium"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.15}
+      {...textProps}
+    />
   );
 }
 
@@ -106,5 +112,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: spacing.sm },
   cell: { flex: 1, borderRadius: radii.control, borderWidth: 2 },
   cellContent: { alignItems: 'center', gap: 2, paddingVertical: 6 },
-  regular: { fontWeight: '400' },
+  regular: { fontWeight: '400', letterSpacing: 0 },
 });

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useNow, useSession, useToday } from '../../../hooks';
 import { formatTimeRange, joinDetails } from '../../../utils';
+import { useIsNarrow } from '../../requests/components/useIsNarrow';
 
 const MAX_ROW_COUNT = 6;
 const COUNTDOWN_THRESHOLD_MS = 2 * HOUR_MS;
@@ -21,6 +22,7 @@ function UnderstaffedRow({ shift }) {
   const navigation = useNavigation();
   const { departmentsById, sitesById, editableDepartments } = useSession();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const department = departmentsById[shift.departmentId];
   const isNameAmbiguous =
     editableDepartments.filter(({ name }) => name === department.name).length > 1;
@@ -33,6 +35,17 @@ function UnderstaffedRow({ shift }) {
       ? t('home.rowStartsIn', { durationMs })
       : formatTimeRange(shift);
   }
+
+  const coverButton = shift.end > now && (
+    <Button
+      isCompact
+      requiresNetwork
+      variant="tonal"
+      label={t('home.findCover')}
+      accessibilityHint={joinDetails(department.name, shift.name)}
+      onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
+    />
+  );
 
   return (
     <ListRow
@@ -48,19 +61,10 @@ function UnderstaffedRow({ shift }) {
         shift.status === 'draft' && t('values.status.draft'),
       )}
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
-      actions={
-        shift.end > now && (
-          <Button
-            isCompact
-            requiresNetwork
-            variant="tonal"
-            label={t('home.findCover')}
-            accessibilityHint={joinDetails(department.name, shift.name)}
-            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
-          />
-        )
-      }
-    />
+      actions={!isNarrow && coverButton}
+    >
+      {isNarrow && coverButton}
+    </ListRow>
   );
 }
 

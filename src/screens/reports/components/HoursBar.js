@@ -56,7 +56,7 @@ export function HoursBar({ row, maxHours, onPress }) {
           )}
         </Svg>
       </View>
-      <Text variant="labelLarge" style={[styles.value, { width: valueWidth }]}>
+      <Text variant="labelLarge" style={[styles.value, { minWidth: valueWidth }]}>
         {formatReportHours(rosteredHours)}
       </Text>
     </ReportRow>
