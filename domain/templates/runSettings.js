@@ -30,13 +30,14 @@ function listDefaultCrews(teams, previousRun) {
  * @param {string} parameters.today
  */
 export function getDefaultRunSettings({ template, teams, previousRun, today }) {
-  const lastDate = previousRun && previousRun.toDate > today ? previousRun.toDate : today;
+  const nextDate = addDays(previousRun?.toDate ?? today, 1);
+  const fromDate = nextDate > today ? nextDate : today;
   const dayCount = previousRun
     ? countDays(previousRun.fromDate, previousRun.toDate)
     : DEFAULT_DAY_COUNT;
   return {
-    fromDate: addDays(lastDate, 1),
-    toDate: addDays(lastDate, dayCount),
+    fromDate,
+    toDate: addDays(fromDate, dayCount - 1),
     crews: listDefaultCrews(teams, previousRun).filter(
       ({ teamIndex }) => teamIndex < template.teamOffsets.length,
     ),

@@ -19,6 +19,16 @@ describe('getDefaultRunSettings', () => {
     expect(settings).toMatchObject({ ...expectedRange, crews, requiredCount: 5 });
   });
 
+  it('starts today when previousRun ended in the past', () => {
+    const settings = getDefaultRunSettings({
+      template,
+      teams: [],
+      previousRun,
+      today: '2027-05-01',
+    });
+    expect(settings.fromDate).toBe('2027-05-01');
+  });
+
   it('omits a team that was deleted since previousRun', () => {
     const settings = getDefaultRunSettings({ template, teams: [blue], previousRun, today });
     expect(settings.crews).toEqual([createTeamCrew(blue, 1)]);

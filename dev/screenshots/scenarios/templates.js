@@ -48,6 +48,9 @@ export const scenarios = [
     name: 'apply',
     member: 'supervisor',
     async run(app) {
+      await app.navigate('TemplateApply', { templateId: 'twoDaysTwoNights' });
+      await app.capture('apply-split');
+      await app.goBack();
       const templateId = 'fourOnFourOffDaysAndNights';
       await app.navigate('TemplateApply', { templateId, departmentId: 'packing' });
       await app.capture('apply');
@@ -91,6 +94,7 @@ export const scenarios = [
       await app.press('Override');
       await app.capture('preview-overridden');
       await app.goBack();
+      await app.press('Discard');
       await openPreview(app, { fromDate: '2027-04-12', toDate: '2027-04-25' });
       await app.capture('preview-existing');
       await app.goBack();

@@ -9,6 +9,7 @@ import {
   QueryState,
   Screen,
   Text,
+  useDiscardGuard,
 } from '../../../components';
 import { useDraftPreview } from '../../../hooks/templates/useDraftPreview';
 import { showSnackbar } from '../../../stores/snackbarStore';
@@ -23,11 +24,13 @@ function CommitFooter({ draftPreview, run, onCommitted }) {
   const onlyCompletesRun = newShiftCount === 0 && Boolean(run);
   const needsConfirmation = choice === 'override' && emptiedShiftCount > 0;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const disableGuard = useDiscardGuard(draftPreview.overrides.length > 0 && !isCommitting);
 
   function createShifts() {
     setIsDialogOpen(false);
     commitDrafts(({ committedShiftCount }) => {
       showSnackbar(t('templates.preview.created', { count: committedShiftCount }));
+      disableGuard();
       onCommitted(committedShiftCount);
     });
   }
