@@ -46,9 +46,9 @@ export const scenarios = [
       await app.press('Record and find cover');
       await app.waitForText('Best matches');
       await app.capture('find-cover');
-      await app.scrollBy(520);
+      await app.scrollBy(1_000);
       await app.capture('find-cover-blocked');
-      await app.scrollBy(-520);
+      await app.scrollBy(-1_000);
       await app.press('Assign Dev Nair');
       await app.waitForText('2/3');
       await app.press('Assign Kit Walsh');
