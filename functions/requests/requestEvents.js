@@ -1,5 +1,5 @@
 import { getRequestMessageParams, hasRequestAuthority } from '@rotaline/domain';
-import { compact, intersection } from 'es-toolkit';
+import { compact, intersection, pick } from 'es-toolkit';
 
 import { createNotification, recordAuditEntry } from '../core/index.js';
 import { createActiveRoleQuery } from './requestQueries.js';
@@ -11,6 +11,7 @@ import { createActiveRoleQuery } from './requestQueries.js';
  * @param {{ action: string, eventName: string }} event
  */
 function recordRequestChange(context, { before, after }, event) {
+  const fieldNames = before && before.toDate !== after.toDate ? ['toDate'] : ['status'];
   const departmentIds = after.departmentIds.length > 0 ? after.departmentIds : [null];
   for (const departmentId of departmentIds) {
     recordAuditEntry(context, {
@@ -18,8 +19,8 @@ function recordRequestChange(context, { before, after }, event) {
       entity: 'request',
       entityId: after.id,
       messageParams: getRequestMessageParams(after),
-      before: before && { status: before.status },
-      after: { status: after.status },
+      before: before && pick(before, fieldNames),
+      after: pick(after, fieldNames),
       departmentId,
       shiftId: after.shiftId,
       shiftIds: compact([after.shiftId, after.swapShiftId, ...after.displacedShiftIds]),

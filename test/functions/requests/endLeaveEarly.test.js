@@ -48,6 +48,17 @@ describe('endLeaveEarly', () => {
     });
   });
 
+  it('audits the previous and the new toDate', async () => {
+    await endLeave();
+
+    expect(await plant.listDocuments('auditEntries')).toContainEqual(
+      expect.objectContaining({
+        before: { toDate: NEXT_WEDNESDAY },
+        after: { toDate: NEXT_TUESDAY },
+      }),
+    );
+  });
+
   it('accepts a retry', async () => {
     await endLeave();
     await endLeave();
