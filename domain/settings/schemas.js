@@ -5,6 +5,8 @@ import { timeZoneSchema } from '../organisation/index.js';
 
 const WEEK_HOURS = 7 * 24;
 
+export const MAX_AVERAGING_WEEKS = 26;
+
 export const organisationSettingsSchema = z.object({
   organisationName: nameSchema,
   timeZone: timeZoneSchema,
@@ -14,7 +16,7 @@ export const deleteOrganisationSchema = z.object({ organisationName: nameSchema 
 
 export const constraintsSchema = z.object({
   maxHoursWeek: z.number().min(1).max(WEEK_HOURS),
-  averagingWeeks: z.number().int().min(1).max(26),
+  averagingWeeks: z.number().int().min(1).max(MAX_AVERAGING_WEEKS),
   minRestHours: z.number().min(0).max(48),
   maxShiftHours: z.number().min(1).max(24),
   maxConsecutiveDays: z.number().int().min(1).max(56),

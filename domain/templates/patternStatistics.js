@@ -3,10 +3,9 @@
 
 import { range, sum, sumBy } from 'es-toolkit';
 
+import { MAX_AVERAGING_WEEKS } from '../settings/index.js';
 import { DAY_MINUTES, getMinuteOfDay, getWallClockMinutes } from '../time/index.js';
 import { getTeamPatternEntry, isWholeWeekCycle } from './pattern.js';
-
-const MAX_AVERAGING_WEEKS = 26;
 
 /** Returns a team's shifts on `dayIndexes`, with `start` and `end` in minutes from the anchor. */
 export function listTeamIntervals(template, teamIndex, dayIndexes) {
