@@ -26,6 +26,7 @@ export function createFakePushGateway() {
       dispatchMessages();
       return () => handlers.delete(handler);
     },
+    hasMessages: async () => waitingMessages.length > 0,
     fetchMessages: async () => waitingMessages.splice(0),
     permissionStatus: async () => permissionStatus,
     async send({ token }, message) {

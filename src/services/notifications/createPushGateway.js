@@ -4,6 +4,7 @@ import {
   doc,
   getDoc,
   getDocsFromServer,
+  limit,
   onSnapshot,
   query,
   setDoc,
@@ -37,6 +38,20 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
     return installationId;
   }
 
+  async function createDeviceScope(memberId) {
+    await backend.auth.authStateReady();
+    const { orgId } = await getIdentity(backend.auth.currentUser, storage);
+    const { getCollection } = createQueryScope(backend.firestore, { orgId });
+    const token = `${memberId}_${await getInstallationId()}`;
+    const tokenReference = doc(getCollection('deviceTokens'), token);
+    const messagesQuery = query(
+      getCollection('pushMessages'),
+      where('memberId', '==', memberId),
+      where('token', '==', token),
+    );
+    return { getCollection, token, tokenReference, messagesQuery };
+  }
+
   function consumeDocuments(snapshots) {
     for (const { ref } of snapshots) {
       deleteDoc(ref).catch(reportPushError);
@@ -50,16 +65,8 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
   return {
     /** Stores and returns this device's token for the member. */
     async register(memberId) {
-      await backend.auth.authStateReady();
-      const { orgId } = await getIdentity(backend.auth.currentUser, storage);
-      const { getCollection } = createQueryScope(backend.firestore, { orgId });
-      const token = `${memberId}_${await getInstallationId()}`;
-      const tokenReference = doc(getCollection('deviceTokens'), token);
-      const messagesQuery = query(
-        getCollection('pushMessages'),
-        where('memberId', '==', memberId),
-        where('token', '==', token),
-      );
+      const { getCollection, token, tokenReference, messagesQuery } =
+        await createDeviceScope(memberId);
       registration = { tokenReference, messagesQuery };
       const memberSnapshot = await getDoc(doc(getCollection('members'), memberId));
       if (!memberSnapshot.exists()) {
@@ -89,6 +96,13 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
         },
         reportPushError,
       );
+    },
+
+    /** Returns whether a message, expired or not, waits for this device. It writes nothing. */
+    async hasMessages(memberId) {
+      const { messagesQuery } = await createDeviceScope(memberId);
+      const snapshot = await getDocsFromServer(query(messagesQuery, limit(1)));
+      return !snapshot.empty;
     },
 
     /** Returns the waiting messages once, for a background task, which cannot keep a listener. */

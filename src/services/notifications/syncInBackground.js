@@ -1,10 +1,13 @@
-import { getLocalDate } from '@rotaline/domain';
+import { getLocalDate, HOUR_MS } from '@rotaline/domain';
 import { doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
 import { createQueryScope, parseDocument } from '../documents';
 import { getIdentity } from '../identity';
 import { createOwnShiftsQuery } from '../queries/common';
 import { clearReminders, displayPushMessage, reconcileReminders } from './localReminders';
+
+const STORAGE_KEY = 'backgroundSyncKey';
+const FULL_SYNC_INTERVAL_MS = 12 * HOUR_MS;
 
 async function fetchActiveMember({ backend, storage }) {
   await backend.auth.authStateReady();
@@ -30,12 +33,17 @@ async function fetchOwnShifts({ backend: { firestore }, clock }, member) {
   return docs.map(parseDocument);
 }
 
+function getSyncKey({ id, reminderLeadMinutes }, now) {
+  return [id, reminderLeadMinutes, Math.floor(now / FULL_SYNC_INTERVAL_MS)].join();
+}
+
 /**
  * Updates the scheduled reminders and displays the waiting push messages while the app is closed.
- * With no connection it rejects, and leaves the reminders as they are.
+ * A change to the member's shifts sends a push message, so without one it reads the shifts only once
+ * per FULL_SYNC_INTERVAL_MS. With no connection it rejects, and leaves the reminders as they are.
  */
 export async function syncInBackground(services) {
-  const { pushGateway } = services;
+  const { pushGateway, storage, clock } = services;
   if ((await pushGateway.permissionStatus()) !== 'granted') return;
   const member = await fetchActiveMember(services);
   if (!member) {
@@ -43,11 +51,17 @@ export async function syncInBackground(services) {
     return;
   }
 
+  const syncKey = getSyncKey(member, clock.now());
+  const isCurrent = (await storage.getItem(STORAGE_KEY)) === syncKey;
+  if (isCurrent && !(await pushGateway.hasMessages(member.id))) return;
+  await storage.removeItem(STORAGE_KEY);
+
   const { reminderLeadMinutes } = member;
   const shifts = await fetchOwnShifts(services, member);
   await reconcileReminders(services, { shifts, reminderLeadMinutes });
   await pushGateway.register(member.id);
-  for (const message of await pushGateway.fetchMessages()) {
-    await displayPushMessage(services, message, shifts);
-  }
+  const messages = await pushGateway.fetchMessages();
+  for (const message of messages) await displayPushMessage(services, message, shifts);
+  // A message can be newer than `shifts`, so the next run reads them again.
+  if (messages.length === 0) await storage.setItem(STORAGE_KEY, syncKey);
 }

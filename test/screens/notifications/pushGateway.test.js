@@ -7,6 +7,7 @@ import { createStandInServices } from '../../../dev/standIns/createStandInServic
 import { createFakePushGateway } from '../../../dev/standIns/fakePushGateway';
 import { syncInBackground } from '../../../src/services/notifications/syncInBackground';
 import { closeTestBackend, createTestBackend } from '../../support/clientBackend';
+import { countClientReads } from '../../support/clientReads';
 import { FROZEN_NOW, serverDependencies } from '../../support/emulators';
 import { createTestPlant } from '../../support/plant';
 import { waitUntil } from '../../support/waitUntil';
@@ -125,14 +126,49 @@ describe('syncInBackground', () => {
     await syncInBackground(services);
   });
 
+  afterEach(() => jest.restoreAllMocks());
+
+  async function sendDeviceMessage(message) {
+    const [{ token }] = await plant.listDocuments('deviceTokens');
+    await sendMessage(serverDependencies.pushGateway, token, message);
+  }
+
   it('schedules the reminder of a new shift', () => {
     expect(services.notifier.listScheduled()).toMatchObject([{ at: shift.start - HOUR_MS }]);
   });
 
-  it('cancels the reminder of a cancelled shift', async () => {
-    await plant.updateDocument('shifts', shift.id, { status: 'cancelled' });
+  it('reads two documents when no message waits', async () => {
+    const counter = countClientReads();
 
     await syncInBackground(services);
+
+    expect(counter.readCount).toBe(2);
+  });
+
+  it('applies a lead time that another device changed', async () => {
+    await plant.updateDocument('members', plant.worker.id, { reminderLeadMinutes: 120 });
+
+    await syncInBackground(services);
+
+    expect(services.notifier.listScheduled()).toMatchObject([{ at: shift.start - 2 * HOUR_MS }]);
+  });
+
+  it.each([
+    ['a current', FROZEN_NOW + HOUR_MS],
+    ['an expired', FROZEN_NOW],
+  ])('cancels the reminder of a cancelled shift after %s message', async (_name, expiresAt) => {
+    await plant.updateDocument('shifts', shift.id, { status: 'cancelled' });
+    await sendDeviceMessage(createMessage('cancellation', { expiresAt }));
+
+    await syncInBackground(services);
+
+    expect(services.notifier.listScheduled()).toEqual([]);
+  });
+
+  it('cancels the reminder of a cancelled shift after 12 hours without a message', async () => {
+    await plant.updateDocument('shifts', shift.id, { status: 'cancelled' });
+
+    await syncInBackground({ ...services, clock: { now: () => FROZEN_NOW + 12 * HOUR_MS } });
 
     expect(services.notifier.listScheduled()).toEqual([]);
   });
@@ -154,13 +190,8 @@ describe('syncInBackground', () => {
   });
 
   it('displays the waiting messages that have not expired', async () => {
-    const [{ token }] = await plant.listDocuments('deviceTokens');
-    await sendMessage(serverDependencies.pushGateway, token, createMessage('current'));
-    await sendMessage(
-      serverDependencies.pushGateway,
-      token,
-      createMessage('expired', { expiresAt: FROZEN_NOW }),
-    );
+    await sendDeviceMessage(createMessage('current'));
+    await sendDeviceMessage(createMessage('expired', { expiresAt: FROZEN_NOW }));
 
     await syncInBackground(services);
 
