@@ -7,3 +7,7 @@ export function createSkillsQuery({ getCollection }) {
 export function createAvailabilityQuery({ getCollection }, memberId) {
   return query(getCollection('availability'), where('memberId', '==', memberId));
 }
+
+export function createMembersByEmailQuery({ getCollection }, email) {
+  return query(getCollection('members'), where('email', '==', email));
+}

@@ -4,7 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Notice, Screen, Text, useSchemaForm } from '../../../components';
-import { useMembers, useServices } from '../../../hooks';
+import { useServices } from '../../../hooks';
+import { useMembersByEmail } from '../../../hooks/staff/useMembersByEmail';
 import { SubmitFooter } from '../SubmitFooter';
 import { AppRoleField, DepartmentsField, EmailField, NameField } from './memberFields';
 import { useFormCallable } from './useFormCallable';
@@ -14,11 +15,9 @@ import { useFormCallable } from './useFormCallable';
  * holds their role and departments while the address matches, so that inviting them keeps both.
  */
 function useListedInvitee({ control, getValues, setValue }) {
-  const email = useWatch({ control, name: 'email' }).trim().toLowerCase();
-  const { data: members } = useMembers();
+  const { data: members } = useMembersByEmail(useWatch({ control, name: 'email' }));
   const invitee = members?.find(
-    (member) =>
-      member.email === email && member.status === 'invited' && member.id !== getValues('memberId'),
+    (member) => member.status === 'invited' && member.id !== getValues('memberId'),
   );
 
   useEffect(() => {
