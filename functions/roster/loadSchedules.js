@@ -2,12 +2,12 @@ import { DAY_MS, getEpochDay, getScheduleRange, groupShiftsByMember } from '@rot
 import { groupBy, pick } from 'es-toolkit';
 
 import { toTimestamp } from '../core/index.js';
-import { listMemberShifts, MAX_FILTERED_MEMBER_COUNT } from './shiftQueries.js';
+import { listMemberShifts, shouldFilterByMember } from './shiftQueries.js';
 
 const LEAVE_PERIOD_FIELD_NAMES = ['id', 'memberId', 'from', 'to', 'isAllDay'];
 
-function listMemberDocuments(store, query, memberIds) {
-  return memberIds.length <= MAX_FILTERED_MEMBER_COUNT
+async function listMemberDocuments(store, query, memberIds) {
+  return (await shouldFilterByMember(store, query, memberIds.length))
     ? store.listDocumentsIn(query, 'memberId', 'in', memberIds)
     : store.listDocuments(query);
 }

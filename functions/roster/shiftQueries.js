@@ -22,8 +22,11 @@ export function listDepartmentShifts({ store }, { departmentIds, fromDate, toDat
   );
 }
 
-// One unfiltered query is faster than several filtered ones while the range holds few shifts.
-async function shouldFilterByMember(store, query, memberCount) {
+/**
+ * Resolves to whether `query` needs a filter on `memberCount` members. One unfiltered query is faster
+ * than several filtered ones while it matches few documents.
+ */
+export async function shouldFilterByMember(store, query, memberCount) {
   if (memberCount <= MAX_DISJUNCTION_COUNT) return true;
   if (memberCount > MAX_FILTERED_MEMBER_COUNT) return false;
   return (await store.countDocuments(query)) > MAX_UNFILTERED_READS_PER_MEMBER * memberCount;
