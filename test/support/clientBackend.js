@@ -26,12 +26,18 @@ export async function signInAs({ auth }, member) {
 
 /**
  * Returns the app's `backend` service on the emulators.
- * @param {{ member?: object, ports?: object, persistence?: object }} [options] Signs in as `member`.
+ * @param {{ member?: object, projectId?: string, ports?: object, persistence?: object }} [options]
+ *   Signs in as `member`.
  */
-export async function createTestBackend({ member, ports, persistence } = {}) {
-  if (!USES_FUNCTIONS_EMULATOR) await loadRules(TEST_PROJECT_ID);
+export async function createTestBackend({
+  member,
+  projectId = TEST_PROJECT_ID,
+  ports,
+  persistence,
+} = {}) {
+  if (!USES_FUNCTIONS_EMULATOR) await loadRules(projectId);
   const backend = createEmulatorBackend({
-    projectId: TEST_PROJECT_ID,
+    projectId,
     host: LOOPBACK_HOST,
     ports: { ...TEST_PORTS, ...ports },
     // Auth stores its user under the app's name, so a restart needs the same name.

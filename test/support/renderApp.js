@@ -40,17 +40,19 @@ afterEach(closeApp);
  * @param {object} [options.services] Replacements for the stand-in services.
  * @param {{ auth?: number, firestore?: number, functions?: number }} [options.ports]
  * @param {object} [options.persistence] An Auth persistence that outlives the app.
+ * @param {string} [options.projectId] A Firestore project other than the test file's.
+ * @param {import('react').ComponentType} [options.wrapper] Rendered around the app.
  */
 export async function renderApp({
   member,
   route,
   params,
   services: overrides,
-  ports,
-  persistence,
+  wrapper,
+  ...backendOptions
 } = {}) {
   await closeApp();
-  runningBackend = await createTestBackend({ member, ports, persistence });
+  runningBackend = await createTestBackend({ member, ...backendOptions });
   const services = createStandInServices({
     backend: runningBackend,
     clock: createTestClock(),
@@ -58,7 +60,7 @@ export async function renderApp({
     ...overrides,
   });
   const navigationRef = createNavigationContainerRef();
-  await renderAsync(<App services={services} navigationRef={navigationRef} />);
+  await renderAsync(<App services={services} navigationRef={navigationRef} />, { wrapper });
 
   const getRoute = () => (navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined);
   const app = {
