@@ -15,14 +15,14 @@ import { useNotificationPermission } from './useNotificationPermission';
 import { useOpenTarget } from './useOpenTarget';
 
 /** Returns whether the server has this device's token. */
-function useDeviceRegistration(isPermitted) {
+function useDeviceRegistration(isEnabled) {
   const { pushGateway } = useServices();
   const memberId = useSession().member.id;
   const isOffline = useIsOffline();
   const [isRegistered, setIsRegistered] = useState(false);
 
   useEffect(() => {
-    if (!isPermitted || isOffline || isRegistered) return;
+    if (!isEnabled || isOffline || isRegistered) return;
     let isSessionOpen = true;
     pushGateway.register(memberId).then(
       () => setIsRegistered(true),
@@ -31,7 +31,7 @@ function useDeviceRegistration(isPermitted) {
     return () => {
       isSessionOpen = false;
     };
-  }, [isPermitted, isOffline, isRegistered, pushGateway, memberId]);
+  }, [isEnabled, isOffline, isRegistered, pushGateway, memberId]);
 
   return isRegistered;
 }
@@ -43,16 +43,16 @@ function useConfirmedShifts() {
   return isOffline || isRefreshing ? undefined : data;
 }
 
-function useLocalReminders(shifts, isPermitted) {
+function useLocalReminders(shifts, isEnabled) {
   const services = useServices();
   const { reminderLeadMinutes } = useSession().member;
 
   useEffect(() => {
-    if (!isPermitted || !shifts) return;
+    if (!isEnabled || !shifts) return;
     reconcileReminders(services, { shifts, reminderLeadMinutes }).catch((error) =>
       console.warn('Scheduling the reminders failed', error),
     );
-  }, [isPermitted, services, shifts, reminderLeadMinutes]);
+  }, [isEnabled, services, shifts, reminderLeadMinutes]);
 }
 
 function usePushMessages(shifts, isEnabled) {
@@ -68,21 +68,29 @@ function usePushMessages(shifts, isEnabled) {
   }, [isEnabled, services]);
 }
 
+/** Removes the reminders and the device token at sign-out. Returns whether that has begun. */
+function useSignOutCleanup() {
+  const services = useServices();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  useSignOutTask(
+    useCallback(() => {
+      setIsSigningOut(true);
+      return Promise.all([clearReminders(services), services.pushGateway.unregister()]);
+    }, [services]),
+  );
+  return isSigningOut;
+}
+
 /** Keeps the phone's notifications in step with the signed-in member's shifts and messages. */
 export function useNotificationSync() {
   const services = useServices();
-  const isPermitted = useNotificationPermission().permissionStatus === 'granted';
+  const isSigningOut = useSignOutCleanup();
+  const isEnabled = useNotificationPermission().permissionStatus === 'granted' && !isSigningOut;
   const shifts = useConfirmedShifts();
-  const isRegistered = useDeviceRegistration(isPermitted);
+  const isRegistered = useDeviceRegistration(isEnabled);
   const openTarget = useOpenTarget();
 
-  useLocalReminders(shifts, isPermitted);
-  usePushMessages(shifts, isRegistered && Boolean(shifts));
+  useLocalReminders(shifts, isEnabled);
+  usePushMessages(shifts, isEnabled && isRegistered && Boolean(shifts));
   useEffect(() => services.notifier.onOpen(openTarget), [services, openTarget]);
-  useSignOutTask(
-    useCallback(
-      () => Promise.all([clearReminders(services), services.pushGateway.unregister()]),
-      [services],
-    ),
-  );
 }

@@ -1,4 +1,5 @@
 import { DomainError, selectCurrentMessages } from '@rotaline/domain';
+import { noop } from 'es-toolkit';
 import {
   deleteDoc,
   doc,
@@ -31,6 +32,7 @@ export function reportPushError(error) {
  */
 export function createPushGateway({ backend, storage, clock, notifier, createId }) {
   let registration = null;
+  let registerPromise = null;
 
   async function getInstallationId() {
     const installationId = (await storage.getItem(INSTALLATION_ID_KEY)) ?? createId();
@@ -52,6 +54,19 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
     return { getCollection, token, tokenReference, messagesQuery };
   }
 
+  async function storeDeviceToken(memberId) {
+    const { getCollection, token, tokenReference, messagesQuery } =
+      await createDeviceScope(memberId);
+    registration = { tokenReference, messagesQuery };
+    const memberSnapshot = await getDoc(doc(getCollection('members'), memberId));
+    if (!memberSnapshot.exists()) {
+      throw new DomainError('memberInactive', `memberId ${memberId} has no document`);
+    }
+    const reminderLeadMinutes = memberSnapshot.get('reminderLeadMinutes');
+    await setDoc(tokenReference, { memberId, token, platform: Platform.OS, reminderLeadMinutes });
+    return token;
+  }
+
   function consumeDocuments(snapshots) {
     for (const { ref } of snapshots) {
       deleteDoc(ref).catch(reportPushError);
@@ -64,20 +79,14 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
 
   return {
     /** Stores and returns this device's token for the member. */
-    async register(memberId) {
-      const { getCollection, token, tokenReference, messagesQuery } =
-        await createDeviceScope(memberId);
-      registration = { tokenReference, messagesQuery };
-      const memberSnapshot = await getDoc(doc(getCollection('members'), memberId));
-      if (!memberSnapshot.exists()) {
-        throw new DomainError('memberInactive', `memberId ${memberId} has no document`);
-      }
-      const reminderLeadMinutes = memberSnapshot.get('reminderLeadMinutes');
-      await setDoc(tokenReference, { memberId, token, platform: Platform.OS, reminderLeadMinutes });
-      return token;
+    register(memberId) {
+      registerPromise = storeDeviceToken(memberId);
+      return registerPromise;
     },
 
     async unregister() {
+      // A registration in progress would store the token again. Its caller reports its failure.
+      await Promise.allSettled([registerPromise]);
       if (!registration) return;
       const { tokenReference } = registration;
       registration = null;
@@ -86,6 +95,7 @@ export function createPushGateway({ backend, storage, clock, notifier, createId 
 
     /** Calls `handler` with each message to the registered token. Returns the unsubscriber. */
     onReceive(handler) {
+      if (!registration) return noop;
       return onSnapshot(
         registration.messagesQuery,
         (snapshot) => {

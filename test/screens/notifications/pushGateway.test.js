@@ -111,11 +111,25 @@ describe.each([
     expect(await gateway.fetchMessages()).toEqual([]);
   });
 
+  it('accepts a handler after unregister', async () => {
+    await gateway.unregister();
+
+    expect(() => gateway.onReceive(jest.fn())()).not.toThrow();
+  });
+
   it.each(['granted', 'denied'])('reports the permission status %s', async (status) => {
     gateway.setPermissionStatus(status);
 
     expect(await gateway.permissionStatus()).toBe(status);
   });
+});
+
+it('leaves no device token when unregister is called during register', async () => {
+  const { pushGateway } = services;
+
+  await Promise.all([pushGateway.register(plant.worker.id), pushGateway.unregister()]);
+
+  expect(await plant.listDocuments('deviceTokens')).toEqual([]);
 });
 
 describe('syncInBackground', () => {
