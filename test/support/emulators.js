@@ -1,6 +1,7 @@
 import { createTestDependencies } from '../../dev/backend/createDependencies.js';
 import { EMULATOR_PROJECT_ID, TEST_ENVIRONMENT } from '../../dev/backend/environments.js';
 import { createProjectId } from '../../dev/backend/temporaryProjects.js';
+import { assertIndexesDeclared } from './indexes.js';
 
 /** Acceptance tests run against the Functions emulator, in the project whose triggers fire. */
 export const USES_FUNCTIONS_EMULATOR = /[\\/]test[\\/]acceptance[\\/]/.test(
@@ -15,3 +16,6 @@ export const FROZEN_NOW = TEST_ENVIRONMENT.frozenNow;
 export const serverDependencies = createTestDependencies(TEST_PROJECT_ID);
 
 afterAll(() => serverDependencies.firestore.terminate());
+
+// Covers every query that the file's tests ran, on the server or in the app.
+afterAll(() => assertIndexesDeclared(TEST_PROJECT_ID));
