@@ -7,7 +7,7 @@ import {
   runTransaction,
   saveMembership,
 } from '../../functions/core/index.js';
-import { chunkShiftsByWriteCount, writeShiftChanges } from '../../functions/roster/index.js';
+import { chunkShifts, writeShiftChanges } from '../../functions/roster/index.js';
 import { LOOPBACK_HOST } from './environments.js';
 import { getAuthData } from './memberTokens.js';
 
@@ -31,7 +31,7 @@ function writeEntities(context, { organisation, sites, departments, members, con
 /** Stores new shifts with their assignments, and returns them as stored. */
 export async function writeShifts(context, shifts) {
   const storedShifts = [];
-  for (const shiftChunk of chunkShiftsByWriteCount(shifts)) {
+  for (const shiftChunk of chunkShifts(shifts)) {
     const changes = shiftChunk.map((after) => ({ before: null, after }));
     const storedChanges = await runTransaction(context, (transactionContext) =>
       writeShiftChanges(transactionContext, changes, { nearbyShifts: [] }),

@@ -5,7 +5,7 @@ import {
   HOUR_MS,
   isUnderstaffed,
 } from '@rotaline/domain';
-import { difference } from 'es-toolkit';
+import { chunk, difference } from 'es-toolkit';
 
 import { createNotification, recordAuditEntry, runTransaction } from '../core/index.js';
 import { getEditableShift, writeShiftChanges } from '../roster/index.js';
@@ -13,6 +13,7 @@ import { assertShiftNotEnded } from './requestGuards.js';
 import { loadDepartmentSchedules } from './requestQueries.js';
 
 const MIN_ANNOUNCEMENT_INTERVAL_MS = HOUR_MS;
+const NOTIFICATIONS_PER_TRANSACTION = 1_000;
 
 async function getAnnounceableShift(context, shiftId) {
   const shift = await getEditableShift(context, shiftId);
@@ -55,6 +56,32 @@ async function listRecentRecipientIds({ store, now }, shiftId) {
     .map(({ memberId }) => memberId);
 }
 
+async function announceToMembers(context, shiftId, eligibleMemberIds) {
+  const shift = await getAnnounceableShift(context, shiftId);
+  const memberIds = difference(eligibleMemberIds, await listRecentRecipientIds(context, shiftId));
+  if (shift.isOpen && memberIds.length === 0) return 0;
+
+  if (!shift.isOpen) {
+    await writeShiftChanges(context, [{ before: shift, after: { ...shift, isOpen: true } }]);
+  }
+  const messageParams = getShiftMessageParams(shift);
+  for (const memberId of memberIds) {
+    createNotification(context, { memberId, type: 'openShift', shiftId, messageParams });
+  }
+  recordAuditEntry(context, {
+    entity: 'shift',
+    entityId: shiftId,
+    action: 'update',
+    eventName: 'openShiftAnnounced',
+    messageParams: { ...messageParams, count: memberIds.length },
+    before: { isOpen: shift.isOpen },
+    after: { isOpen: true },
+    departmentId: shift.departmentId,
+    shiftId,
+  });
+  return memberIds.length;
+}
+
 /**
  * Opens a shift and notifies the members of its department who would break no rule by taking it.
  * Nobody is notified of one shift twice within an hour.
@@ -62,29 +89,15 @@ async function listRecentRecipientIds({ store, now }, shiftId) {
  */
 export async function announceOpenShift(callContext, { shiftId }) {
   // Read outside the transaction, which would otherwise lock the whole department's roster.
-  const eligibleMemberIds = await listEligibleMemberIds(callContext, shiftId);
+  const memberIds = await listEligibleMemberIds(callContext, shiftId);
 
-  return runTransaction(callContext, async (context) => {
-    const shift = await getAnnounceableShift(context, shiftId);
-    const memberIds = difference(eligibleMemberIds, await listRecentRecipientIds(context, shiftId));
-    if (shift.isOpen && memberIds.length === 0) return { notifiedCount: 0 };
-
-    if (!shift.isOpen)
-      await writeShiftChanges(context, [{ before: shift, after: { ...shift, isOpen: true } }]);
-    const messageParams = getShiftMessageParams(shift);
-    for (const memberId of memberIds)
-      createNotification(context, { memberId, type: 'openShift', shiftId, messageParams });
-    recordAuditEntry(context, {
-      entity: 'shift',
-      entityId: shiftId,
-      action: 'update',
-      eventName: 'openShiftAnnounced',
-      messageParams: { ...messageParams, count: memberIds.length },
-      before: { isOpen: shift.isOpen },
-      after: { isOpen: true },
-      departmentId: shift.departmentId,
-      shiftId,
-    });
-    return { notifiedCount: memberIds.length };
-  });
+  // With nobody to notify, one empty chunk still opens the shift.
+  const chunks = memberIds.length > 0 ? chunk(memberIds, NOTIFICATIONS_PER_TRANSACTION) : [[]];
+  let notifiedCount = 0;
+  for (const chunkMemberIds of chunks) {
+    notifiedCount += await runTransaction(callContext, (context) =>
+      announceToMembers(context, shiftId, chunkMemberIds),
+    );
+  }
+  return { notifiedCount };
 }

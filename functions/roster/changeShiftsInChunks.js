@@ -2,27 +2,9 @@ import { buildShiftNotifications } from '@rotaline/domain';
 import { sortBy } from 'es-toolkit';
 
 import { createNotification, runTransaction } from '../core/index.js';
+import { chunkShifts } from './chunkShifts.js';
 import { recordBulkShiftChange } from './shiftAudit.js';
 import { writeShiftChanges } from './writeShiftChanges.js';
-
-// Keeps a commit, with its index entries, well under Firestore's 10 MiB.
-const MAX_CHUNK_WRITE_COUNT = 2_000;
-
-/** Splits `shifts` so that each chunk, with one assignment per member, fits one commit. */
-export function chunkShiftsByWriteCount(shifts) {
-  const chunks = [];
-  let writeCount = Infinity;
-  for (const shift of shifts) {
-    const shiftWriteCount = 1 + shift.memberIds.length;
-    if (writeCount + shiftWriteCount > MAX_CHUNK_WRITE_COUNT) {
-      chunks.push([]);
-      writeCount = 0;
-    }
-    chunks.at(-1).push(shift);
-    writeCount += shiftWriteCount;
-  }
-  return chunks;
-}
 
 function getLargerVersion({ before, after }) {
   return after && after.memberIds.length > before.memberIds.length ? after : before;
@@ -86,7 +68,7 @@ export async function changeShiftsInChunks(
   }
 
   let changedShiftCount = 0;
-  for (const chunk of chunkShiftsByWriteCount(plannedChanges.map(getLargerVersion))) {
+  for (const chunk of chunkShifts(plannedChanges.map(getLargerVersion))) {
     const shiftIds = chunk.map((shift) => shift.id);
     const { changes, notifications } = await runTransaction(context, (transactionContext) =>
       commitChunk(transactionContext, shiftIds),

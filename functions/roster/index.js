@@ -1,5 +1,6 @@
 export * from './changeShiftsInChunks.js';
 export * from './checkAssignments.js';
+export * from './chunkShifts.js';
 export * from './loadSchedules.js';
 export * from './notifyShiftChanges.js';
 export * from './shiftAudit.js';

@@ -8,7 +8,9 @@ import { loadImportPlan } from './previewStaffImport.js';
 import { syncShiftMemberNames } from './syncShiftMemberNames.js';
 import { writeMemberChanges } from './writeMemberChanges.js';
 
-const CHUNK_MEMBER_COUNT = 500;
+// Both keep a commit under 10 MiB. An update may also rewrite every request of its member.
+const ADDITION_CHUNK_SIZE = 250;
+const UPDATE_CHUNK_SIZE = 30;
 
 // The plan is made outside any transaction. A count that has changed since then means that another
 // call, such as a timed-out attempt at this import, may have added the same entities.
@@ -103,11 +105,11 @@ export async function importStaff(callContext, { roleChangeMemberIds, ...input }
     .filter(([, { name }]) => name)
     .map(([id, { name }]) => ({ id, name }));
   await syncShiftMemberNames(callContext, renames);
-  for (const memberIds of chunk([...fieldsById.keys()], CHUNK_MEMBER_COUNT)) {
+  for (const memberIds of chunk([...fieldsById.keys()], UPDATE_CHUNK_SIZE)) {
     await runTransaction(callContext, (context) => updateMembers(context, memberIds, fieldsById));
   }
-  for (const [chunkIndex, members] of chunk(newMembers, CHUNK_MEMBER_COUNT).entries()) {
-    const expectedCount = plan.storedMemberCount + chunkIndex * CHUNK_MEMBER_COUNT;
+  for (const [chunkIndex, members] of chunk(newMembers, ADDITION_CHUNK_SIZE).entries()) {
+    const expectedCount = plan.storedMemberCount + chunkIndex * ADDITION_CHUNK_SIZE;
     await runTransaction(callContext, (context) =>
       addMembers(context, members, { importId: plan.importId, expectedCount }),
     );

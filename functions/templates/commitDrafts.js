@@ -1,8 +1,8 @@
 import { DomainError, summariseConflicts } from '@rotaline/domain';
-import { difference } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 
-import { runTransaction } from '../core/index.js';
-import { chunkShiftsByWriteCount } from '../roster/index.js';
+import { getEditableDepartment, runTransaction } from '../core/index.js';
+import { chunkShifts } from '../roster/index.js';
 import { listConflictDigests, planDrafts } from './planDrafts.js';
 import { writeDrafts } from './writeDrafts.js';
 
@@ -26,10 +26,19 @@ function assertEmptiedShiftsAccepted(checkedDrafts, { acceptsEmptiedShifts }) {
   }
 }
 
+function assertDepartmentsEditable(context, drafts) {
+  const departmentIds = uniq(drafts.map(({ shift }) => shift.departmentId));
+  return Promise.all(departmentIds.map((id) => getEditableDepartment(context, id)));
+}
+
+function getStaffedShift({ shift, memberIds }) {
+  return { ...shift, memberIds };
+}
+
 /**
  * Creates the missing drafts of `draftSet` in time order, one transaction per chunk. The whole set
  * is checked before the first write, and each chunk again in its transaction, so a concurrent
- * assignment or leave is not missed. A repeated call finishes an interrupted one.
+ * assignment, leave or archiving is not missed. A repeated call finishes an interrupted one.
  * @param {import('../core/runCallable.js').Context} context Not in a transaction.
  * @param {object} operation
  * @param {import('./planDrafts.js').DraftSet} operation.draftSet
@@ -49,6 +58,7 @@ export async function commitDrafts(context, { draftSet, decisions, auditEntry, r
     assertConflictsSeen(plan.checkedDrafts, decisions);
     const createdCount = plan.checkedDrafts.length;
     await Promise.all([
+      assertDepartmentsEditable(transactionContext, drafts),
       writeDrafts(transactionContext, plan, auditEntry),
       recordProgress?.(transactionContext, { ...progress, createdCount }),
     ]);
@@ -56,7 +66,7 @@ export async function commitDrafts(context, { draftSet, decisions, auditEntry, r
   }
 
   // With nothing left to create, one empty chunk still records that the work is complete.
-  const chunks = checkedDrafts.length > 0 ? chunkShiftsByWriteCount(checkedDrafts) : [[]];
+  const chunks = checkedDrafts.length > 0 ? chunkShifts(checkedDrafts, getStaffedShift) : [[]];
   let nextDraftIndex = 0;
   let createdShiftCount = 0;
   for (const [chunkIndex, drafts] of chunks.entries()) {

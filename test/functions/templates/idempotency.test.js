@@ -5,6 +5,7 @@ import { callAs } from '../../support/server.js';
 import {
   createInterruptedRun,
   createRotationPlant,
+  interceptSecondTransaction,
   listSortedShifts,
   previewAndApply,
 } from './fixtures.js';
@@ -62,8 +63,8 @@ describe('a run that failed halfway', () => {
     const { plant, input } = await createInterruptedRun();
     expect(await plant.findDocument('templateRuns', input.runId)).toMatchObject({
       plannedShiftCount: 48,
-      committedShiftCount: 39,
-      resumeDate: '2027-05-10',
+      committedShiftCount: 27,
+      resumeDate: '2027-04-28',
     });
   });
 
@@ -85,6 +86,17 @@ describe('a run that failed halfway', () => {
     await previewAndApply(plant, { ...input, runId: createTestId() });
     await previewAndApply(plant, input);
     const run = await plant.findDocument('templateRuns', input.runId);
-    expect(run).toMatchObject({ committedShiftCount: 39, resumeDate: null });
+    expect(run).toMatchObject({ committedShiftCount: 27, resumeDate: null });
   });
+});
+
+it('leaves no draft in a department that is archived between two chunks', async () => {
+  const { plant, input } = await createRotationPlant({ teamSize: 50 });
+  const firestore = interceptSecondTransaction(() =>
+    callAs(plant.manager, 'archiveDepartment', { departmentId: input.departmentId }),
+  );
+  await expect(previewAndApply(plant, input, { firestore })).rejects.toMatchObject({
+    code: 'departmentArchived',
+  });
+  expect(await plant.listDocuments('shifts')).toEqual([]);
 });

@@ -54,9 +54,9 @@ describe('a template run', () => {
   it('is finished after an interruption', async () => {
     const { plant } = await createInterruptedRun();
     await openRun(plant);
-    await findText('39 of 48 shifts created');
+    await findText('27 of 48 shifts created');
     await press('Finish');
-    await press('Create 9 draft shifts');
+    await press('Create 21 draft shifts');
     expect(await findText('Publish 48 drafts')).toBeOnTheScreen();
   });
 
