@@ -1,13 +1,18 @@
-import { hasRole } from '@rotaline/domain';
+import { addDays, hasRole } from '@rotaline/domain';
 import { collection, doc } from 'firebase/firestore';
 
 import {
+  createDatedListAccessors,
   createDepartmentWeekAccessors,
   createDocumentAccessors,
   createListAccessors,
   createWorkerWeekAccessors,
 } from './offline/cacheAccessors';
-import { createDepartmentWeekQueries, createWorkerWeekQueries } from './queries/common';
+import {
+  createDepartmentShiftQueries,
+  createDepartmentWeekQueries,
+  createWorkerWeekQueries,
+} from './queries/common';
 import { subscribeToDocument, subscribeToQueries } from './subscriptions';
 
 // A live source pairs a Firestore listener with its entries in the offline cache.
@@ -26,6 +31,21 @@ export function createCollectionSource(firestore, offlineCache, path) {
     subscribe: (onData, onError) =>
       subscribeToQueries([collection(firestore, path)], onData, onError),
     ...createListAccessors(offlineCache, path),
+  };
+}
+
+/** Holds the shifts of `departmentIds` that start yesterday or `today`. Workers may not read it. */
+export function createTodayShiftsSource(scope, offlineCache, today, departmentIds) {
+  const range = { fromDate: addDays(today, -1), toDate: today };
+  return {
+    queryKey: ['cachedShifts', range, departmentIds],
+    subscribe: (onData, onError) =>
+      subscribeToQueries(
+        createDepartmentShiftQueries(scope, range, departmentIds),
+        onData,
+        onError,
+      ),
+    ...createDatedListAccessors(offlineCache, 'todayShifts', today),
   };
 }
 

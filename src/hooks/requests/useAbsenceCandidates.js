@@ -1,11 +1,11 @@
-import { addDays, listAbsenceCandidates } from '@rotaline/domain';
+import { listAbsenceCandidates } from '@rotaline/domain';
 import { useMemo } from 'react';
 
 import { useMembers } from '../useMembers';
 import { useNow } from '../useNow';
-import { useRosterShifts } from '../useRosterShifts';
 import { useSession } from '../useSession';
 import { useToday } from '../useToday';
+import { useTodayShifts } from '../useTodayShifts';
 
 /** Returns `listAbsenceCandidates` for a supervisor's departments, with the `queries` that it waits for. */
 export function useAbsenceCandidates() {
@@ -14,11 +14,7 @@ export function useAbsenceCandidates() {
   const today = useToday();
   const departmentIds = editableDepartments.map(({ id }) => id);
   const membersQuery = useMembers(isManager ? {} : { departmentIds });
-  const shiftsQuery = useRosterShifts({
-    departmentIds,
-    fromDate: addDays(today, -1),
-    toDate: today,
-  });
+  const shiftsQuery = useTodayShifts(departmentIds);
 
   const people = useMemo(
     () =>

@@ -11,6 +11,19 @@ export function createListAccessors(offlineCache, entryName) {
   };
 }
 
+/** The entry is a cache miss on any date but the one for which it was written. */
+export function createDatedListAccessors(offlineCache, entryName, date) {
+  const dateEntryName = `${entryName}Date`;
+  return {
+    async readCache() {
+      const isCurrent = (await offlineCache.readEntries([dateEntryName]))?.[0].id === date;
+      return isCurrent ? offlineCache.readEntries([entryName]) : undefined;
+    },
+    writeCache: (entities) =>
+      offlineCache.writeEntries({ [entryName]: entities, [dateEntryName]: [{ id: date }] }),
+  };
+}
+
 export function createDocumentAccessors(offlineCache, entryName) {
   return {
     readCache: async () => (await offlineCache.readEntries([entryName]))?.[0],

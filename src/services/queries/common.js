@@ -1,23 +1,27 @@
-import { addDays } from '@rotaline/domain';
+import { addDays, getWeekRange } from '@rotaline/domain';
 import { limit, orderBy, query, where } from 'firebase/firestore';
 
 import { createChunkedQueries } from '../documents';
 
 const OWN_SHIFT_LIMIT = 20;
 
-function createWeekQuery({ getCollection }, weekStartDate, ...filters) {
+function createRangeQuery({ getCollection }, { fromDate, toDate }, ...filters) {
   return query(
     getCollection('shifts'),
     ...filters,
-    where('startDate', '>=', weekStartDate),
-    where('startDate', '<=', addDays(weekStartDate, 6)),
+    where('startDate', '>=', fromDate),
+    where('startDate', '<=', toDate),
+  );
+}
+
+export function createDepartmentShiftQueries(scope, range, departmentIds) {
+  return createChunkedQueries(departmentIds, (ids) =>
+    createRangeQuery(scope, range, where('departmentId', 'in', ids)),
   );
 }
 
 export function createDepartmentWeekQueries(scope, weekStartDate, departmentIds) {
-  return createChunkedQueries(departmentIds, (ids) =>
-    createWeekQuery(scope, weekStartDate, where('departmentId', 'in', ids)),
-  );
+  return createDepartmentShiftQueries(scope, getWeekRange(weekStartDate), departmentIds);
 }
 
 /** Selects the published shifts of the worker's departments, and those the worker is on. */
@@ -25,7 +29,11 @@ export function createWorkerWeekQueries(scope, weekStartDate) {
   const { member } = scope;
   return [
     ...createDepartmentWeekQueries(scope, weekStartDate, member.departmentIds),
-    createWeekQuery(scope, weekStartDate, where('memberIds', 'array-contains', member.id)),
+    createRangeQuery(
+      scope,
+      getWeekRange(weekStartDate),
+      where('memberIds', 'array-contains', member.id),
+    ),
   ].map((weekQuery) => query(weekQuery, where('status', '==', 'published')));
 }
 
