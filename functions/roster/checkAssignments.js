@@ -27,8 +27,10 @@ function listMemberIdsToCheck({ before, after }) {
   return hasSameRuleInputs ? difference(after.memberIds, before.memberIds) : after.memberIds;
 }
 
-function assertMemberAssignable(member, { before }) {
-  if (member.status === 'removed' && !before?.memberIds.includes(member.id)) {
+// A removed member stays on the shifts that have started, and is on no other.
+function assertMemberAssignable(member, { before, after }, now) {
+  const isPastAssignment = before?.memberIds.includes(member.id) && after.start <= now;
+  if (member.status === 'removed' && !isPastAssignment) {
     throw new DomainError('memberRemoved', `memberId ${member.id} has status removed`, {
       memberName: member.name,
     });
@@ -69,7 +71,7 @@ export async function findChangeViolations(context, changes) {
   return changes.flatMap((change) =>
     listMemberIdsToCheck(change).flatMap((memberId) => {
       const schedule = schedules.get(memberId);
-      assertMemberAssignable(schedule.member, change);
+      assertMemberAssignable(schedule.member, change, context.now);
       return findViolations({ shift: change.after, ...schedule }).map((violation) => ({
         ...violation,
         memberId,

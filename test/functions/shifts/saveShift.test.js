@@ -158,3 +158,24 @@ describe('saveShift for an existing shift', () => {
     ).toMatchObject({ overrideReason: 'Changeover' });
   });
 });
+
+describe('saveShift for a past shift with a removed member', () => {
+  let shift;
+
+  beforeEach(async () => {
+    const members = [await plant.addMember({ status: 'removed' })];
+    shift = await plant.addShift({ startDate: '2027-03-01', members });
+  });
+
+  it('moves it to another past date', async () => {
+    await updateShift(shift, { startDate: '2027-03-02' });
+
+    expect((await plant.findShift(shift)).startDate).toBe('2027-03-02');
+  });
+
+  it('refuses to move it into the future', async () => {
+    await expect(updateShift(shift, { startDate: '2027-03-12' })).rejects.toMatchObject({
+      code: 'memberRemoved',
+    });
+  });
+});
