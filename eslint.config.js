@@ -20,15 +20,63 @@ const IMPORT_BOUNDARIES = [
   },
 ];
 
-const HERMES_MESSAGE = 'Hermes does not implement this.';
-const PROPERTIES_MISSING_FROM_HERMES = [
-  { property: 'toSorted' },
-  { object: 'Object', property: 'groupBy' },
-  { object: 'Map', property: 'groupBy' },
-  { object: 'Intl', property: 'supportedValuesOf' },
-  { object: 'Intl', property: 'ListFormat' },
-  { object: 'Intl', property: 'RelativeTimeFormat' },
+// Node and browsers have these, so neither the tests nor the browser preview would detect their use.
+const HERMES_MESSAGE = 'Hermes is not known to implement this.';
+const NON_HERMES_GLOBALS = [
+  'Atomics',
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'SharedArrayBuffer',
+  'WebAssembly',
 ];
+const NON_HERMES_STATIC_PROPERTIES = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+};
+const NON_HERMES_CALL_SELECTORS = [
+  'CallExpression[callee.property.name="toSorted"]',
+  // Set methods. zod has functions of the same names.
+  'CallExpression[callee.object.name!="z"][callee.property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+  // Iterator helpers, as in `map.values().filter(…)`.
+  'CallExpression[callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0][callee.property.name!="next"]',
+];
+
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...NON_HERMES_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(NON_HERMES_STATIC_PROPERTIES).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+    ),
+    ...['toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map((property) => ({
+      property,
+      message: 'The Intl polyfill defaults to UTC and US English. Use src/utils.',
+    })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...NON_HERMES_CALL_SELECTORS.map((selector) => ({ selector, message: HERMES_MESSAGE })),
+  ],
+};
 
 function restrictImports(group, message) {
   const paths = [
@@ -63,11 +111,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       ...restrictImports(['node:*'], 'This code runs on the phone.'),
-      'no-restricted-globals': ['error', { name: 'crypto', message: HERMES_MESSAGE }],
-      'no-restricted-properties': [
-        'error',
-        ...PROPERTIES_MISSING_FROM_HERMES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
-      ],
+      ...HERMES_RULES,
     },
   },
   {
