@@ -1,4 +1,13 @@
 import { create } from 'zustand';
 
-/** `item` is the dragged `{ member, fromShift }`; `targetShiftId` is the card under the finger. */
-export const useDragStore = create(() => ({ item: null, targetShiftId: null }));
+const NO_DRAG = { item: null, sourceId: null, targetShiftId: null };
+
+/**
+ * `item` is the dragged `{ member, fromShift }`, `sourceId` identifies the DragSource that lifted
+ * it, and `targetShiftId` is the card under the finger.
+ */
+export const useDragStore = create(() => NO_DRAG);
+
+export function clearDrag() {
+  useDragStore.setState(NO_DRAG);
+}

@@ -7,6 +7,8 @@ import { waitForScreen } from './screenQueries';
 
 const ROW_HEIGHT = 180;
 const CARD_HEIGHT = 50;
+// In the first column, but outside the edge zone that scrolls the grid.
+const POINTER_X = 100;
 
 /** Resolves to the queries of the shift's card in the week grid. */
 export async function findShiftCard(shift) {
@@ -34,7 +36,7 @@ export async function locateShiftCard(shift) {
     .getAllByTestId(/^shift-card-/)
     .findIndex(({ props }) => props.testID.endsWith(shift.id));
   return {
-    absoluteX: 20,
+    absoluteX: POINTER_X,
     absoluteY: rowIndex * ROW_HEIGHT + cardIndex * (CARD_HEIGHT + CARD_GAP) + CARD_HEIGHT / 2,
   };
 }

@@ -29,6 +29,7 @@ export function RosterToolbar({ period, filter, days, departments, isReadOnly, o
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
+          style={styles.filterScrollView}
           contentContainerStyle={styles.filters}
         >
           <SiteDepartmentFilter {...filter} onChange={onChangeFilter} />
@@ -63,7 +64,9 @@ export function RosterToolbar({ period, filter, days, departments, isReadOnly, o
 const styles = StyleSheet.create({
   aboveGrid: { marginBottom: -spacing.xs },
   filterLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  filters: { alignItems: 'center', gap: 6 },
+  // A scroll view clips hit slop, so it extends over that of its chips.
+  filterScrollView: { marginVertical: -spacing.xs },
+  filters: { alignItems: 'center', gap: 6, paddingVertical: spacing.xs },
   pager: { marginHorizontal: -spacing.md, marginBottom: -spacing.xs },
   note: { marginTop: spacing.sm },
 });

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { findText, press, renderApp } from '../../support/app';
+import { findText, press, renderApp, waitForTextRemoval } from '../../support/app';
 import { createTestLeave, LATE_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { dragMember, findShiftCard, locateShiftCard, touchMember } from '../../support/rosterDrag';
 
 let plant;
+let app;
 let lateShift;
 let earlyShift;
 
@@ -15,7 +16,7 @@ beforeEach(async () => {
     { ...LATE_TIMES, startDate: '2027-03-09', members: [plant.worker] },
     { startDate: '2027-03-10', isOpen: true },
   ]);
-  await renderApp({ member: plant.supervisor, route: 'Tabs', params: { screen: 'Roster' } });
+  app = await renderApp({ member: plant.supervisor, route: 'Tabs', params: { screen: 'Roster' } });
 });
 
 function dragWorkerToEarlyShift() {
@@ -55,6 +56,16 @@ describe('before the drop', () => {
 
     expect(await findText('On leave')).toBeOnTheScreen();
   });
+});
+
+it('cancels a drag whose source unmounts when the app goes offline', async () => {
+  await holdWorkerOverEarlyShift(lateShift);
+  const draggedChip = await findText('Asha Patel');
+
+  app.services.network.setConnected(false);
+
+  await waitForTextRemoval('Asha Patel');
+  expect(draggedChip).not.toBeOnTheScreen();
 });
 
 describe('a drop', () => {

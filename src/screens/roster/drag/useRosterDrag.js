@@ -1,10 +1,10 @@
 import { selectionAsync } from 'expo-haptics';
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useDragStore } from '../../../stores/dragStore';
+import { clearDrag, useDragStore } from '../../../stores/dragStore';
 import { useEdgeScroll } from './useEdgeScroll';
 
 /**
@@ -33,12 +33,14 @@ export function useRosterDrag({ scroll, viewportRef, findShift, onDrop }) {
       return shift && shift.id !== item.fromShift?.id ? shift : null;
     }
 
-    function startDrag(item) {
+    function startDrag(item, sourceId) {
       viewportRef.current.measure((left, top, viewWidth, viewHeight, x, y) =>
         viewport.set({ x, y, width: viewWidth, height: viewHeight }),
       );
-      useDragStore.setState({ item });
+      useDragStore.setState({ item, sourceId });
       selectionAsync();
+      // After a search in the staff list, the keyboard covers the grid.
+      Keyboard.dismiss();
     }
 
     function updateTarget(point) {
@@ -50,7 +52,7 @@ export function useRosterDrag({ scroll, viewportRef, findShift, onDrop }) {
     function finishDrag(point) {
       const { item } = useDragStore.getState();
       const toShift = findTargetShift(point);
-      useDragStore.setState({ item: null, targetShiftId: null });
+      clearDrag();
       if (toShift) callbacksRef.current.onDrop({ ...item, toShift });
     }
 

@@ -4,7 +4,8 @@ import { Icon, useTheme } from 'react-native-paper';
 import { Text } from '../../../components';
 import { opacities, radii } from '../../../constants/theme';
 
-const HIT_SLOP = { top: 8, bottom: 8, left: 2, right: 2 };
+// A later sibling wins the hit test, so `top` must not exceed the gap to the chip above.
+const HIT_SLOP = { top: 4, bottom: 12, left: 2, right: 2 };
 
 /** A name on a shift card. Without `onPress`, a tap reaches the card. */
 export function PersonChip({ label, tone, icon, hasHandle, onPress, ...pressableProps }) {

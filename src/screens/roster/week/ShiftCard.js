@@ -72,7 +72,12 @@ export const ShiftCard = memo(function ShiftCard({
       onLayout={(event) => actions.setCardHeight(shift.id, event.nativeEvent.layout.height)}
     >
       {/* Not accessible itself, so that a screen reader reaches the header and each chip. */}
-      <Pressable accessible={false} onPress={openShift} style={[styles.card, frameStyle]}>
+      <Pressable
+        accessible={false}
+        importantForAccessibility="no"
+        onPress={openShift}
+        style={[styles.card, frameStyle]}
+      >
         <CardHeader
           shift={shift}
           departmentName={departmentName}

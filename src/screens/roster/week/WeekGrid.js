@@ -59,6 +59,8 @@ export function WeekGrid({
         <View ref={viewportRef} collapsable={false} style={styles.viewport} />
         <Animated.ScrollView
           ref={verticalRef}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           onScroll={handleVerticalScroll}
           contentContainerStyle={styles.content}
         >
@@ -70,6 +72,7 @@ export function WeekGrid({
             decelerationRate="fast"
             bounces={false}
             showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
             onScroll={handleHorizontalScroll}
           >
             <View>{days.map(renderRow)}</View>
