@@ -2,10 +2,12 @@ import { createPushGateway } from '../../src/services/notifications/createPushGa
 import { createFakeLinks } from './createFakeLinks';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createMemoryStorage } from './createMemoryStorage';
+import { createFakeBackButton } from './fakeBackButton';
 import { createFakeCalendar } from './fakeCalendar';
 import { createFakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeNotifier } from './fakeNotifier';
+import { createFakeScreenReader } from './fakeScreenReader';
 
 /**
  * Returns the `services` of App with a stand-in for each native module.
@@ -22,6 +24,9 @@ export function createStandInServices(overrides) {
     documentPicker: createFakeDocumentPicker(),
     calendar: createFakeCalendar(),
     notifier: createFakeNotifier(),
+    screenReader: createFakeScreenReader(),
+    backButton: createFakeBackButton(),
+    setColorScheme: () => {},
     ...overrides,
   };
   return { pushGateway: createPushGateway(services), ...services };

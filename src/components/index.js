@@ -10,6 +10,7 @@ export * from './controls/SegmentedControl';
 export * from './controls/selectionRows';
 export * from './controls/Stepper';
 export * from './controls/TextLink';
+export * from './display/Announcement';
 export * from './display/Avatar';
 export * from './display/FigureTiles';
 export * from './display/IconTile';

@@ -1,4 +1,5 @@
 export { getErrorMessage } from './getErrorMessage';
+export { useBackButton } from './useBackButton';
 export { useCallable } from './useCallable';
 export { useCallableQuery } from './useCallableQuery';
 export { useCallFunction } from './useCallFunction';

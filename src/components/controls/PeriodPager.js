@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../display/Text';
+import { LiveText } from '../display/Announcement';
 import { IconButton } from './IconButton';
 
 /** A period's title between previous and next buttons. A button with no handler is disabled. */
@@ -13,9 +13,9 @@ export function PeriodPager({ title, previousLabel, nextLabel, onPrevious, onNex
         disabled={!onPrevious}
         onPress={onPrevious}
       />
-      <Text variant="titleMedium" aria-live="polite" style={styles.title}>
+      <LiveText variant="titleMedium" style={styles.title}>
         {title}
-      </Text>
+      </LiveText>
       <IconButton icon="chevron-right" label={nextLabel} disabled={!onNext} onPress={onNext} />
     </View>
   );

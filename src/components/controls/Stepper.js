@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 
 import { radii, spacing } from '../../constants/theme';
 import { formatNumber } from '../../utils';
+import { LiveText } from '../display/Announcement';
 import { Text } from '../display/Text';
 import { IconButton } from './IconButton';
 
@@ -40,9 +41,9 @@ export function Stepper({
           onPress={() => onChange(clamp(value - step, min, max))}
           {...buttonProps}
         />
-        <Text variant="titleMedium" aria-live="polite" style={styles.value}>
+        <LiveText variant="titleMedium" style={styles.value}>
           {formatValue(value)}
-        </Text>
+        </LiveText>
         <IconButton
           icon="plus"
           label={t('forms.increase', { label })}

@@ -3,7 +3,9 @@ import { Icon, useTheme } from 'react-native-paper';
 
 import { radii, spacing } from '../../constants/theme';
 import { getErrorMessage } from '../../hooks/getErrorMessage';
+import { joinDetails } from '../../utils';
 import { TextLink } from '../controls/TextLink';
+import { Announcement } from './Announcement';
 import { Text } from './Text';
 
 const TONE_ICONS = {
@@ -12,7 +14,7 @@ const TONE_ICONS = {
   success: 'check-circle-outline',
 };
 
-/** A tinted banner. `icon={null}` omits the icon. */
+/** A tinted banner. `icon={null}` omits the icon. With `isAnnounced`, the screen reader speaks it. */
 export function Notice({
   tone = 'info',
   icon = TONE_ICONS[tone] ?? 'information-outline',
@@ -20,6 +22,7 @@ export function Notice({
   message,
   actionLabel,
   onAction,
+  isAnnounced = false,
   style,
   children,
   ...viewProps
@@ -27,6 +30,7 @@ export function Notice({
   const { fill, text } = useTheme().tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: fill }, style]} {...viewProps}>
+      {isAnnounced && <Announcement message={joinDetails(title, message)} />}
       {icon ? <Icon source={icon} size={20} color={text} /> : null}
       <View style={styles.body}>
         {title ? (
@@ -49,7 +53,7 @@ export function ErrorNotice({ error, ...noticeProps }) {
     <Notice
       tone="danger"
       accessibilityRole="alert"
-      aria-live="polite"
+      isAnnounced
       message={getErrorMessage(error)}
       {...noticeProps}
     />

@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Text as PaperText, useTheme } from 'react-native-paper';
 
+// Layouts hold at 200%, which is Android's largest text size. iOS goes up to 357%.
+const MAX_FONT_SCALE = 2;
+
 /** Paper's Text, coloured by the name of a `tone` or muted. */
 export function Text({
   variant = 'bodyMedium',
@@ -15,6 +18,7 @@ export function Text({
   return (
     <PaperText
       variant={variant}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         isMuted && { color: colors.onSurfaceVariant },
         tone && { color: tones[tone].text },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { Announcement } from '../display/Announcement';
 import { Text } from '../display/Text';
 
 /** Returns the message of a react-hook-form error, which for an array field may be on an item. */
@@ -16,15 +17,12 @@ export function FieldFrame({ errorMessage, helperText, style, children }) {
     <View style={style}>
       {children}
       {errorMessage ? (
-        <Text
-          variant="bodySmall"
-          tone="danger"
-          accessibilityRole="alert"
-          aria-live="polite"
-          style={styles.message}
-        >
-          {errorMessage}
-        </Text>
+        <>
+          <Announcement message={errorMessage} />
+          <Text variant="bodySmall" tone="danger" accessibilityRole="alert" style={styles.message}>
+            {errorMessage}
+          </Text>
+        </>
       ) : null}
       {helperText && !errorMessage ? (
         <Text variant="bodySmall" isMuted style={styles.message}>

@@ -6,6 +6,9 @@ import { opacities, radii } from '../../constants/theme';
 import { ScrollToViewContext } from '../layout/ScreenScrollView';
 import { FieldFrame } from './FieldFrame';
 
+// Android scrolls a long value to its caret, which would hide the start of the text.
+const CARET_AT_START = { start: 0, end: 0 };
+
 function renderDecorativeIcon(icon) {
   return icon ? (
     <PaperTextInput.Icon
@@ -87,6 +90,7 @@ export function PickerInput({
             trailingIcon={icon ? undefined : 'menu-down'}
             error={Boolean(errorMessage)}
             editable={false}
+            selection={CARET_AT_START}
             disabled={disabled}
           />
         </View>

@@ -26,7 +26,7 @@ export function OfflineBar({ cachedAt }) {
   if (!status.isOffline) return null;
 
   return (
-    <View aria-live="polite" style={[styles.bar, { backgroundColor: colors.track }]}>
+    <View style={[styles.bar, { backgroundColor: colors.track }]}>
       <Icon source="cloud-off-outline" size={18} color={colors.onSurface} />
       <Text variant="labelLarge" style={styles.text}>
         {hasSession && lastUpdatedAt ? (

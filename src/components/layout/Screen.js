@@ -46,6 +46,8 @@ export function Screen({
   const goBack = !isTab && navigation?.canGoBack() ? () => navigation.goBack() : undefined;
   const widthStyle = !isFullWidth && styles.column;
   const paddingBottom = (fab ? sizes.fabClearance : spacing.xl) + (footer ? 0 : bottomInset);
+  // Keeps the footer, or the button that follows the focused input, above the keyboard.
+  const keyboardClearance = Math.max(footerHeight, sizes.touchTarget) + sizes.touchTarget;
   const rootStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
@@ -84,7 +86,7 @@ export function Screen({
       <View style={styles.body}>
         {isScrollable ? (
           <ScreenScrollView
-            bottomOffset={footerHeight + sizes.touchTarget}
+            bottomOffset={keyboardClearance}
             contentStyle={[widthStyle, { paddingBottom }]}
           >
             {children}

@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { loadAppearance, useAppearanceStore } from '../../stores/appearanceStore';
 
 export function ThemeProvider({ children }) {
-  const { storage } = useServices();
+  const { storage, setColorScheme } = useServices();
   const systemScheme = useColorScheme();
   const appearance = useAppearanceStore((state) => state.appearance);
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
@@ -16,6 +16,11 @@ export function ThemeProvider({ children }) {
   useEffect(() => {
     loadAppearance(storage);
   }, [storage]);
+
+  // Native dialogs and the share sheet do not read Paper's theme.
+  useEffect(() => {
+    setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [setColorScheme, appearance]);
 
   return (
     <PaperProvider theme={isDark ? darkTheme : lightTheme}>

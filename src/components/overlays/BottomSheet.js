@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import { Modal, Portal, useTheme } from 'react-native-paper';
+import { Modal, useTheme } from 'react-native-paper';
 import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,8 +10,9 @@ import { motion, radii, sizes, spacing } from '../../constants/theme';
 import { IconButton } from '../controls/IconButton';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';
+import { Overlay, OverlayTitle } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { useOverlayBounds } from './useOverlayBounds';
-import { useOverlayOpening } from './useOverlayOpening';
 import { useSwipeDismissal } from './useSwipeDismissal';
 
 /** As tall as the keyboard while it is open, and otherwise as the bottom safe area. */
@@ -28,9 +29,9 @@ function SheetHeader({ title, subtitle, icon, tone, right, onClose }) {
     <View style={styles.header}>
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
       <View style={styles.fill}>
-        <Text variant="titleMedium" accessibilityRole="header" style={styles.title}>
+        <OverlayTitle variant="titleMedium" style={styles.title}>
           {title}
-        </Text>
+        </OverlayTitle>
         {subtitle ? (
           <Text variant="bodySmall" isMuted>
             {subtitle}
@@ -90,13 +91,12 @@ export function BottomSheet({
 }) {
   const { t } = useTranslation();
   const bounds = useOverlayBounds({ maxWidth: sizes.sheetMaxWidth, verticalMargin: spacing.xs });
-  useOverlayOpening(isVisible);
 
   if (!isVisible) return null;
   const heightStyle = isScrollable ? styles.shrink : styles.fill;
 
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         onDismiss={onDismiss}
@@ -126,13 +126,9 @@ export function BottomSheet({
           onDismiss={onDismiss}
         >
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={[styles.content, isPadded && styles.padded]}
-            >
+            <SheetScrollView contentStyle={[styles.content, isPadded && styles.padded]}>
               {children}
-            </ScrollView>
+            </SheetScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
@@ -140,7 +136,7 @@ export function BottomSheet({
           <BottomSpacer />
         </SheetSurface>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

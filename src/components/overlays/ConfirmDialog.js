@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal, useTheme } from 'react-native-paper';
+import { Dialog, useTheme } from 'react-native-paper';
 
 import { radii, spacing } from '../../constants/theme';
 import { Button } from '../controls/Button';
 import { ErrorNotice } from '../display/Notice';
 import { Text } from '../display/Text';
 import { Columns } from '../layout/Row';
+import { Overlay, OverlayTitle } from './Overlay';
 import { useOverlayBounds } from './useOverlayBounds';
-import { useOverlayOpening } from './useOverlayOpening';
 
 /** A question with two answers. A confirmation that needs typing belongs in a `BottomSheet`. */
 export function ConfirmDialog({
@@ -33,11 +33,10 @@ export function ConfirmDialog({
     horizontalMargin: spacing.lg,
     verticalMargin: 44,
   });
-  useOverlayOpening(isVisible);
   if (!isVisible) return null;
 
   return (
-    <Portal>
+    <Overlay>
       <Dialog
         visible
         dismissable={!isBusy}
@@ -46,9 +45,7 @@ export function ConfirmDialog({
         style={[styles.dialog, bounds, { backgroundColor: colors.surface }]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Text variant="titleLarge" accessibilityRole="header">
-            {title}
-          </Text>
+          <OverlayTitle variant="titleLarge">{title}</OverlayTitle>
           {message ? (
             <Text variant="bodyLarge" isMuted>
               {message}
@@ -74,7 +71,7 @@ export function ConfirmDialog({
           </Columns>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 

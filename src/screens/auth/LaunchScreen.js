@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -10,6 +11,7 @@ export function LaunchScreen() {
   const { colors } = useTheme();
   return (
     <HeroCard testID="launch-screen" style={styles.screen}>
+      <StatusBar style="light" />
       <Logo size={96} />
       <ActivityIndicator
         color={colors.onHero}

@@ -15,7 +15,7 @@ function ProgressCard() {
   return (
     <Card style={styles.progress}>
       <ActivityIndicator size="large" color={colors.primary} />
-      <Text variant="titleMedium" aria-live="polite" isCentred>
+      <Text variant="titleMedium" isCentred>
         {t('auth.link.signingIn')}
       </Text>
     </Card>

@@ -11,7 +11,7 @@ export function SlowCallNotice({ mutation }) {
     <Notice
       tone="warning"
       icon="timer-sand"
-      aria-live="polite"
+      isAnnounced
       message={t('auth.slow')}
       actionLabel={t('common.retry')}
       onAction={() => mutation.mutate(mutation.variables)}

@@ -27,14 +27,14 @@ function ExportResultNotice({ result: { shiftCount, draftCount } }) {
   const draftMessage = draftCount > 0 && t('reports.draftsLeftOut', { count: draftCount });
   return shiftCount > 0 ? (
     <Notice
-      aria-live="polite"
+      isAnnounced
       tone="success"
       title={t('export.exported', { count: shiftCount })}
       message={draftMessage}
     />
   ) : (
     <Notice
-      aria-live="polite"
+      isAnnounced
       tone="warning"
       title={t('export.emptyTitle')}
       message={draftMessage || t('export.emptyMessage')}

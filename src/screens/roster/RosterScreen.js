@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CardSkeleton, CreateFab, IconButton, QueryState, Screen } from '../../components';
-import { useIsOffline, useSession } from '../../hooks';
+import { useBackButton, useIsOffline, useSession } from '../../hooks';
 import { useRosterFilter } from '../../hooks/roster/useRosterFilter';
 import { DraftBar } from './DraftBar';
 import { MonthView } from './month/MonthView';
@@ -41,6 +41,8 @@ export function RosterScreen({ navigation, route }) {
   const canEdit = isManager || editableDepartmentIds.length > 0;
   const hasStaffList = canEdit && isWeek && !isEmptyWeek && !isOffline;
   const isStaffVisible = hasStaffList && (isTablet || isStaffOpen);
+  const closeStaff = () => setIsStaffOpen(false);
+  useBackButton(closeStaff, { isEnabled: isStaffVisible && !isTablet });
 
   function createShift() {
     navigation.navigate('ShiftEdit', {
@@ -99,7 +101,7 @@ export function RosterScreen({ navigation, route }) {
               editableDepartmentIds={isOffline ? [] : editableDepartmentIds}
               selection={period.selection}
               isStaffVisible={isStaffVisible}
-              onCloseStaff={isTablet ? undefined : () => setIsStaffOpen(false)}
+              onCloseStaff={isTablet ? undefined : closeStaff}
               onMove={roster.moveMember}
             />
           ) : (

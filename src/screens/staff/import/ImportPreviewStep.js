@@ -12,7 +12,7 @@ import {
   WrapRow,
 } from '../../../components';
 import { BULK_CALL_TIMEOUT_MS } from '../../../constants/timeouts';
-import { useCallable, useCallableQuery, useSession } from '../../../hooks';
+import { useBackButton, useCallable, useCallableQuery, useSession } from '../../../hooks';
 import { SubmitFooter } from '../SubmitFooter';
 import { ImportPreviewList } from './ImportPreviewList';
 
@@ -55,6 +55,7 @@ export function ImportPreviewStep({ source: { fileName, text }, onBack, onImport
   const { mutate, isPending, error } = useCallable('importStaff', {
     timeoutMs: BULK_CALL_TIMEOUT_MS,
   });
+  useBackButton(onBack);
   const fileError = query.data?.errors.find(({ rowNumber }) => rowNumber === null);
   const count = query.data && countImportedPeople(query.data, roleChangeMemberIds);
 

@@ -1,7 +1,7 @@
 import { INVITE_EXPIRY_DAYS } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, Meter, Text } from '../../../components';
+import { ConfirmDialog, LiveText, Meter } from '../../../components';
 import { useBulkInvite } from '../../../hooks/staff/useBulkInvite';
 import { showSnackbar } from '../../../stores/snackbarStore';
 
@@ -29,9 +29,9 @@ export function BulkInviteDialog({ memberIds, onDismiss }) {
       {isPending && (
         <>
           <Meter ratio={processedCount / count} />
-          <Text isMuted aria-live="polite">
+          <LiveText isMuted>
             {t('staff.bulkInvite.progress', { processedCount, totalCount: count })}
-          </Text>
+          </LiveText>
         </>
       )}
     </ConfirmDialog>
