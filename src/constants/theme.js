@@ -12,6 +12,8 @@ export const sizes = {
   sheetMaxWidth: 560,
   fabClearance: 88,
 };
+// Layouts hold at 200%, which is Android's largest text size. iOS goes up to 357%.
+export const MAX_FONT_SCALE = 2;
 export const motion = { durationMs: 200 };
 export const opacities = { disabled: 0.45, pressed: 0.6 };
 

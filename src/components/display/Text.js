@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text as PaperText, useTheme } from 'react-native-paper';
 
-// Layouts hold at 200%, which is Android's largest text size. iOS goes up to 357%.
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE } from '../../constants/theme';
 
 /** Paper's Text, coloured by the name of a `tone` or muted. */
 export function Text({

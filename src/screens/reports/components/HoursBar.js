@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import Svg, { Rect } from 'react-native-svg';
 
 import { Text } from '../../../components';
+import { MAX_FONT_SCALE } from '../../../constants/theme';
 import { formatReportDuration } from '../hourFormats';
 import { ReportRow } from './ReportRow';
 
@@ -17,7 +18,7 @@ const DIGIT_WIDTH = 9;
 export function HoursBar({ row, maxHours, onPress }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { name, rosteredHours, rosteredOvertimeHours } = row;
   const percentPerHour = (100 - SEGMENT_GAP_PERCENT) / (maxHours || 1);
   const regularPercent = (rosteredHours - rosteredOvertimeHours) * percentPerHour;

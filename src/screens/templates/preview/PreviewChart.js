@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, IconButton, NativePicker, Text } from '../../../components';
+import { Button, Card, IconButton, LiveText, NativePicker, Text } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { formatDate, formatDateRange, formatDayOfMonth, formatWeekday } from '../../../utils';
 import { formatTeamName, getShiftSymbol } from '../labels';
@@ -66,9 +66,9 @@ export function PreviewChart({ preview: { fromDate, toDate, rows, vacancyCount }
   return (
     <Card>
       <View style={styles.header}>
-        <Text variant="titleMedium" aria-live="polite" style={styles.title}>
+        <LiveText variant="titleMedium" style={styles.title}>
           {formatDateRange(dates[0], dates[dates.length - 1])}
-        </Text>
+        </LiveText>
         {pages.length > 1 && (
           <View style={styles.pager}>
             {pages.length > 4 && (
