@@ -14,7 +14,7 @@ import { useIsOffline, useNow, useSession } from '../../hooks';
 import { useStaffList } from '../../hooks/staff/useStaffList';
 import { AddStaffEmptyState, AddStaffFab } from './list/AddStaffActions';
 import { BulkInviteDialog } from './list/BulkInviteDialog';
-import { NO_STAFF_FILTERS, StaffFilters } from './list/StaffFilters';
+import { StaffFilters } from './list/StaffFilters';
 import { StaffRow } from './list/StaffRow';
 
 function UninvitedNotice({ count, onInvite }) {
@@ -35,13 +35,13 @@ export function StaffListScreen() {
   const { isManager } = useSession();
   const now = useNow();
   const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState(NO_STAFF_FILTERS);
   const [inviteeIds, setInviteeIds] = useState(null);
-  const { query, matches, namesById, uninvitedMembers } = useStaffList({ searchText, filters });
+  const { query, filters, setFilters, matches, namesById, uninvitedMembers } =
+    useStaffList(searchText);
   const count = query.data?.length;
   const countKey = matches.length === count ? 'units.people' : 'staff.list.matchCount';
   const countText = query.data && t(countKey, { count, matchCount: matches.length });
-  const isOnlyMember = count === 1;
+  const isOnlyMember = isManager && count === 1;
 
   function renderHeader() {
     if (!isManager) return <ReadOnlyNote message={t('staff.list.readOnly')} />;

@@ -155,3 +155,25 @@ describe('inviting everyone', () => {
     expect(await findText('21 invitations sent')).toBeOnTheScreen();
   });
 });
+
+describe('a supervisor’s list in a plant of many departments', () => {
+  beforeEach(async () => {
+    await plant.addDocuments(
+      'departments',
+      range(9).map((index) => ({ ...plant.packing, id: `line-${index}`, name: `Line ${index}` })),
+    );
+    await plant.addMember({ name: 'Tom Reid', departmentIds: [plant.packing.id] });
+    await renderStaffList(plant.supervisor);
+  });
+
+  it('loads only their department', () => {
+    expect(screen.getByText('2 people')).toBeOnTheScreen();
+  });
+
+  it('loads every member when the department filter is cleared', async () => {
+    await press('Department');
+    await press('All departments');
+
+    expect(await findText('Tom Reid')).toBeOnTheScreen();
+  });
+});

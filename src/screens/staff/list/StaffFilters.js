@@ -6,8 +6,6 @@ import { useSkillTags } from '../../../hooks/staff/useSkillTags';
 
 const INVITE_STATUSES = ['active', 'invited', 'expired', 'notInvited', 'noEmail'];
 
-export const NO_STAFF_FILTERS = { departmentId: null, skillTag: null, inviteStatus: null };
-
 export function StaffFilters({ filters, onChange }) {
   const { t } = useTranslation();
   const optionsByFilter = {
