@@ -39,6 +39,7 @@ export const APP_QUERY_TABLE = [
   ['createColleagueShiftQueries', 'worker', [{ colleagueId: 'id', today }]],
 
   ['createDepartmentWeekQueries', 'supervisor', [today, departmentIds]],
+  ['createDepartmentShiftQueries', 'supervisor', [dates, departmentIds]],
   ['createShiftSampleQueries', 'supervisor', [departmentIds]],
   ['createShiftIdQueries', 'supervisor', [ids]],
   ['createMemberShiftsQuery', 'supervisor', [{ memberId: 'id', ...dates }]],
@@ -48,6 +49,7 @@ export const APP_QUERY_TABLE = [
   ['createMemberQueries', 'supervisor', [null]],
   ['createSkillsQuery', 'supervisor', []],
   ['createAvailabilityQuery', 'supervisor', ['id']],
+  ['createMembersByEmailQuery', 'supervisor', ['name@example.com']],
   ['createPendingRequestQueries', 'supervisor', []],
   ['createRequestHistoryQueries', 'supervisor', [{}], 'decidedAt'],
   ['createLeaveQueries', 'supervisor', [{ departmentIds, ...dates }]],
