@@ -23,7 +23,6 @@ it('activates an invited worker at sign-in, with a read-only roster', async () =
   await typeText('E-mail address', email);
   await press('Send sign-in link');
   await typeText('Code', parseSignInMail(await waitForMail(email, 2)).code);
-  await press('Sign in');
   await press('Roster');
 
   expect(await findLabel(/^Early, Assembly/)).toBeOnTheScreen();

@@ -42,7 +42,6 @@ export const scenarios = [
       await app.waitForText('Check your e-mail');
       await app.capture('code');
       await app.typeText('Code', '1234 5678');
-      await app.press('Sign in');
       await app.capture('code-wrong');
       await openLink(app, 'used');
       await app.waitForText('Link expired');
@@ -75,7 +74,7 @@ export const scenarios = [
         invitedAt: demo.now - 8 * DAY_MS,
       });
       await signInByLink(app, demo, email);
-      await app.waitForText('Your invite has expired');
+      await app.waitForText('Your invitation has expired');
       await app.capture('invite-expired');
       await addOrganisation(demo, 'Aire Logistics', { email, status: 'active' });
       await addOrganisation(demo, 'Pennine Precision Engineering and Tooling', {
@@ -83,7 +82,7 @@ export const scenarios = [
         appRole: 'supervisor',
         invitedAt: demo.now,
       });
-      await app.press('Check for invites');
+      await app.press('Check for invitations');
       await app.capture('choose-organisation');
     },
   },

@@ -17,7 +17,10 @@ import { SlowCallNotice } from './SlowCallNotice';
 export function SignInCodeScreen({ route }) {
   const { t } = useTranslation();
   const { email } = route.params;
-  const { control, handleSubmit, reset } = useSchemaForm(signInCodeSchema, { email, code: '' });
+  const { control, handleSubmit, reset, setValue } = useSchemaForm(signInCodeSchema, {
+    email,
+    code: '',
+  });
   const redeemSignIn = useTokenCallable('redeemSignIn');
   const requestSignIn = useCallable('requestSignIn', {
     onSuccess() {
@@ -29,6 +32,12 @@ export function SignInCodeScreen({ route }) {
   const submitForm = handleSubmit((input) => {
     if (!redeemSignIn.isPending) redeemSignIn.mutate(input);
   });
+
+  // The iOS number pad has no return key, so a complete code submits itself.
+  function changeCode(code) {
+    setValue('code', code);
+    if (signInCodeSchema.safeParse({ email, code }).success) submitForm();
+  }
 
   return (
     <Screen title={t('auth.title')}>
@@ -44,6 +53,7 @@ export function SignInCodeScreen({ route }) {
           inputMode="numeric"
           autoComplete="one-time-code"
           enterKeyHint="done"
+          onChangeText={changeCode}
           onSubmitEditing={() => submitForm()}
         />
         <ErrorNotice error={redeemSignIn.error} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Columns, Text } from '../../components';
+import { Button, Text, WrapRow } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useIdentity } from '../../hooks/useIdentity';
 
@@ -17,7 +17,7 @@ export function AccountFooter({ membershipsQuery }) {
       <Text variant="bodySmall" isMuted isCentred>
         {t('organisation.inviteHint')}
       </Text>
-      <Columns>
+      <WrapRow style={styles.actions}>
         <Button
           variant="text"
           label={t('organisation.checkInvites')}
@@ -26,11 +26,12 @@ export function AccountFooter({ membershipsQuery }) {
           onPress={membershipsQuery.retry}
         />
         <Button variant="text" label={t('session.signOut')} onPress={signOut} />
-      </Columns>
+      </WrapRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { marginTop: 'auto', paddingTop: spacing.md, gap: spacing.xs },
+  actions: { justifyContent: 'center' },
 });
