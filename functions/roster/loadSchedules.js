@@ -30,9 +30,13 @@ async function listLeavePeriods(store, memberIds, fromDate) {
  * `findViolations({ shift, ...schedules.get(memberId) })`. A leave period's `id` is its request's.
  * @param {import('../core/runCallable.js').Context} context
  * @param {{ members: object[], fromDate: string, toDate: string, constraints: object }} selection
+ * @param {boolean} [selection.includesAvailability] False when the caller ignores warnings.
  * @returns {Promise<Map<string, { member, assignedShifts, leavePeriods, availability, constraints }>>}
  */
-export async function loadSchedules(context, { members, fromDate, toDate, constraints }) {
+export async function loadSchedules(
+  context,
+  { members, fromDate, toDate, constraints, includesAvailability = true },
+) {
   const { store } = context;
   const memberIds = members.map((member) => member.id);
   const [shifts, leavePeriods, availability] = await Promise.all([
@@ -41,7 +45,9 @@ export async function loadSchedules(context, { members, fromDate, toDate, constr
       ...getScheduleRange({ fromDate, toDate, constraints }),
     }),
     listLeavePeriods(store, memberIds, fromDate),
-    listMemberDocuments(store, store.getCollection('availability'), memberIds),
+    includesAvailability
+      ? listMemberDocuments(store, store.getCollection('availability'), memberIds)
+      : [],
   ]);
 
   const shiftsByMemberId = groupShiftsByMember(shifts, memberIds);

@@ -55,15 +55,21 @@ function isEveryMemberRostered({ shift, memberIds }, schedules) {
  * @param {import('../core/runCallable.js').Context} context
  * @param {Pick<DraftSet, 'drafts' | 'constraints'>} draftSet
  * @param {{ reason: string, groupKeys: string[] }[]} overrides
+ * @param {{ includesAvailability?: boolean }} [options] Availability only warns, so a commit omits it.
  */
-export async function planDrafts(context, { drafts, constraints }, overrides) {
+export async function planDrafts(
+  context,
+  { drafts, constraints },
+  overrides,
+  { includesAvailability = false } = {},
+) {
   if (drafts.length === 0) return EMPTY_PLAN;
   const { store } = context;
   const shifts = drafts.map(({ shift }) => shift);
   const shiftIds = shifts.map(({ id }) => id);
   const { fromDate, toDate } = getShiftDateRange(shifts);
   const [schedules, storedShifts, closures] = await Promise.all([
-    loadCurrentSchedules(context, drafts, { fromDate, toDate, constraints }),
+    loadCurrentSchedules(context, drafts, { fromDate, toDate, constraints, includesAvailability }),
     store.getDocuments('shifts', shiftIds),
     store.listDocuments(store.getCollection('departmentClosures').where('toDate', '>=', fromDate)),
   ]);

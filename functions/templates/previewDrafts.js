@@ -26,7 +26,7 @@ function createChartRows(drafts) {
  * @param {{ reason: string, groupKeys: string[] }[]} overrides
  */
 export async function previewDrafts(context, draftSet, overrides) {
-  const plan = await planDrafts(context, draftSet, overrides);
+  const plan = await planDrafts(context, draftSet, overrides, { includesAvailability: true });
   const { checkedDrafts, existingDrafts, closedDrafts } = plan;
   return {
     fromDate: draftSet.fromDate,

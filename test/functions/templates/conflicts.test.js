@@ -89,6 +89,16 @@ describe('a team member on approved leave', () => {
   });
 });
 
+it('previews an availability mismatch as a warning that vacates no position', async () => {
+  const { plant, teams, input } = await createRotationPlant();
+  const wholeDay = { weekday: 3, startTime: '00:00', endTime: '00:00', available: false };
+  await plant.addDocument('availability', { memberId: teams[0].memberIds[0], ...wholeDay });
+  expect(await callAs(plant.supervisor, 'previewTemplateRun', input)).toMatchObject({
+    conflictGroups: [{ ruleName: 'availability', severity: 'warning' }],
+    vacancyCount: 0,
+  });
+});
+
 it('stops at leave that is approved between two chunks', async () => {
   const { plant, teams, input } = await createRotationPlant({ teamSize: 50 });
   const [member] = teams[0].members;
