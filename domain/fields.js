@@ -8,7 +8,12 @@ import { countDays } from './time/index.js';
 
 // A refinement carries `params.code` and no message: the app shows `validation.<code>`.
 
-export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
+/** Ids serve as object keys, so an inherited key such as `constructor` is not an id. */
+export const idSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9][\w-]{0,199}$/)
+  .refine((id) => !(id in Object.prototype), { params: { code: 'invalid' } });
+
 export const nameSchema = z.string().trim().min(1).max(LIMITS.nameLength);
 export const noteSchema = z.string().trim().max(LIMITS.noteLength);
 export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email());

@@ -87,7 +87,7 @@ export const saveAvailabilitySchema = z.object({
 
 /** `siteId` is the site of a new department whose row names none. */
 export const previewStaffImportSchema = z.object({
-  text: z.string(),
+  text: z.string().max(LIMITS.importByteCount),
   siteId: idSchema,
 });
 
