@@ -1,7 +1,7 @@
-import { sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { keyBy, sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 
-import { addShiftToSchedule, findScheduleViolations } from '../rules/index.js';
-import { MINUTE_MS, getWallClockMinutes } from '../time/index.js';
+import { addShiftToSchedule, createSchedule, findScheduleViolations } from '../rules/index.js';
+import { HOUR_MS, getWallClockMinutes } from '../time/index.js';
 
 /**
  * @typedef {object} Position One person proposed for one shift.
@@ -13,6 +13,8 @@ import { MINUTE_MS, getWallClockMinutes } from '../time/index.js';
  * @typedef {{ shift: Shift, memberIds: string[] }} Draft A shift and the people proposed for it.
  * @typedef {Draft & { positions: Position[] }} CheckedDraft
  */
+
+const CUMULATIVE_RULE_NAMES = ['maxHoursWeek', 'maxConsecutiveDays'];
 
 function getConflictGroupKey(ruleName, memberId) {
   return `${ruleName}:${memberId}`;
@@ -78,15 +80,23 @@ function addViolationToGroup(groupsByKey, { startDate }, member, violation) {
   groupsByKey.set(key, group);
 }
 
-// Returns the startDate of a shift that a clock change lengthens in a week with too many hours.
+function getClockChangeHours(shift) {
+  return (shift.end - shift.start) / HOUR_MS - getWallClockMinutes(shift) / 60;
+}
+
+// Returns the startDate of a shift whose extra time at a clock change alone exceeds `maxHoursWeek`.
 function findClockChangeDate(checkedDrafts) {
-  const startDate = checkedDrafts.find(
-    ({ shift }) => shift.end - shift.start > getWallClockMinutes(shift) * MINUTE_MS,
-  )?.shift.startDate;
-  const includesStartDate = ({ ruleName, fromDate, toDate }) =>
-    ruleName === 'maxHoursWeek' && fromDate <= startDate && startDate <= toDate;
+  const longShift = checkedDrafts.find(({ shift }) => getClockChangeHours(shift) > 0)?.shift;
+  if (!longShift) return null;
+  const { startDate } = longShift;
+  const extraHours = getClockChangeHours(longShift);
+  const isCausedByClockChange = (violation) =>
+    violation.ruleName === 'maxHoursWeek' &&
+    violation.fromDate <= startDate &&
+    startDate <= violation.toDate &&
+    violation.actualValue <= violation.limitValue + extraHours / violation.averagingWeeks;
   const hasViolation = checkedDrafts.some(({ positions }) =>
-    positions.some(({ violations }) => violations.some(includesStartDate)),
+    positions.some(({ violations }) => violations.some(isCausedByClockChange)),
   );
   return hasViolation ? startDate : null;
 }
@@ -116,4 +126,35 @@ export function summariseConflicts(checkedDrafts) {
     ).length,
     clockChangeDate: findClockChangeDate(checkedDrafts),
   };
+}
+
+/**
+ * Returns `conflictGroups` with the `actualValue` that overriding each would give. Of six 12-hour
+ * days, the fifth and the sixth reach 60 hours while vacant, but 72 once both are filled.
+ * @param {object[]} conflictGroups From `summariseConflicts`.
+ * @param {{ checkedDrafts: CheckedDraft[], schedules: Map<string, object> }} plan `schedules` holds
+ *   each member's parameters of `createSchedule`.
+ * @param {{ reason: string, groupKeys: string[] }[]} overrides
+ */
+export function projectOverriddenValues(conflictGroups, { checkedDrafts, schedules }, overrides) {
+  const groups = conflictGroups.filter(({ ruleName }) => CUMULATIVE_RULE_NAMES.includes(ruleName));
+  const schedulesByMemberId = new Map(
+    groups.map(({ memberId }) => [memberId, createSchedule(schedules.get(memberId))]),
+  );
+  const projectedDrafts = checkDrafts({
+    drafts: checkedDrafts.map(({ shift, memberIds }) => ({
+      shift,
+      memberIds: memberIds.filter((memberId) => schedulesByMemberId.has(memberId)),
+    })),
+    schedulesByMemberId,
+    overrides: [...overrides, { reason: '', groupKeys: groups.map(({ key }) => key) }],
+  });
+  const projectedGroups = keyBy(
+    summariseConflicts(projectedDrafts).conflictGroups,
+    ({ key }) => key,
+  );
+  return conflictGroups.map((group) => ({
+    ...group,
+    actualValue: (projectedGroups[group.key] ?? group).actualValue,
+  }));
 }

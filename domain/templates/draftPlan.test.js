@@ -4,6 +4,7 @@ import {
   createSchedule,
   createShiftInterval,
   listDates,
+  projectOverriddenValues,
   summariseConflicts,
 } from '../index.js';
 
@@ -68,6 +69,15 @@ describe('checkDrafts', () => {
     expect(draft.positions).toMatchObject([
       { isVacant: false, violations: [{ ruleName: 'availability' }] },
     ]);
+  });
+});
+
+describe('projectOverriddenValues', () => {
+  it('counts the vacant positions that an override would fill', () => {
+    const checkedDrafts = checkWithOverrides(createDrafts('2027-04-10', ['asha']));
+    const { conflictGroups } = summariseConflicts(checkedDrafts);
+    const plan = { checkedDrafts, schedules: new Map([['asha', { member: asha }]]) };
+    expect(projectOverriddenValues(conflictGroups, plan, [])).toMatchObject([{ actualValue: 72 }]);
   });
 });
 

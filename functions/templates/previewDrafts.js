@@ -1,4 +1,4 @@
-import { summariseConflicts } from '@rotaline/domain';
+import { projectOverriddenValues, summariseConflicts } from '@rotaline/domain';
 import { groupBy, pick, sortBy, uniq } from 'es-toolkit';
 
 import { listConflictDigests, planDrafts } from './planDrafts.js';
@@ -28,6 +28,7 @@ function createChartRows(drafts) {
 export async function previewDrafts(context, draftSet, overrides) {
   const plan = await planDrafts(context, draftSet, overrides, { includesAvailability: true });
   const { checkedDrafts, existingDrafts, closedDrafts } = plan;
+  const summary = summariseConflicts(checkedDrafts);
   return {
     fromDate: draftSet.fromDate,
     toDate: draftSet.toDate,
@@ -37,6 +38,7 @@ export async function previewDrafts(context, draftSet, overrides) {
     closedShiftCount: closedDrafts.length,
     closureNames: uniq(closedDrafts.map(({ closure }) => closure.name)),
     conflictDigests: listConflictDigests(checkedDrafts),
-    ...summariseConflicts(checkedDrafts),
+    ...summary,
+    conflictGroups: projectOverriddenValues(summary.conflictGroups, plan, overrides),
   };
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { BULK_CALL_TIMEOUT_MS } from '../../constants/timeouts';
 import { useCallable } from '../useCallable';
 import { useCallableQuery } from '../useCallableQuery';
+import { useSession } from '../useSession';
 
 const STALE_PREVIEW_CODES = ['conflictsChanged', 'conflictChoiceRequired'];
 
@@ -14,11 +15,13 @@ const STALE_PREVIEW_CODES = ['conflictsChanged', 'conflictChoiceRequired'];
  * supervisor has not chosen.
  */
 export function useDraftPreview({ previewFunctionName, commitFunctionName, input }) {
+  const { constraints } = useSession();
   const [selectedChoice, selectChoice] = useState(null);
   const [enteredOverrides, setEnteredOverrides] = useState([]);
   const overrides = selectedChoice === 'override' ? enteredOverrides : [];
   const previewInput = { ...input, overrides };
   const previewState = useCallableQuery(previewFunctionName, previewInput, {
+    queryKey: [previewFunctionName, previewInput, constraints],
     placeholderData: keepPreviousData,
   });
   const preview = previewState.data;

@@ -39,12 +39,12 @@ const SECTIONS = [
   },
 ];
 
-function ConstraintsForm({ constraints }) {
+function ConstraintsForm({ initialValues }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const form = useSchemaForm(
     constraintsSchema,
-    pick(constraints, Object.keys(DEFAULT_CONSTRAINTS)),
+    pick(initialValues, Object.keys(DEFAULT_CONSTRAINTS)),
   );
 
   return (
@@ -116,10 +116,11 @@ function ConstraintsSummary({ constraints }) {
   );
 }
 
-export function ConstraintsScreen() {
+/** `route.params` may hold limits that the form opens with, in place of the stored ones. */
+export function ConstraintsScreen({ route }) {
   const { constraints, isManager } = useSession();
   return isManager ? (
-    <ConstraintsForm constraints={constraints} />
+    <ConstraintsForm initialValues={{ ...constraints, ...route.params }} />
   ) : (
     <ConstraintsSummary constraints={constraints} />
   );

@@ -152,6 +152,16 @@ describe('conflicts that empty whole shifts', () => {
     expect(conflictGroups).toEqual([]);
   });
 
+  it('reports the whole 73-hour week of DuPont, which the clock change does not cause', async () => {
+    const { plant, input } = await createRotationPlant({ presetId: 'duPont' });
+    const range = { fromDate: '2027-10-25', toDate: '2027-10-31' };
+    const preview = await callAs(plant.supervisor, 'previewTemplateRun', { ...input, ...range });
+    expect(preview).toMatchObject({
+      clockChangeDate: null,
+      conflictGroups: [{ actualValue: 73 }, { actualValue: 73 }],
+    });
+  });
+
   it('reports the 49-hour week in which the clocks go back', async () => {
     const { plant, input } = await createRotationPlant({ presetId: 'twoDaysTwoNights' });
     const range = { fromDate: '2027-10-25', toDate: '2027-10-31' };

@@ -104,6 +104,14 @@ describe('Preview', () => {
     expect(screen.getByLabelText('Create 56 draft shifts')).toBeDisabled();
   });
 
+  it('clears the conflicts of DuPont once a manager saves the suggested averagingWeeks', async () => {
+    const { plant, input } = await createRotationPlant({ presetId: 'duPont' });
+    await renderApp({ member: plant.manager, route: 'TemplatePreview', params: { input } });
+    await press('Set up');
+    await press('Save');
+    expect(await findLabel('0 conflicts')).toBeOnTheScreen();
+  });
+
   it('overrides a rule for everyone with one reason', async () => {
     const { plant, input } = await createRotationPlant({ presetId: 'duPont' });
     await openPreview(plant, input);

@@ -7,6 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { Card, SectionHeader, Text, useField } from '../../../components';
 import { formatHours } from '../../../utils';
 import { formatTeamName, getEntrySymbol } from '../labels';
+import { AveragingNotice } from '../AveragingNotice';
 import { ShiftChart, useChartColumnCount } from '../ShiftChart';
 import { CoverageNotice, PatternViolationNotices } from './PatternNotices';
 import { TeamOffsetsSheet } from './TeamOffsetsSheet';
@@ -76,6 +77,7 @@ export function CoverageCard({ control }) {
       )}
       <CoverageNotice template={template} coverage={coverage} />
       <PatternViolationNotices template={template} />
+      <AveragingNotice template={template} />
       {isSheetOpen && (
         <TeamOffsetsSheet
           teamOffsets={teamOffsets}

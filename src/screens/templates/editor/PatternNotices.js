@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  findPassingAveragingWeeks,
-  findPatternViolations,
-  getPatternStatistics,
-} from '@rotaline/domain';
+import { findPatternViolations, getPatternStatistics } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Notice, Text, TextLink } from '../../../components';
+import { Notice, TextLink } from '../../../components';
 import { RULE_ICONS } from '../../../components/shifts';
 import { spacing } from '../../../constants/theme';
 import { useSession } from '../../../hooks';
@@ -34,8 +30,6 @@ export function PatternViolationNotices({ template }) {
 
   return findPatternViolations(template, constraints).map((violation) => {
     const { ruleName, actualValue } = violation;
-    const weekCount =
-      ruleName === 'maxHoursWeek' && findPassingAveragingWeeks(template, constraints);
     const context = actualValue === Infinity ? 'endless' : undefined;
     return (
       <Notice
@@ -49,9 +43,6 @@ export function PatternViolationNotices({ template }) {
         )}
         message={t(`templates.editor.violations.${ruleName}`, { ...violation, context })}
       >
-        {weekCount ? (
-          <Text tone="warning">{t('templates.editor.averagingHint', { weekCount })}</Text>
-        ) : null}
         {isManager && ruleName !== 'overlap' && (
           <TextLink
             tone="warning"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, Pill, RadioGroup, RowGroup, SectionHeader } from '../../../components';
 import { RULE_ICONS } from '../../../components/shifts';
 import { useSession } from '../../../hooks';
+import { AveragingNotice } from '../AveragingNotice';
 import { describeConflictRow, listConflictRows } from './conflictRows';
 import { ConflictSheet } from './ConflictSheet';
 
@@ -29,7 +30,7 @@ function ConflictRow({ groups, overriddenKeys, disabled, onPress }) {
 }
 
 /** The preview's conflicts, and the choice between leaving their positions vacant and overriding. */
-export function Conflicts({ preview, draftPreview }) {
+export function Conflicts({ preview, template, draftPreview }) {
   const { t } = useTranslation();
   const { conflictGroups, vacancyCount, overrideCount, emptiedShiftCount, clockChangeDate } =
     preview;
@@ -89,6 +90,7 @@ export function Conflicts({ preview, draftPreview }) {
           />
         ))}
       </RowGroup>
+      {template && <AveragingNotice template={template} />}
       {clockChangeDate ? (
         <Notice
           icon="clock-outline"

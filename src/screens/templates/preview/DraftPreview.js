@@ -74,9 +74,9 @@ function CommitFooter({ draftPreview, run, onCommitted }) {
 
 /**
  * The preview that a template run and a week copy share. `run` is the stored run, null before its
- * first commit, and undefined for a week copy.
+ * first commit. A week copy has neither `run` nor `template`.
  */
-export function DraftPreview({ subtitle, run, onCommitted, ...previewOptions }) {
+export function DraftPreview({ subtitle, template, run, onCommitted, ...previewOptions }) {
   const { t } = useTranslation();
   const draftPreview = useDraftPreview(previewOptions);
   const { previewState } = draftPreview;
@@ -92,7 +92,9 @@ export function DraftPreview({ subtitle, run, onCommitted, ...previewOptions }) 
       }
     >
       <QueryState query={previewState} skeleton={<CardSkeleton cardCount={3} />}>
-        {(preview) => <PreviewContent preview={preview} draftPreview={draftPreview} />}
+        {(preview) => (
+          <PreviewContent preview={preview} template={template} draftPreview={draftPreview} />
+        )}
       </QueryState>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { formatNumber } from '../../../utils';
 import { Conflicts } from './Conflicts';
 import { PreviewChart } from './PreviewChart';
 
-export function PreviewContent({ preview, draftPreview }) {
+export function PreviewContent({ preview, template, draftPreview }) {
   const { t } = useTranslation();
   const { existingShiftCount, closedShiftCount, closureNames } = preview;
   const conflictCount = preview.vacancyCount + preview.overrideCount;
@@ -43,7 +43,7 @@ export function PreviewContent({ preview, draftPreview }) {
         />
       )}
       {preview.conflictGroups.length > 0 && (
-        <Conflicts preview={preview} draftPreview={draftPreview} />
+        <Conflicts preview={preview} template={template} draftPreview={draftPreview} />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../../hooks';
 import { useTemplateRun } from '../../../hooks/templates/useTemplateRuns';
+import { useTemplate } from '../../../hooks/templates/useTemplates';
 import { formatDateRange, joinDetails } from '../../../utils';
 import { DraftPreview } from './DraftPreview';
 
@@ -9,6 +10,7 @@ export function TemplatePreviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { departmentsById } = useSession();
   const { input } = route.params;
+  const { data: template } = useTemplate(input.templateId);
   const { data: run = null } = useTemplateRun(input.runId);
 
   function openRun(committedShiftCount) {
@@ -26,6 +28,7 @@ export function TemplatePreviewScreen({ navigation, route }) {
       previewFunctionName="previewTemplateRun"
       commitFunctionName="applyTemplate"
       input={input}
+      template={template}
       run={run}
       onCommitted={openRun}
     />
