@@ -26,3 +26,23 @@ export function findOverlappingShiftIds(memberShifts) {
   }
   return shiftIds;
 }
+
+/**
+ * Returns `shifts` with only the `overlappingMemberIds` that another of `shifts` causes, so that a
+ * mark reveals no shift that the reader cannot see.
+ */
+export function restrictOverlapMarks(shifts) {
+  const isMarked = (shift) => shift.overlappingMemberIds.length > 0;
+  const markedShifts = shifts.filter(isMarked);
+  const shiftsByMemberId = groupShiftsByMember(
+    markedShifts,
+    markedShifts.flatMap((shift) => shift.overlappingMemberIds),
+  );
+  return shifts.map((shift) => {
+    if (!isMarked(shift)) return shift;
+    const overlappingMemberIds = shift.overlappingMemberIds.filter((memberId) =>
+      findOverlappingShiftIds(shiftsByMemberId.get(memberId)).has(shift.id),
+    );
+    return { ...shift, overlappingMemberIds };
+  });
+}

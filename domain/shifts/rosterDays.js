@@ -11,6 +11,8 @@ import { findClosure, summariseStaffing } from './staffing.js';
  * @property {object[]} closures Those that cover the date in one of the departments.
  * @property {object[]} leave Approved leave that covers the date.
  * @property {{ requiredCount: number, filledCount: number, vacancyCount: number }} staffing Without closed departments.
+ * @property {object} [ownShift] The first of `shifts` that the viewer works.
+ * @property {boolean} hasOwnLeave
  * @property {boolean} hasOverlap
  * @property {boolean} hasOnlyDrafts
  */
@@ -19,11 +21,12 @@ function includesDate({ fromDate, toDate }, date) {
   return fromDate <= date && date <= toDate;
 }
 
-/** Returns a RosterDay for each date in [fromDate, toDate]. */
+/** Returns a RosterDay for each date in [fromDate, toDate], as the member `viewerId` sees it. */
 export function buildRosterDays({
   fromDate,
   toDate,
   departmentIds,
+  viewerId,
   shifts = [],
   closures = [],
   leave = [],
@@ -36,15 +39,18 @@ export function buildRosterDays({
   return listDates(fromDate, toDate).map((date) => {
     const dayShifts = shiftsByDate[date] ?? [];
     const dayClosures = departmentClosures.filter((closure) => includesDate(closure, date));
+    const dayLeave = leave.filter((request) => includesDate(request, date));
     return {
       date,
       shifts: dayShifts,
       shiftsByDepartmentId: groupBy(dayShifts, (shift) => shift.departmentId),
       closures: dayClosures,
-      leave: leave.filter((request) => includesDate(request, date)),
+      leave: dayLeave,
       staffing: summariseStaffing(
         dayShifts.filter((shift) => !findClosure(dayClosures, shift.departmentId, date)),
       ),
+      ownShift: dayShifts.find((shift) => shift.memberIds.includes(viewerId)),
+      hasOwnLeave: dayLeave.some((request) => request.memberId === viewerId),
       hasOverlap: dayShifts.some((shift) => shift.overlappingMemberIds.length > 0),
       hasOnlyDrafts: dayShifts.length > 0 && dayShifts.every((shift) => shift.status === 'draft'),
     };

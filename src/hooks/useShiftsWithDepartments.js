@@ -1,3 +1,4 @@
+import { restrictOverlapMarks } from '@rotaline/domain';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 
@@ -9,13 +10,17 @@ import { useSession } from './useSession';
  * worker's session loads another department on demand; its shifts are held back until then.
  */
 export function useShiftsWithDepartments({ data: shifts, ...queryState }) {
-  const { departmentsById, loadDepartments } = useSession();
+  const { departmentsById, loadDepartments, isSupervisor } = useSession();
   const isOffline = useIsOffline();
 
   const data = useMemo(() => {
-    const loadedShifts = shifts?.filter((shift) => shift.departmentId in departmentsById);
-    return loadedShifts && sortBy(loadedShifts, ['start', 'id']);
-  }, [shifts, departmentsById]);
+    if (!shifts) return undefined;
+    const loadedShifts = shifts.filter((shift) => shift.departmentId in departmentsById);
+    return sortBy(isSupervisor ? loadedShifts : restrictOverlapMarks(loadedShifts), [
+      'start',
+      'id',
+    ]);
+  }, [shifts, departmentsById, isSupervisor]);
   const isAwaitingDepartments = data?.length !== shifts?.length;
 
   useEffect(() => {

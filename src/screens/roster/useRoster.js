@@ -18,8 +18,17 @@ export function useRoster(filteredDepartments, { fromDate, toDate }) {
   const { shifts, moveMember, overrideSheet } = useAssignmentMoves(query.data);
 
   const days = useMemo(
-    () => buildRosterDays({ fromDate, toDate, departmentIds, shifts, closures, leave }),
-    [fromDate, toDate, departmentIds, shifts, closures, leave],
+    () =>
+      buildRosterDays({
+        fromDate,
+        toDate,
+        departmentIds,
+        viewerId: member.id,
+        shifts,
+        closures,
+        leave,
+      }),
+    [fromDate, toDate, departmentIds, member.id, shifts, closures, leave],
   );
   // An archived department keeps its column in the weeks that hold its history.
   const departments = filteredDepartments.filter(

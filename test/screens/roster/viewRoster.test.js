@@ -67,6 +67,20 @@ describe('the week view', () => {
     expect(screen.queryByTestId(`shift-card-${draft.id}`)).toBeNull();
   });
 
+  it.each([
+    ['draft', 0],
+    ['published', 1],
+  ])('shows a worker the overlap with a %s shift %d times', async (status, markCount) => {
+    const [shift] = await plant.addShifts([
+      { members: [plant.worker] },
+      { ...DAY_TIMES, status, members: [plant.worker] },
+    ]);
+
+    await openRoster(plant.worker);
+
+    expect((await findShiftCard(shift)).queryAllByLabelText(/overlaps/)).toHaveLength(markCount);
+  });
+
   it('shows a worker their shift in another department', async () => {
     const shift = await plant.addShift({ departmentId: plant.packing.id, members: [plant.worker] });
 
@@ -77,7 +91,7 @@ describe('the week view', () => {
 
   it.each([
     ['supervisor', 'Off: Asha P'],
-    ['worker', 'You’re off'],
+    ['worker', 'You’re on leave'],
   ])('shows approved leave to the %s', async (appRole, expectedText) => {
     await plant.addDocument(
       'requests',
@@ -126,6 +140,29 @@ describe('the week view', () => {
 });
 
 describe('the month view', () => {
+  it('marks only the days that the viewer works', async () => {
+    await plant.addShifts([
+      { startDate: '2027-03-25', name: 'Stocktake', members: [plant.worker] },
+      { startDate: '2027-03-26', name: 'Stocktake', members: [plant.supervisor] },
+    ]);
+    await openRoster(plant.worker);
+
+    await press('Month');
+
+    expect(await findLabel(/^Thursday 25 March · You’re on/)).toHaveTextContent(/Stocktake/);
+    expect(await findLabel(/^Friday 26 March/)).not.toHaveTextContent(/Stocktake/);
+  });
+
+  it('marks the viewer’s leave', async () => {
+    const leave = createTestLeave({ member: plant.worker, fromDate: '2027-03-25' });
+    await plant.addDocument('requests', leave);
+    await openRoster(plant.worker);
+
+    await press('Month');
+
+    expect(await findLabel('Thursday 25 March · You’re on leave')).toHaveTextContent(/Leave/);
+  });
+
   it('lists the shifts of the selected day', async () => {
     await plant.addShift({ startDate: '2027-03-25', requiredCount: 3, members: [plant.worker] });
     await openRoster(plant.supervisor);

@@ -9,6 +9,7 @@ import { radii, spacing } from '../../../constants/theme';
 import { useToday } from '../../../hooks';
 import { formatDayOfMonth } from '../../../utils';
 import { describeDay } from '../describeDay';
+import { OwnDayTag } from './OwnDayTag';
 
 const CELL_WIDTH_PERCENT = 14.28;
 
@@ -58,6 +59,7 @@ function DayCell({ day, isSelected, isToday, isUnavailable, onPress }) {
         >
           {getCaption(day, t)}
         </Text>
+        <OwnDayTag day={day} />
         {isUnavailable && (
           <Icon source="cloud-off-outline" size={11} color={colors.onSurfaceVariant} />
         )}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getWeekStartDate } from '@rotaline/domain';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,6 +11,7 @@ import {
   UnavailableState,
 } from '../../../components';
 import { ShiftRow } from '../../../components/shifts';
+import { useSession } from '../../../hooks';
 import { formatList, formatLongDate, getDistinctShortNames, joinDetails } from '../../../utils';
 import { LeaveNote } from '../LeaveNote';
 import { MonthCalendar } from './MonthCalendar';
@@ -26,12 +28,14 @@ export function MonthView({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { member } = useSession();
   const day = days.find(({ date }) => date === selectedDate);
   const isDateUnavailable = (date) => unavailableWeekStartDates.includes(getWeekStartDate(date));
 
   function renderShift({ item: shift }) {
+    const { [member.id]: ownName, ...otherNames } = getDistinctShortNames(shift.memberNames);
     const names = formatList(
-      Object.values(getDistinctShortNames(shift.memberNames)),
+      compact([ownName && t('roster.card.you'), ...Object.values(otherNames)]),
       MAX_LISTED_NAME_COUNT,
     );
     return (
