@@ -17,6 +17,8 @@ const HEADER = [
   'Notes',
 ];
 
+const nameCollator = new Intl.Collator('en-GB');
+
 function createRow({ shift, department, site }, timeZone) {
   return [
     shift.startDate,
@@ -30,7 +32,7 @@ function createRow({ shift, department, site }, timeZone) {
     formatReportHours(getPaidHours(shift)),
     shift.requiredCount,
     shift.memberIds.length,
-    shift.memberIds.map((memberId) => shift.memberNames[memberId]).join('; '),
+    Object.values(shift.memberNames).sort(nameCollator.compare).join('; '),
     shift.requiredSkills.join('; '),
     shift.notes,
   ];

@@ -42,7 +42,21 @@ function ExportResultNotice({ result: { shiftCount, draftCount } }) {
   );
 }
 
-export function ExportScreen() {
+function CalendarSection() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('calendar.title')} />
+      <Card>
+        <Text isMuted>{t('calendar.explanation')}</Text>
+        <CalendarSyncButton variant="tonal" label={t('calendar.addAll')} />
+      </Card>
+    </>
+  );
+}
+
+/** `route.params` may hold initial values of the form. */
+export function ExportScreen({ route }) {
   const { t } = useTranslation();
   const { member, isSupervisor, departments, sites } = useSession();
   const presets = createRangePresets(PRESET_NAMES, useToday());
@@ -54,12 +68,13 @@ export function ExportScreen() {
   const defaultDepartment = ownDepartments[0] ?? readableDepartments[0];
 
   const { control, handleSubmit } = useSchemaForm(exportShiftsSchema, {
-    scope: 'mine',
-    format: 'ical',
+    scope: isSupervisor ? 'department' : 'mine',
+    format: isSupervisor ? 'csv' : 'ical',
     departmentId: defaultDepartment?.id ?? null,
     siteId: defaultDepartment?.siteId ?? null,
     fromDate: presets[0].fromDate,
     toDate: presets[0].toDate,
+    ...route.params,
   });
   const share = useShareFile();
   const exportShifts = useCallable('exportShifts', {
@@ -89,11 +104,7 @@ export function ExportScreen() {
         </>
       }
     >
-      <SectionHeader title={t('calendar.title')} />
-      <Card>
-        <Text isMuted>{t('calendar.explanation')}</Text>
-        <CalendarSyncButton variant="tonal" label={t('calendar.addAll')} />
-      </Card>
+      {!isSupervisor && <CalendarSection />}
       <SectionHeader title={t('export.fileTitle')} />
       <ExportFields
         control={control}
@@ -101,6 +112,7 @@ export function ExportScreen() {
         sites={readableSites}
         presets={presets}
       />
+      {isSupervisor && <CalendarSection />}
     </Screen>
   );
 }

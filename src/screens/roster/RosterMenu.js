@@ -4,15 +4,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NativePicker, OverflowMenu } from '../../components';
-import { useToday } from '../../hooks';
+import { useSession, useToday } from '../../hooks';
+
+function getExportScope({ siteId, departmentId }) {
+  if (departmentId) return { scope: 'department', departmentId };
+  return siteId ? { scope: 'site', siteId } : {};
+}
 
 /** `departmentIds` are the departments on screen that the member may edit. */
-export function RosterMenu({ period, departmentIds }) {
+export function RosterMenu({ period, filter, departmentIds }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isSupervisor } = useSession();
   const today = useToday();
   const [isPickingDate, setIsPickingDate] = useState(false);
   const scope = { departmentIds, ...period.range };
+  const exportParams = isSupervisor ? { ...getExportScope(filter), ...period.range } : undefined;
 
   function createRouteItem(key, icon, routeName, params) {
     return {
@@ -49,7 +56,7 @@ export function RosterMenu({ period, departmentIds }) {
             onPress: () => setIsPickingDate(true),
           },
           ...(departmentIds.length > 0 ? editItems : []),
-          createRouteItem('export', 'export-variant', 'Export'),
+          createRouteItem('export', 'export-variant', 'Export', exportParams),
         ]}
       />
       {isPickingDate && (

@@ -68,7 +68,9 @@ export function RosterScreen({ navigation, route }) {
           />
         )
       }
-      headerRight={<RosterMenu period={period} departmentIds={editableDepartmentIds} />}
+      headerRight={
+        <RosterMenu period={period} filter={filter} departmentIds={editableDepartmentIds} />
+      }
       toolbar={
         <RosterToolbar
           period={period}

@@ -103,7 +103,7 @@ it('writes one CSV row per shift, with local times and the users’ text as text
       'Paid hours': '7.5',
       'People needed': '3',
       'People assigned': '2',
-      People: 'Çağrı; Asha Patel',
+      People: 'Asha Patel; Çağrı',
       'Required skills': 'Forklift',
       Notes: "'=1+2",
     },

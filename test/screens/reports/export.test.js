@@ -41,6 +41,22 @@ describe('file export', () => {
     ]);
   });
 
+  it('opens from the roster with its department and month', async () => {
+    await plant.addShift({ departmentId: plant.packing.id });
+    const params = { screen: 'Roster', params: { departmentId: plant.packing.id } };
+    const { services } = await renderApp({ member: plant.manager, route: 'Tabs', params });
+
+    await press('Month');
+    await press('More options');
+    await press('Export');
+    await press('Export and share');
+
+    await findText('Exported 1 shift');
+    expect(services.files.sharedFiles).toMatchObject([
+      { fileName: 'shifts-packing-2027-03-01-to-2027-03-31.csv' },
+    ]);
+  });
+
   it('shares nothing for an empty range and says so', async () => {
     const { services } = await renderExport();
 
