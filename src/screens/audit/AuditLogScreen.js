@@ -27,9 +27,7 @@ export function AuditLogScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { isManager } = useSession();
   const today = useToday();
-  // The history of one shift or person opens without a date limit.
-  const initialFilters = params?.shiftId || params?.memberId ? params : getRecentRange(today, 7);
-  const [filters, setFilters] = useState({ ...NO_FILTERS, ...initialFilters });
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...params });
   const { fromDate, toDate, memberId, shiftId } = filters;
   const entriesQuery = useAuditEntries(filters);
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });
