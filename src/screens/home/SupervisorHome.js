@@ -10,6 +10,7 @@ import { HomeFrame } from './components/HomeFrame';
 import { HomeSkeleton } from './components/HomeSkeleton';
 import { NextShiftSection } from './components/NextShiftSection';
 import { NoShiftsCard } from './components/NoShiftsCard';
+import { OpenShiftsLink } from './components/OpenShiftsLink';
 import { RequestsSection } from './components/RequestsSection';
 import { SetupChecklist } from './components/SetupChecklist';
 import { TodayCard } from './components/TodayCard';
@@ -71,6 +72,7 @@ export function SupervisorHome() {
                 />
               </Columns>
             )}
+            <OpenShiftsLink />
             <NextShiftSection />
             {isManager && <SetupChecklist />}
           </>

@@ -47,9 +47,9 @@ export function FindCoverScreen({ route }) {
   }
 
   const isSearching = searchText !== null;
-  const recipientCount = candidates.filter(({ canOffer }) => canOffer).length;
+  const hasRecipients = candidates.some(({ canOffer }) => canOffer);
   const canAnnounce =
-    recipientCount > 0 && !requestId && shift.status === 'published' && shift.end > now;
+    hasRecipients && !requestId && shift.status === 'published' && shift.end > now;
 
   return (
     <Screen
@@ -69,8 +69,7 @@ export function FindCoverScreen({ route }) {
         )
       }
       footer={
-        canAnnounce &&
-        !isSearching && <AnnounceButton shiftId={shiftId} recipientCount={recipientCount} />
+        canAnnounce && !isSearching && <AnnounceButton shiftId={shiftId} candidates={candidates} />
       }
     >
       <QueryState query={requestId ? [...queries, requestQuery] : queries}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, CardSkeleton, EmptyState, QueryState, Screen, Text } from '../../components';
 import { useSession } from '../../hooks';
 import { useOpenShifts } from '../../hooks/requests';
+import { AutoFillButton } from './components/AutoFillButton';
 import { SupervisorOpenShiftList, WorkerOpenShiftList } from './components/openShiftLists';
 
 export function OpenShiftsScreen({ navigation }) {
@@ -25,7 +26,7 @@ export function OpenShiftsScreen({ navigation }) {
       />
     </EmptyState>
   );
-  const footer = shiftsQuery.hasMore ? (
+  const limitNote = shiftsQuery.hasMore ? (
     <Text isMuted isCentred>
       {t('openShifts.limited')}
     </Text>
@@ -36,9 +37,12 @@ export function OpenShiftsScreen({ navigation }) {
       title={t('openShifts.title')}
       isScrollable={false}
       isRefreshing={shiftsQuery.isRefreshing}
+      footer={
+        isSupervisor && shiftsQuery.data?.length > 0 && <AutoFillButton shifts={shiftsQuery.data} />
+      }
     >
       <QueryState query={shiftsQuery} skeleton={<CardSkeleton />} empty={empty}>
-        {(shifts) => <OpenShiftList shifts={shifts} ListFooterComponent={footer} />}
+        {(shifts) => <OpenShiftList shifts={shifts} ListFooterComponent={limitNote} />}
       </QueryState>
     </Screen>
   );

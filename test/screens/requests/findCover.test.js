@@ -124,7 +124,7 @@ describe('Find cover', () => {
 
     await renderFindCover();
 
-    expect(await findText('No overtime · 16 h after')).toBeOnTheScreen();
+    expect(await findText('No overtime · 16 h week')).toBeOnTheScreen();
   });
 
   it('dials the number of a candidate', async () => {
@@ -162,6 +162,14 @@ describe('Find cover', () => {
     await press('Tell the 2 people who can take it');
 
     expect(await findText('Told 2 people. Offers will appear in Requests.')).toBeOnTheScreen();
+  });
+
+  it('says so when only some of the eligible people have signed in', async () => {
+    await plant.addMember({ status: 'invited', userId: null });
+
+    await renderFindCover();
+
+    expect(await findText('Tell the 2 who use the app')).toBeOnTheScreen();
   });
 
   it('has no such button for a draft', async () => {

@@ -137,6 +137,24 @@ describe('the cover form', () => {
     ]);
   });
 
+  it('warns of a swap shift that would break a rule, without counting the shift given up', async () => {
+    const colleague = await plant.addMember({ name: 'Tom Reid' });
+    const [shift] = await plant.addShifts([
+      { members: [plant.worker] },
+      { members: [plant.worker], startDate: '2027-03-12' },
+      { members: [colleague], ...LATE_TIMES },
+      { members: [colleague], ...LATE_TIMES, startDate: '2027-03-11' },
+    ]);
+    await renderForm('cover', { shiftId: shift.id });
+
+    await press('Who covers');
+    await press('Tom Reid');
+    await press('Shift in return');
+
+    expect(await findText('14:00–22:00 · Assembly · Only 8 h rest')).toBeOnTheScreen();
+    expect(screen.getByText('14:00–22:00 · Assembly')).toBeOnTheScreen();
+  });
+
   it('shows an empty state to a worker with no shifts', async () => {
     await renderForm('cover');
 

@@ -118,6 +118,19 @@ describe('Open shifts', () => {
     expect(screen.queryByLabelText('Offer to take it')).toBeNull();
   });
 
+  it('lists the shifts that the worker may take first', async () => {
+    await plant.addShifts([
+      { isOpen: true },
+      { isOpen: true, ...LATE_TIMES },
+      { startDate: '2027-03-09', ...LATE_TIMES, members: [plant.worker] },
+    ]);
+
+    await renderTab('OpenShiftsTab');
+
+    await findLabel('Offer to take it');
+    expect(screen.getAllByText(/· Assembly$/)[0]).toHaveTextContent('Late · Assembly');
+  });
+
   it('leads to the roster when it is empty', async () => {
     const app = await renderTab('OpenShiftsTab');
 
@@ -126,10 +139,12 @@ describe('Open shifts', () => {
     expect(await app.waitForRoute('Roster')).toMatchObject({ name: 'Roster' });
   });
 
-  it('shows a supervisor the number of offers', async () => {
+  it('opens from a supervisor’s Home, with the number of offers', async () => {
     await submitOffer(plant.worker, await plant.addShift({ isOpen: true }));
 
-    await renderApp({ member: plant.supervisor, route: 'OpenShifts' });
+    await renderApp({ member: plant.supervisor });
+
+    await press('1 open shift to fill');
 
     expect(await findText('Tomorrow · Early · 1 offer')).toBeOnTheScreen();
   });

@@ -111,7 +111,7 @@ describe('the invitation on a profile', () => {
       invitedAt: FROZEN_NOW - millisecondsInWeek,
     });
     await renderProfile(member);
-    await findText('Invite expired');
+    await findText('Invitation expired');
 
     await press('Send again');
 
@@ -142,6 +142,24 @@ describe('removing a member', () => {
 
     await findText('Asha Patel removed. 2 shifts are now open.');
     expect(await plant.findShift(shift)).toMatchObject({ isOpen: true, memberIds: [] });
+  });
+
+  it('leads to Auto-fill for the opened shifts of the first 8 weeks', async () => {
+    await plant.addMember({ name: 'Tom Reid' });
+    await plant.addShifts(
+      ['2027-03-10', '2027-05-04', '2027-05-05'].map((startDate) => ({
+        startDate,
+        members: [plant.worker],
+      })),
+    );
+    await renderProfile(plant.worker);
+    await press('Remove from organisation');
+    await press('Remove');
+
+    await press('Find cover');
+    await press('Auto-fill empty places');
+
+    expect(await findText('Fill 2 places')).toBeOnTheScreen();
   });
 
   it('offers to finish an interrupted removal', async () => {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { getVacancyCount } from '@rotaline/domain';
+import { getVacancyCount, hasErrors } from '@rotaline/domain';
+import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardList, GroupedList, Pill } from '../../../components';
@@ -11,6 +12,7 @@ import { VacantShiftRow } from './VacantShiftRow';
 export function WorkerOpenShiftList({ shifts, ...listProps }) {
   const { t } = useTranslation();
   const assessmentsQuery = useShiftAssessments(shifts, { enabled: useIsFocused() });
+  const isBlocked = ({ id }) => hasErrors(assessmentsQuery.data?.[id]?.violations ?? []);
 
   function renderCard({ item: shift }) {
     return (
@@ -26,7 +28,9 @@ export function WorkerOpenShiftList({ shifts, ...listProps }) {
     );
   }
 
-  return <CardList data={shifts} renderItem={renderCard} {...listProps} />;
+  return (
+    <CardList data={sortBy(shifts, [isBlocked, 'start'])} renderItem={renderCard} {...listProps} />
+  );
 }
 
 export function SupervisorOpenShiftList({ shifts, ...listProps }) {

@@ -5,19 +5,25 @@ import { useCallable } from '../../../hooks';
 import { showSnackbar } from '../../../stores/snackbarStore';
 import { showErrorSnackbar } from '../showErrorSnackbar';
 
-export function AnnounceButton({ shiftId, recipientCount }) {
+/** Tells the department's eligible `candidates` who have signed in. */
+export function AnnounceButton({ shiftId, candidates }) {
   const { t } = useTranslation();
   const announcement = useCallable('announceOpenShift', {
     onSuccess: ({ notifiedCount }) =>
       showSnackbar(t('findCover.announced', { count: notifiedCount })),
     onError: showErrorSnackbar,
   });
+  const eligibleCandidates = candidates.filter(
+    ({ isOwnDepartment, errors }) => isOwnDepartment && errors.length === 0,
+  );
+  const count = candidates.filter(({ canOffer }) => canOffer).length;
+  const context = count < eligibleCandidates.length ? 'signedIn' : undefined;
   return (
     <Button
       requiresNetwork
       variant="outlined"
       icon="bullhorn-outline"
-      label={t('findCover.announce', { count: recipientCount })}
+      label={t('findCover.announce', { count, context })}
       isBusy={announcement.isPending}
       onPress={() => announcement.mutate({ shiftId })}
     />

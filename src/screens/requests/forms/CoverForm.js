@@ -64,7 +64,9 @@ export function CoverForm({ shiftId: initialShiftId = null }) {
           {shiftId && (
             <ColleagueField control={control} shiftId={shiftId} onChange={clearSwapShift} />
           )}
-          {coverMemberId && <SwapShiftField control={control} colleagueId={coverMemberId} />}
+          {coverMemberId && (
+            <SwapShiftField control={control} shiftId={shiftId} colleagueId={coverMemberId} />
+          )}
           <TextField
             control={control}
             name="reason"

@@ -1,11 +1,15 @@
+import { getMoveVerdict } from '@rotaline/domain';
+import { sortBy } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice, IconTile, SelectField, ShiftIcon } from '../../../components';
-import { useCallableQuery, useNow, useSession } from '../../../hooks';
+import { describeViolation } from '../../../components/shifts';
+import { useCallableQuery, useNow, useOwnShifts, useSession } from '../../../hooks';
 import { useColleagueShifts } from '../../../hooks/requests';
 import { formatDate, formatTimeRange, joinDetails } from '../../../utils';
 
+/** Returns an option for each of `shifts` that has not started. A shift may carry a `warning`. */
 export function useShiftOptions(shifts) {
   const { departmentsById } = useSession();
   const now = useNow();
@@ -14,8 +18,16 @@ export function useShiftOptions(shifts) {
     .map((shift) => ({
       value: shift.id,
       label: joinDetails(formatDate(shift.startDate), shift.name),
-      description: joinDetails(formatTimeRange(shift), departmentsById[shift.departmentId].name),
-      left: <ShiftIcon shift={shift} />,
+      description: joinDetails(
+        formatTimeRange(shift),
+        departmentsById[shift.departmentId].name,
+        shift.warning,
+      ),
+      left: shift.warning ? (
+        <IconTile icon="alert-outline" tone="warning" />
+      ) : (
+        <ShiftIcon shift={shift} />
+      ),
     }));
 }
 
@@ -64,12 +76,23 @@ export function ColleagueField({ control, shiftId, onChange }) {
   );
 }
 
-export function SwapShiftField({ control, colleagueId }) {
+/** The colleague's shifts. Those that would break a rule for the member in place of `shiftId` come last. */
+export function SwapShiftField({ control, shiftId, colleagueId }) {
   const { t } = useTranslation();
-  const { member } = useSession();
+  const { member, constraints } = useSession();
+  const { data: assignedShifts = [] } = useOwnShifts({ includeEnded: true });
   const query = useColleagueShifts(colleagueId);
+
+  function addWarning(shift) {
+    const { violations } = getMoveVerdict({ member, assignedShifts, constraints }, shift, shiftId);
+    return { ...shift, warning: violations[0] && describeViolation(violations[0]).shortText };
+  }
+
+  const shifts = (query.data ?? [])
+    .filter(({ memberIds }) => !memberIds.includes(member.id))
+    .map(addWarning);
   const shiftOptions = useShiftOptions(
-    query.data?.filter(({ memberIds }) => !memberIds.includes(member.id)) ?? [],
+    sortBy(shifts, [({ warning }) => Boolean(warning), 'start']),
   );
   const options = [
     {

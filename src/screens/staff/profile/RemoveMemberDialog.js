@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Notice, Skeleton, SkeletonBlock } from '../../../components';
@@ -8,11 +9,19 @@ import { showSnackbar } from '../../../stores/snackbarStore';
 
 export function RemoveMemberDialog({ member: { id: memberId, name }, onRemoved, onDismiss }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const preview = useCallableQuery('previewMemberRemoval', { memberId }, { gcTime: 0 });
   const removal = useCallable('removeMember', { timeoutMs: BULK_CALL_TIMEOUT_MS });
 
   function reportRemoval({ shiftCount }) {
-    showSnackbar(t('staff.removal.done', { name, count: shiftCount }));
+    const action = {
+      label: t('findCover.title'),
+      onPress: () => navigation.navigate('OpenShifts'),
+    };
+    showSnackbar(
+      t('staff.removal.done', { name, count: shiftCount }),
+      shiftCount > 0 ? action : undefined,
+    );
     onRemoved();
   }
 
