@@ -1,5 +1,5 @@
 import { areNamesEquivalent, DomainError } from '@rotaline/domain';
-import { chunk, difference } from 'es-toolkit';
+import { chunk, difference, retry } from 'es-toolkit';
 import pMap from 'p-map';
 
 import {
@@ -13,6 +13,16 @@ import {
 // `orgDeletions/{orgId}` marks an unfinished deletion. It is outside `orgs/`, and is deleted last.
 const MARKER_COLLECTION_NAME = 'orgDeletions';
 const MEMBERSHIP_CHUNK_CONCURRENCY = 8;
+const RETRY_COUNT = 3;
+const FIRST_RETRY_DELAY_MS = 200;
+
+// `recursiveDelete` rejects when any one delete fails. A retry finds only the remaining documents.
+function deleteRecursively(firestore, reference) {
+  return retry(() => firestore.recursiveDelete(reference), {
+    retries: RETRY_COUNT,
+    delay: (attemptIndex) => FIRST_RETRY_DELAY_MS * 2 ** attemptIndex,
+  });
+}
 
 // A sign-in token belongs to an address, so it is kept while the address has another membership.
 async function deleteMemberships({ firestore, store, orgId }, memberships) {
@@ -41,7 +51,7 @@ async function purgeOrganisation(firestore, orgId) {
   const reference = firestore.collection('orgs').doc(orgId);
 
   // The rules and the guards require a member document, so this revokes everyone's access.
-  await firestore.recursiveDelete(reference.collection('members'));
+  await deleteRecursively(firestore, reference.collection('members'));
 
   const memberships = await store.listDocuments(
     store.getRootCollection('memberships').where('orgId', '==', orgId),
@@ -52,7 +62,7 @@ async function purgeOrganisation(firestore, orgId) {
     { concurrency: MEMBERSHIP_CHUNK_CONCURRENCY },
   );
 
-  await firestore.recursiveDelete(reference);
+  await deleteRecursively(firestore, reference);
   // A call or trigger that was already running may have written since; the next run deletes that.
   const remainingCollections = await reference.listCollections();
   if (remainingCollections.length === 0)

@@ -13,6 +13,8 @@ beforeEach(async () => {
   plant = await createTestPlant();
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 function deleteOrg(organisationName = 'Northfield Works', caller = plant.manager) {
   return callAs(caller, 'deleteOrg', { organisationName });
 }
@@ -35,13 +37,13 @@ async function countSignInTokens(email) {
   return (await firestore.collection('signInTokens').where('email', '==', email).get()).size;
 }
 
-/** Runs `deleteOrg` with a failure after the members have been deleted. */
+/** Runs `deleteOrg` with a failure of every attempt after the members have been deleted. */
 async function interruptDeletion() {
   const recursiveDelete = firestore.recursiveDelete.bind(firestore);
   const spy = jest
     .spyOn(firestore, 'recursiveDelete')
     .mockImplementationOnce(recursiveDelete)
-    .mockRejectedValueOnce(new Error('connection reset'));
+    .mockRejectedValue(new Error('connection reset'));
   await expect(deleteOrg()).rejects.toThrow('connection reset');
   spy.mockRestore();
 }
@@ -50,6 +52,14 @@ describe('deleteOrg', () => {
   it('leaves no document of the organisation', async () => {
     const shift = await plant.addShift();
     await callAs(plant.manager, 'assign', { shiftId: shift.id, memberId: plant.worker.id });
+
+    await deleteOrg();
+
+    expect(await listDocumentPaths(plant.orgId)).toEqual([]);
+  });
+
+  it('leaves no document when recursiveDelete fails once', async () => {
+    jest.spyOn(firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('1 delete failed'));
 
     await deleteOrg();
 
