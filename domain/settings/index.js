@@ -1,2 +1,1 @@
-export * from './names.js';
 export * from './schemas.js';
