@@ -1,16 +1,4 @@
-import { DomainError } from '../errors.js';
-import { addShiftMember, removeShiftMember } from '../shifts/index.js';
-
-/** Throws `alreadyAssigned` when `member` is on `shift`. */
-export function assertNotOnShift(shift, member) {
-  if (shift.memberIds.includes(member.id)) {
-    throw new DomainError(
-      'alreadyAssigned',
-      `memberId ${member.id} is already on shiftId ${shift.id}`,
-      { memberName: member.name },
-    );
-  }
-}
+import { addShiftMember, assertNotOnShift, removeShiftMember } from '../shifts/index.js';
 
 /** Returns the change that takes the member off `shift`, and opens it unless it has ended. */
 export function buildVacancyChange(shift, memberId, now) {

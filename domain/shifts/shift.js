@@ -28,6 +28,17 @@ export function createShift(fields) {
   };
 }
 
+/** Throws `alreadyAssigned` when `member` is on `shift`. */
+export function assertNotOnShift(shift, member) {
+  if (shift.memberIds.includes(member.id)) {
+    throw new DomainError(
+      'alreadyAssigned',
+      `memberId ${member.id} is already on shiftId ${shift.id}`,
+      { memberName: member.name },
+    );
+  }
+}
+
 /** Returns a copy of `shift` that includes `member`. */
 export function addShiftMember(shift, member) {
   if (shift.memberIds.includes(member.id)) return shift;

@@ -1,5 +1,6 @@
 import { pick, upperFirst, xor } from 'es-toolkit';
 
+import { DomainError } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { memberProfileSchema } from './schemas.js';
 
@@ -31,6 +32,15 @@ export function createMember(fields) {
     reminderLeadMinutes: DEFAULT_REMINDER_LEAD_MINUTES,
     ...fields,
   };
+}
+
+/** Throws `memberRemoved` when the status of `member` is `removed`. */
+export function assertMemberNotRemoved({ id, name, status }) {
+  if (status === 'removed') {
+    throw new DomainError('memberRemoved', `memberId ${id} has status removed`, {
+      memberName: name,
+    });
+  }
 }
 
 /** Returns `member` with `changes`. A new address voids the invitation sent to the old one. */

@@ -1,5 +1,5 @@
 import {
-  assertCanEditDepartment,
+  assertCanEditDepartments,
   assertVacanciesWithinLimit,
   autoFillShifts,
   canAutoFillShift,
@@ -70,7 +70,7 @@ async function summariseShifts({ store }, shifts) {
  */
 export async function proposeAutoFill(context, { allowOvertime, ...selection }) {
   const { caller, store, now } = context;
-  for (const departmentId of selection.departmentIds) assertCanEditDepartment(caller, departmentId);
+  assertCanEditDepartments(caller, selection.departmentIds);
   const [departmentShifts, constraints] = await Promise.all([
     listDepartmentShifts(context, selection),
     store.getConstraints(),

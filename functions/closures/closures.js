@@ -1,4 +1,4 @@
-import { assertCanEditDepartment } from '@rotaline/domain';
+import { assertCanEditDepartments } from '@rotaline/domain';
 import { pick } from 'es-toolkit';
 
 import { getEditableDepartment, recordAuditEntry, runTransaction } from '../core/index.js';
@@ -53,7 +53,7 @@ export function deleteClosure(context, { closureId }) {
     const { store, caller } = transactionContext;
     const closure = await store.findDocument('departmentClosures', closureId);
     if (!closure) return;
-    for (const departmentId of closure.departmentIds) assertCanEditDepartment(caller, departmentId);
+    assertCanEditDepartments(caller, closure.departmentIds);
     store.deleteDocument('departmentClosures', closureId);
     await recordClosureChange(transactionContext, closure, {
       action: 'delete',

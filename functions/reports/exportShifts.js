@@ -1,5 +1,6 @@
 import { canReadShift, compareShiftsByStart } from '@rotaline/domain';
 
+import { listSiteDepartments } from '../core/index.js';
 import { listDepartmentShifts, listMemberShifts } from '../roster/index.js';
 import { loadExportRecords } from './exportRecords.js';
 import { createBaseName } from './fileNames.js';
@@ -20,9 +21,7 @@ async function loadScope(context, { scope, departmentId, siteId, fromDate, toDat
     return { subjectName: department.name, shifts };
   }
   const site = await store.getDocument('sites', siteId);
-  const departments = await store.listDocuments(
-    store.getCollection('departments').where('siteId', '==', siteId),
-  );
+  const departments = await listSiteDepartments(store, siteId);
   const departmentIds = departments.map((department) => department.id);
   const shifts = await listDepartmentShifts(context, { departmentIds, fromDate, toDate });
   return { subjectName: site.name, shifts };

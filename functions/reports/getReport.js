@@ -1,5 +1,5 @@
 import {
-  assertCanEditDepartment,
+  assertCanEditDepartments,
   buildMemberReport,
   buildReport,
   createReportCsv,
@@ -14,7 +14,7 @@ import { createBaseName } from './fileNames.js';
 import { createApprovedRequestQuery, loadReportData } from './loadReportData.js';
 
 async function loadReportSettings({ store, caller }, departmentIds) {
-  for (const departmentId of departmentIds) assertCanEditDepartment(caller, departmentId);
+  assertCanEditDepartments(caller, departmentIds);
   const [organisation, constraints, departments] = await Promise.all([
     store.getOrganisation(),
     store.getConstraints(),

@@ -3,13 +3,16 @@ import {
   DomainError,
   getShiftMessageParams,
   HOUR_MS,
-  isUnderstaffed,
 } from '@rotaline/domain';
 import { chunk, difference } from 'es-toolkit';
 
 import { createNotification, recordAuditEntry, runTransaction } from '../core/index.js';
-import { getEditableShift, writeShiftChanges } from '../roster/index.js';
-import { assertShiftNotEnded } from './requestGuards.js';
+import {
+  assertShiftNotEnded,
+  assertShiftUnderstaffed,
+  getEditableShift,
+  writeShiftChanges,
+} from '../roster/index.js';
 import { loadDepartmentSchedules } from './requestQueries.js';
 
 const MIN_ANNOUNCEMENT_INTERVAL_MS = HOUR_MS;
@@ -20,12 +23,7 @@ async function getAnnounceableShift(context, shiftId) {
   assertShiftNotEnded(shift, context.now);
   if (shift.status === 'draft')
     throw new DomainError('shiftNotPublished', `shiftId ${shiftId} has status draft`);
-  if (!isUnderstaffed(shift)) {
-    throw new DomainError(
-      'shiftFull',
-      `shiftId ${shiftId} has reached requiredCount ${shift.requiredCount}`,
-    );
-  }
+  assertShiftUnderstaffed(shift);
   return shift;
 }
 

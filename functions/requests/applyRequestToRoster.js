@@ -7,9 +7,13 @@ import {
 } from '@rotaline/domain';
 
 import { createNotification } from '../core/index.js';
-import { checkAssignments, recordAssignmentChanges, writeShiftChanges } from '../roster/index.js';
+import {
+  assertShiftNotEnded,
+  checkAssignments,
+  recordAssignmentChanges,
+  writeShiftChanges,
+} from '../roster/index.js';
 import { planApproval } from './planApproval.js';
-import { assertShiftNotEnded } from './requestGuards.js';
 
 // The parties to a request are notified of the decision instead, unless the change is at short
 // notice: that notification is also e-mailed.

@@ -6,8 +6,9 @@ import {
   hasErrors,
 } from '@rotaline/domain';
 
+import { getActiveDepartment } from '../core/index.js';
+import { assertShiftNotEnded, getPublishedShift } from '../roster/index.js';
 import { assessShiftsForCaller } from './checkOpenShifts.js';
-import { assertShiftNotEnded, getPublishedShift } from './requestGuards.js';
 import { loadLeaveShifts } from './requestQueries.js';
 
 async function buildLeaveFields(context, input) {
@@ -25,15 +26,10 @@ async function buildLeaveFields(context, input) {
 }
 
 async function buildOvertimeFields({ store }, { date, hours, departmentId }) {
-  const [{ timeZone }, department] = await Promise.all([
+  const [{ timeZone }] = await Promise.all([
     store.getOrganisation(),
-    store.getDocument('departments', departmentId),
+    getActiveDepartment(store, departmentId),
   ]);
-  if (department.archived) {
-    throw new DomainError('departmentArchived', `departmentId ${departmentId} is archived`, {
-      departmentName: department.name,
-    });
-  }
   const period = createRequestPeriod({ fromDate: date, toDate: date, isAllDay: true }, timeZone);
   return { ...period, hours, departmentIds: [departmentId] };
 }

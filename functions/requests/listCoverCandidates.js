@@ -6,7 +6,7 @@ import {
 } from '@rotaline/domain';
 import { chunk, intersection, pick, sum, uniqBy } from 'es-toolkit';
 
-import { MAX_DISJUNCTION_COUNT } from '../core/index.js';
+import { listSiteDepartments, MAX_DISJUNCTION_COUNT } from '../core/index.js';
 import { getEditableShift, listMemberShifts, MAX_FILTERED_MEMBER_COUNT } from '../roster/index.js';
 import {
   createRequestStatusQuery,
@@ -16,9 +16,7 @@ import {
 
 async function listSiteDepartmentIds({ store }, departmentId) {
   const { siteId } = await store.getDocument('departments', departmentId);
-  const departments = await store.listDocuments(
-    store.getCollection('departments').where('siteId', '==', siteId),
-  );
+  const departments = await listSiteDepartments(store, siteId);
   return departments.map(({ id }) => id);
 }
 

@@ -1,7 +1,7 @@
 import { buildCoverCandidates } from '@rotaline/domain';
 import { sortBy } from 'es-toolkit';
 
-import { getPublishedShift } from './requestGuards.js';
+import { getPublishedShift } from '../roster/index.js';
 import { excludeDrafts, loadDepartmentSchedules } from './requestQueries.js';
 
 /**

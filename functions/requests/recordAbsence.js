@@ -1,8 +1,8 @@
 import {
+  assertMemberNotRemoved,
   canEditDepartment,
   createRequest,
   createRequestPeriod,
-  DomainError,
   hasRequestAuthority,
 } from '@rotaline/domain';
 import { union } from 'es-toolkit';
@@ -30,11 +30,7 @@ async function buildAbsence(context, input) {
     store.getDocument('members', input.memberId),
     store.getOrganisation(),
   ]);
-  if (member.status === 'removed') {
-    throw new DomainError('memberRemoved', `memberId ${member.id} has status removed`, {
-      memberName: member.name,
-    });
-  }
+  assertMemberNotRemoved(member);
   const request = createRequest(member, {
     id: input.requestId,
     type: 'absence',

@@ -1,5 +1,4 @@
 import {
-  canReadShift,
   canReviewRequest,
   DomainError,
   findDecisionErrorCode,
@@ -8,18 +7,7 @@ import {
 } from '@rotaline/domain';
 
 import { toTimestamp } from '../core/index.js';
-import { assertShiftNotCancelled } from '../roster/index.js';
 import { createActiveRoleQuery, createRequestStatusQuery } from './requestQueries.js';
-
-/** Returns a published shift that the caller may read. A hidden shift is reported as a missing one. */
-export async function getPublishedShift({ store, caller }, shiftId) {
-  const shift = await store.findDocument('shifts', shiftId);
-  if (!shift || shift.status === 'draft' || !canReadShift(caller, shift)) {
-    throw new DomainError('notFound', `shiftId ${shiftId} matches no published shift`);
-  }
-  assertShiftNotCancelled(shift);
-  return shift;
-}
 
 /** Returns the request if the caller supervises any of its departments; otherwise throws. */
 export async function getReviewableRequest({ store, caller }, requestId) {
@@ -31,12 +19,6 @@ export async function getReviewableRequest({ store, caller }, requestId) {
     );
   }
   return request;
-}
-
-/** Throws `shiftEnded` when `shift` ended at or before `now`. */
-export function assertShiftNotEnded(shift, now) {
-  if (shift.end <= now)
-    throw new DomainError('shiftEnded', `shiftId ${shift.id} ended at ${shift.end}`);
 }
 
 /** Throws `requestNotPending` unless the request's status is `pending`. */

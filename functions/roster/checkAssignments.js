@@ -1,6 +1,6 @@
 import {
+  assertMemberNotRemoved,
   assertViolationsOverridden,
-  DomainError,
   findViolations,
   getShiftDateRange,
   groupShiftsByMember,
@@ -30,11 +30,7 @@ function listMemberIdsToCheck({ before, after }) {
 // A removed member stays on the shifts that have started, and is on no other.
 function assertMemberAssignable(member, { before, after }, now) {
   const isPastAssignment = before?.memberIds.includes(member.id) && after.start <= now;
-  if (member.status === 'removed' && !isPastAssignment) {
-    throw new DomainError('memberRemoved', `memberId ${member.id} has status removed`, {
-      memberName: member.name,
-    });
-  }
+  if (!isPastAssignment) assertMemberNotRemoved(member);
 }
 
 /**

@@ -1,15 +1,15 @@
 import { closeDepartments } from '../closures/futureShifts.js';
-import { recordAuditEntry, runTransaction } from '../core/index.js';
-import { assertSiteActive } from './sitesAndDepartments.js';
+import {
+  assertSiteActive,
+  listSiteDepartments,
+  recordAuditEntry,
+  runTransaction,
+} from '../core/index.js';
 
 const SHIFT_AUDIT_ENTRY = { eventName: 'archivedShiftsCancelled' };
 
 function getArchivingAuditFields(archived) {
   return { action: 'update', before: { archived: !archived }, after: { archived } };
-}
-
-function listSiteDepartments(store, siteId) {
-  return store.listDocuments(store.getCollection('departments').where('siteId', '==', siteId));
 }
 
 async function setDepartmentArchived(context, departmentId, archived) {

@@ -1,13 +1,11 @@
 import { areNamesEquivalent, assertWithinLimit, DomainError } from '@rotaline/domain';
 
-import { recordAuditEntry, runTransaction } from '../core/index.js';
-
-/** Throws `siteArchived` when `site` is archived. */
-export function assertSiteActive(site) {
-  if (site.archived) {
-    throw new DomainError('siteArchived', `siteId ${site.id} is archived`, { siteName: site.name });
-  }
-}
+import {
+  assertSiteActive,
+  listSiteDepartments,
+  recordAuditEntry,
+  runTransaction,
+} from '../core/index.js';
 
 function assertNameUnique(siblings, { id, name }) {
   const duplicate = siblings.find(
@@ -64,15 +62,15 @@ export function saveSite(context, { siteId, name }) {
 export function saveDepartment(context, { departmentId, siteId, name }) {
   return runTransaction(context, async (transactionContext) => {
     const { store } = transactionContext;
-    const collection = store.getCollection('departments');
     const [site, storedDepartment, siblings] = await Promise.all([
       store.getDocument('sites', siteId),
       store.findDocument('departments', departmentId),
-      store.listDocuments(collection.where('siteId', '==', siteId)),
+      listSiteDepartments(store, siteId),
     ]);
     if (!storedDepartment) {
       assertSiteActive(site);
-      assertWithinLimit('departmentCount', (await store.countDocuments(collection)) + 1);
+      const departmentCount = await store.countDocuments(store.getCollection('departments'));
+      assertWithinLimit('departmentCount', departmentCount + 1);
     } else if (storedDepartment.siteId !== siteId) {
       throw new DomainError('notFound', `siteId ${siteId} has no departmentId ${departmentId}`);
     }

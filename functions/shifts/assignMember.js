@@ -1,4 +1,4 @@
-import { addShiftMember, DomainError, removeShiftMember } from '@rotaline/domain';
+import { addShiftMember, assertNotOnShift, DomainError, removeShiftMember } from '@rotaline/domain';
 
 import { runTransaction } from '../core/index.js';
 import {
@@ -43,15 +43,10 @@ export function assignMember(callContext, { shiftId, memberId, fromShiftId, over
       context.store.getDocument('members', memberId),
     ]);
 
-    if (shift.memberIds.includes(memberId)) {
-      const isRetry = !sourceShift?.memberIds.includes(memberId);
-      if (isRetry) return { warnings: [], updatedAtByShiftId: {} };
-      throw new DomainError(
-        'alreadyAssigned',
-        `memberId ${memberId} is already on shiftId ${shiftId}`,
-        { memberName: member.name },
-      );
-    }
+    const isRetry =
+      shift.memberIds.includes(memberId) && !sourceShift?.memberIds.includes(memberId);
+    if (isRetry) return { warnings: [], updatedAtByShiftId: {} };
+    assertNotOnShift(shift, member);
 
     const addition = { before: shift, after: addShiftMember(shift, member) };
     const uncheckedChanges = sourceShift

@@ -1,5 +1,5 @@
 import {
-  assertCanEditDepartment,
+  assertCanEditDepartments,
   compareShiftsByStart,
   isUnderstaffed,
   summariseStaffing,
@@ -20,8 +20,7 @@ function isSelectedDraft(shift, { departmentIds, fromDate, toDate, templateRunId
 }
 
 async function listSelectedDrafts(context, selection) {
-  for (const departmentId of selection.departmentIds)
-    assertCanEditDepartment(context.caller, departmentId);
+  assertCanEditDepartments(context.caller, selection.departmentIds);
   const shifts = await listDepartmentShifts(context, selection);
   return shifts.filter((shift) => isSelectedDraft(shift, selection));
 }

@@ -1,7 +1,5 @@
-import { DomainError, isUnderstaffed } from '@rotaline/domain';
-
 import { runTransaction } from '../core/index.js';
-import { getEditableShift } from '../roster/index.js';
+import { assertShiftUnderstaffed, getEditableShift } from '../roster/index.js';
 import { commitShiftChange } from './commitShiftChange.js';
 
 /** Lists a shift under Open Shifts, or takes it off that list. */
@@ -9,12 +7,7 @@ export function setShiftOpen(callContext, { shiftId, isOpen }) {
   return runTransaction(callContext, async (context) => {
     const before = await getEditableShift(context, shiftId);
     if (before.isOpen === isOpen) return;
-    if (isOpen && !isUnderstaffed(before)) {
-      throw new DomainError(
-        'shiftFull',
-        `shiftId ${shiftId} has reached requiredCount ${before.requiredCount}`,
-      );
-    }
+    if (isOpen) assertShiftUnderstaffed(before);
     const change = { before, after: { ...before, isOpen, isEdited: true } };
     await commitShiftChange(context, change, {
       action: 'update',

@@ -1,4 +1,9 @@
-import { assertWithinLimit, DomainError, UNIQUE_FIELD_NAMES } from '@rotaline/domain';
+import {
+  assertMemberNotRemoved,
+  assertWithinLimit,
+  DomainError,
+  UNIQUE_FIELD_NAMES,
+} from '@rotaline/domain';
 import { difference } from 'es-toolkit';
 
 import { getEditableDepartment } from '../core/index.js';
@@ -6,7 +11,7 @@ import { getEditableDepartment } from '../core/index.js';
 /** Returns the member, or throws `notFound` or `memberRemoved`. */
 export async function getCurrentMember({ store }, memberId) {
   const member = await store.getDocument('members', memberId);
-  assertNotRemoved(member);
+  assertMemberNotRemoved(member);
   return member;
 }
 
@@ -25,7 +30,7 @@ export async function findCurrentMember({ store }, fieldName, value) {
  */
 export async function assertMemberChangeAllowed(context, change) {
   const { before, after } = change;
-  assertNotRemoved(before);
+  if (before) assertMemberNotRemoved(before);
   assertEmailEditable(change);
   await assertManagerRemains(context, [change]);
   for (const fieldName of UNIQUE_FIELD_NAMES) await assertFieldUnique(context, change, fieldName);
@@ -59,14 +64,6 @@ export async function assertManagerRemains({ store }, changes) {
     const { id, name } = demotions[0].before;
     throw new DomainError('lastManager', `memberId ${id} is the last active manager`, {
       memberName: name,
-    });
-  }
-}
-
-function assertNotRemoved(member) {
-  if (member?.status === 'removed') {
-    throw new DomainError('memberRemoved', `memberId ${member.id} has status removed`, {
-      memberName: member.name,
     });
   }
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describeProfileFields, parseStaffCsv, planStaffImport } from '@rotaline/domain';
 import { keyBy, sortBy } from 'es-toolkit';
 
-import { assertSiteActive } from '../settings/sitesAndDepartments.js';
+import { assertSiteActive } from '../core/index.js';
 
 const ADDITION_FIELD_NAMES = ['name', 'jobTitle', 'email', 'appRole', 'departmentIds'];
 
