@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
 import {
   findLabel,
   findText,
@@ -88,7 +89,9 @@ it.each([
 
 it('reads no document on the phone to report on another range', async () => {
   await plant.addShift({ startDate: '2027-02-15', members: [plant.worker] });
-  await renderReports();
+  // Registering the device for push messages reads documents at an unpredictable time.
+  const notifier = createFakeNotifier({ permissionStatus: 'denied' });
+  await renderApp({ member: plant.supervisor, route: 'Reports', services: { notifier } });
   await findText('No hours to report');
   const counter = countClientReads();
 
