@@ -13,7 +13,7 @@ import { getAuthData } from './memberTokens.js';
 
 function writeEntities(context, { organisation, sites, departments, members, constraints }) {
   const { store, orgId } = context;
-  store.setReference(store.getRootCollection('orgs').doc(orgId), organisation);
+  store.setReference(store.getOrganisationReference(), organisation);
   store.setDocument('constraints', {
     id: 'current',
     orgId,

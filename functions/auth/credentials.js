@@ -8,8 +8,7 @@ import {
   SIGN_IN_EXPIRY_MINUTES,
 } from '@rotaline/domain';
 
-import { runTransaction } from '../core/index.js';
-import { hashText } from './hashText.js';
+import { hashText, runTransaction } from '../core/index.js';
 
 // A credential is one `signInTokens` document: a link token and a code, of which only hashes are
 // stored. Its id is the hash of the token.

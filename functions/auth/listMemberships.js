@@ -24,7 +24,7 @@ async function describeMembership({ firestore, now }, orgId, email) {
   const store = createStore(firestore, orgId);
   const [member, [organisation]] = await Promise.all([
     findMemberByEmail({ store, orgId, now }, email),
-    store.readReferences([store.getRootCollection('orgs').doc(orgId)]),
+    store.readReferences([store.getOrganisationReference()]),
   ]);
   if (!member || !organisation) return null;
   return {

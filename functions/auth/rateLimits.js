@@ -1,8 +1,7 @@
 import { DomainError, MINUTE_MS } from '@rotaline/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { toTimestamp } from '../core/index.js';
-import { hashText } from './hashText.js';
+import { hashText, toTimestamp } from '../core/index.js';
 
 const WINDOW_MS = 15 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
 import { SIGN_IN_APP_URL } from '@rotaline/domain';
 
-import { hashText } from './hashText.js';
+import { hashText } from '../core/index.js';
 
 // The page is static. Its script passes `#token=…` or `?email=…` on to the app.
 const SCRIPT = `

@@ -1,6 +1,6 @@
 import { runInNewContext } from 'node:vm';
 
-import { hashText } from './hashText.js';
+import { hashText } from '../core/index.js';
 import { serveSignInPage } from './signInPage.js';
 
 function requestPage() {

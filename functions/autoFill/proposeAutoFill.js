@@ -7,8 +7,8 @@ import {
 } from '@rotaline/domain';
 import { countBy, pick, uniq } from 'es-toolkit';
 
-import { createRequestStatusQuery, listApprovedRequests } from '../requests/requestQueries.js';
-import { listDepartmentShifts, loadSchedules } from '../roster/index.js';
+import { createRequestStatusQuery, listApprovedRequests } from '../core/index.js';
+import { listDepartmentSchedules, listDepartmentShifts } from '../roster/index.js';
 
 const SHIFT_FIELD_NAMES = [
   'id',
@@ -25,22 +25,10 @@ const SHIFT_FIELD_NAMES = [
 ];
 const MEMBER_FIELD_NAMES = ['id', 'name', 'employeeNumber', 'contractHoursWeek'];
 
-async function loadMemberSchedules(context, { departmentIds, fromDate, toDate }, constraints) {
-  const { store } = context;
-  const members = await store.listDocumentsIn(
-    store.getCollection('members'),
-    'departmentIds',
-    'array-contains-any',
-    departmentIds,
-  );
-  const schedules = await loadSchedules(context, { members, fromDate, toDate, constraints });
-  return [...schedules.values()];
-}
-
 // A member whose cover request was approved must not be proposed for that shift again.
-async function loadExcludedMemberIds(context, scope) {
+async function loadExcludedMemberIds({ store }, scope) {
   const memberIdsByShiftId = new Map();
-  for (const { type, shiftId, memberId } of await listApprovedRequests(context, scope)) {
+  for (const { type, shiftId, memberId } of await listApprovedRequests(store, scope)) {
     if (type !== 'cover') continue;
     memberIdsByShiftId.set(shiftId, [...(memberIdsByShiftId.get(shiftId) ?? []), memberId]);
   }
@@ -84,7 +72,7 @@ export async function proposeAutoFill(context, { allowOvertime, ...selection }) 
     ...getShiftDateRange(shifts),
   };
   const [memberSchedules, excludedMemberIdsByShiftId, shiftSummaries] = await Promise.all([
-    loadMemberSchedules(context, scope, constraints),
+    listDepartmentSchedules(context, { ...scope, constraints }),
     loadExcludedMemberIds(context, scope),
     summariseShifts(context, shifts),
   ]);

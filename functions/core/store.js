@@ -21,6 +21,10 @@ export function createStore(firestore, orgId, transaction) {
     return getRootCollection(`orgs/${orgId}/${collectionName}`);
   }
 
+  function getOrganisationReference() {
+    return getRootCollection('orgs').doc(orgId);
+  }
+
   /** Returns the entities that exist among `references`. */
   async function readReferences(references) {
     if (references.length === 0) return [];
@@ -79,6 +83,7 @@ export function createStore(firestore, orgId, transaction) {
   return {
     getRootCollection,
     getCollection,
+    getOrganisationReference,
     readReferences,
     getDocuments,
     findDocument,
@@ -86,7 +91,7 @@ export function createStore(firestore, orgId, transaction) {
     listDocuments,
     listDocumentsIn,
     countDocuments,
-    getOrganisation: () => readRequiredReference(getRootCollection('orgs').doc(orgId)),
+    getOrganisation: () => readRequiredReference(getOrganisationReference()),
     getConstraints: () => getDocument('constraints', 'current'),
   };
 }

@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { toTimestamp } from '../core/index.js';
 
 /**
  * Returns the server half of the PushGateway. It writes each message to `pushMessages`, where the
@@ -17,7 +17,7 @@ export function createPushGateway({ firestore }) {
         token,
         message,
         // The TTL policy on this field removes a message that its device never collects.
-        expiresAt: Timestamp.fromMillis(message.expiresAt),
+        expiresAt: toTimestamp(message.expiresAt),
       });
     },
   };

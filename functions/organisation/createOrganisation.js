@@ -2,17 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { createMember, DEFAULT_CONSTRAINTS } from '@rotaline/domain';
 
-import { hashText } from '../auth/hashText.js';
 import { enterOrganisation } from '../auth/refreshClaims.js';
 import { getVerifiedUser } from '../auth/users.js';
-import { recordAuditEntry, runTransaction, saveMembership } from '../core/index.js';
+import { hashText, recordAuditEntry, runTransaction, saveMembership } from '../core/index.js';
 
 const ORG_ID_LENGTH = 32;
 
 async function writeOrganisation(context, user, input) {
   const { store, orgId, now } = context;
   const { managerName, organisationName, firstSiteName, timeZone } = input;
-  const reference = store.getRootCollection('orgs').doc(orgId);
+  const reference = store.getOrganisationReference();
   const [existingOrganisation] = await store.readReferences([reference]);
   if (existingOrganisation) return;
 

@@ -2,7 +2,7 @@ import { addDays, getInstant, getWeekStartDate } from '@rotaline/domain';
 import { difference, uniqBy } from 'es-toolkit';
 import pMap from 'p-map';
 
-import { toTimestamp } from '../core/index.js';
+import { createRequestStatusQuery, listDepartmentMembers, toTimestamp } from '../core/index.js';
 import { createShiftRangeQuery } from '../roster/index.js';
 
 // From this share of the organisation's departments, one query over all shifts is cheaper than
@@ -40,9 +40,7 @@ function mergeEntities(entityLists) {
 /** Returns the query for the approved requests that can touch a shift starting in the range. */
 export function createApprovedRequestQuery(store, { fromDate, toDate, timeZone }) {
   const getMidnight = (date) => toTimestamp(getInstant({ date, time: '00:00', timeZone }));
-  return store
-    .getCollection('requests')
-    .where('status', '==', 'approved')
+  return createRequestStatusQuery(store, 'approved')
     .where('to', '>', getMidnight(fromDate))
     .where('from', '<', getMidnight(addDays(toDate, 2)))
     .orderBy('to')
@@ -68,12 +66,7 @@ async function loadSelectedDepartments(store, { shiftQuery, requestQuery, depart
     pMap(departmentIds, (departmentId) => loadDepartmentShifts(store, shiftQuery, departmentId), {
       concurrency: DEPARTMENT_CONCURRENCY,
     }),
-    store.listDocumentsIn(
-      store.getCollection('members'),
-      'departmentIds',
-      'array-contains-any',
-      departmentIds,
-    ),
+    listDepartmentMembers(store, departmentIds),
     store.listDocumentsIn(requestQuery, 'departmentIds', 'array-contains-any', departmentIds),
   ]);
   const shifts = mergeEntities(shiftLists);

@@ -1,6 +1,7 @@
 import {
   buildCoverCandidates,
   DomainError,
+  getShiftDateRange,
   getShiftMessageParams,
   HOUR_MS,
 } from '@rotaline/domain';
@@ -11,9 +12,9 @@ import {
   assertShiftNotEnded,
   assertShiftUnderstaffed,
   getEditableShift,
+  listDepartmentSchedules,
   writeShiftChanges,
 } from '../roster/index.js';
-import { loadDepartmentSchedules } from './requestQueries.js';
 
 const MIN_ANNOUNCEMENT_INTERVAL_MS = HOUR_MS;
 const NOTIFICATIONS_PER_TRANSACTION = 1_000;
@@ -32,8 +33,8 @@ async function listEligibleMemberIds(context, shiftId) {
     getAnnounceableShift(context, shiftId),
     context.store.getConstraints(),
   ]);
-  const schedules = await loadDepartmentSchedules(context, {
-    shift,
+  const schedules = await listDepartmentSchedules(context, {
+    ...getShiftDateRange([shift]),
     departmentIds: [shift.departmentId],
     constraints,
   });

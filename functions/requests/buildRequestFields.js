@@ -9,7 +9,7 @@ import {
 import { getActiveDepartment } from '../core/index.js';
 import { assertShiftNotEnded, getPublishedShift } from '../roster/index.js';
 import { assessShiftsForCaller } from './checkOpenShifts.js';
-import { loadLeaveShifts } from './requestQueries.js';
+import { loadLeaveShifts } from './loadLeaveShifts.js';
 
 async function buildLeaveFields(context, input) {
   const { timeZone } = await context.store.getOrganisation();

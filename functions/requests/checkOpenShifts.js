@@ -1,7 +1,6 @@
 import { assessShift, canReadShift, getShiftDateRange } from '@rotaline/domain';
 
-import { loadSchedules } from '../roster/index.js';
-import { excludeDrafts, isPublished } from './requestQueries.js';
+import { excludeDrafts, loadSchedules } from '../roster/index.js';
 
 /** Returns `assessShift` of each of `shifts` against the caller's published shifts, with its `shiftId`. */
 export async function assessShiftsForCaller(context, shifts) {
@@ -21,7 +20,7 @@ export async function assessShiftsForCaller(context, shifts) {
 export async function checkOpenShifts(context, { shiftIds }) {
   const shifts = await context.store.getDocuments('shifts', shiftIds);
   const visibleShifts = shifts.filter(
-    (shift) => isPublished(shift) && canReadShift(context.caller, shift),
+    (shift) => shift.status === 'published' && canReadShift(context.caller, shift),
   );
   return { assessments: await assessShiftsForCaller(context, visibleShifts) };
 }

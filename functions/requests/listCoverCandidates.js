@@ -2,17 +2,23 @@ import {
   addDays,
   getRecentOvertimeRange,
   getScheduleRange,
+  getShiftDateRange,
   rankCoverCandidates,
 } from '@rotaline/domain';
 import { chunk, intersection, pick, sum, uniqBy } from 'es-toolkit';
 
-import { listSiteDepartments, MAX_DISJUNCTION_COUNT } from '../core/index.js';
-import { getEditableShift, listMemberShifts, MAX_FILTERED_MEMBER_COUNT } from '../roster/index.js';
 import {
   createRequestStatusQuery,
   listApprovedRequests,
-  loadDepartmentSchedules,
-} from './requestQueries.js';
+  listSiteDepartments,
+  MAX_DISJUNCTION_COUNT,
+} from '../core/index.js';
+import {
+  getEditableShift,
+  listDepartmentSchedules,
+  listMemberShifts,
+  MAX_FILTERED_MEMBER_COUNT,
+} from '../roster/index.js';
 
 async function listSiteDepartmentIds({ store }, departmentId) {
   const { siteId } = await store.getDocument('departments', departmentId);
@@ -88,8 +94,8 @@ export async function listCoverCandidates(context, { shiftId, isWholeSite }) {
   ]);
   const { departmentIds, isPartial } = await selectDepartments(context, shift, isWholeSite);
   const [schedules, requests, displacingLeave] = await Promise.all([
-    loadDepartmentSchedules(context, { shift, departmentIds, constraints }),
-    listApprovedRequests(context, { departmentIds, ...getRecentOvertimeRange(shift) }),
+    listDepartmentSchedules(context, { ...getShiftDateRange([shift]), departmentIds, constraints }),
+    listApprovedRequests(store, { departmentIds, ...getRecentOvertimeRange(shift) }),
     listDisplacingLeave(context, shift),
   ]);
   const shifts = await listRecentShifts(context, { shift, schedules, constraints });

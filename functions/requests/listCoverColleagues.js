@@ -1,8 +1,7 @@
-import { buildCoverCandidates } from '@rotaline/domain';
+import { buildCoverCandidates, getShiftDateRange } from '@rotaline/domain';
 import { sortBy } from 'es-toolkit';
 
-import { getPublishedShift } from '../roster/index.js';
-import { excludeDrafts, loadDepartmentSchedules } from './requestQueries.js';
+import { excludeDrafts, getPublishedShift, listDepartmentSchedules } from '../roster/index.js';
 
 /**
  * Lists the colleagues whom the caller can name as cover: the signed-in members of the shift's
@@ -14,8 +13,8 @@ export async function listCoverColleagues(context, { shiftId }) {
     getPublishedShift(context, shiftId),
     context.store.getConstraints(),
   ]);
-  const schedules = await loadDepartmentSchedules(context, {
-    shift,
+  const schedules = await listDepartmentSchedules(context, {
+    ...getShiftDateRange([shift]),
     departmentIds: [shift.departmentId],
     constraints,
   });

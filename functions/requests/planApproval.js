@@ -1,7 +1,7 @@
 import { buildAssignmentChange, buildVacancyChange, isLeaveRequest } from '@rotaline/domain';
 import { compact } from 'es-toolkit';
 
-import { loadLeaveShifts } from './requestQueries.js';
+import { loadLeaveShifts } from './loadLeaveShifts.js';
 
 function getRequester({ memberId, memberName }) {
   return { id: memberId, name: memberName };

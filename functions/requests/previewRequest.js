@@ -7,6 +7,7 @@ import {
 } from '@rotaline/domain';
 import { difference, pick, uniqBy } from 'es-toolkit';
 
+import { listApprovedRequests } from '../core/index.js';
 import { findChangeViolations, listMemberShifts } from '../roster/index.js';
 import { planApproval } from './planApproval.js';
 import {
@@ -14,14 +15,13 @@ import {
   getReviewableRequest,
   loadDecisionErrorCode,
 } from './requestGuards.js';
-import { listApprovedRequests } from './requestQueries.js';
 
 async function listConcurrentLeave(context, request) {
   if (!isLeaveRequest(request)) return [];
   const departmentIds = request.departmentIds.filter((departmentId) =>
     canEditDepartment(context.caller, departmentId),
   );
-  const requests = await listApprovedRequests(context, { ...request, departmentIds });
+  const requests = await listApprovedRequests(context.store, { ...request, departmentIds });
   return requests
     .filter((other) => isLeaveRequest(other) && other.memberId !== request.memberId)
     .map((other) => pick(other, ['id', 'memberId', 'memberName', 'type', 'fromDate', 'toDate']));

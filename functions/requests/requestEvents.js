@@ -1,8 +1,7 @@
 import { getRequestMessageParams, hasRequestAuthority } from '@rotaline/domain';
 import { compact, intersection, pick } from 'es-toolkit';
 
-import { createNotification, recordAuditEntry } from '../core/index.js';
-import { createActiveRoleQuery } from './requestQueries.js';
+import { createActiveRoleQuery, createNotification, recordAuditEntry } from '../core/index.js';
 
 /**
  * Records a change to `request`, once per department. Neither its reason nor its note is copied.

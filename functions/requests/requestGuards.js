@@ -6,8 +6,7 @@ import {
   getRequestMessageParams,
 } from '@rotaline/domain';
 
-import { toTimestamp } from '../core/index.js';
-import { createActiveRoleQuery, createRequestStatusQuery } from './requestQueries.js';
+import { createActiveRoleQuery, createRequestStatusQuery, toTimestamp } from '../core/index.js';
 
 /** Returns the request if the caller supervises any of its departments; otherwise throws. */
 export async function getReviewableRequest({ store, caller }, requestId) {

@@ -1,7 +1,7 @@
 import { getShiftMessageParams } from '@rotaline/domain';
 import { difference, uniqBy } from 'es-toolkit';
 
-import { createNotification, recordAuditEntry } from '../core/index.js';
+import { createNotification, createRequestStatusQuery, recordAuditEntry } from '../core/index.js';
 
 function hasShiftMoved({ before, after }) {
   return ['start', 'end', 'departmentId'].some((name) => before[name] !== after[name]);
@@ -23,8 +23,8 @@ function findCloseCause(request, change) {
     if (shift.memberIds.includes(request.memberId)) return 'shiftChanged';
     return shift.isOpen ? null : 'shiftFilled';
   }
-  const holderId = shift.id === request.shiftId ? request.memberId : request.coverMemberId;
-  return shift.memberIds.includes(holderId) ? null : 'shiftChanged';
+  const assignedMemberId = shift.id === request.shiftId ? request.memberId : request.coverMemberId;
+  return shift.memberIds.includes(assignedMemberId) ? null : 'shiftChanged';
 }
 
 function closeRequest(context, request, shift, closeCause) {
@@ -65,7 +65,7 @@ export async function closeObsoleteRequests(context, changes, ignoredRequestIds)
   const changesByShiftId = new Map(
     changes.filter(canAffectRequests).map((change) => [change.after.id, change]),
   );
-  const pendingQuery = store.getCollection('requests').where('status', '==', 'pending');
+  const pendingQuery = createRequestStatusQuery(store, 'pending');
   const results = await Promise.all(
     ['shiftId', 'swapShiftId'].map((fieldName) =>
       store.listDocumentsIn(pendingQuery, fieldName, 'in', [...changesByShiftId.keys()]),

@@ -1,7 +1,13 @@
-import { DAY_MS, getEpochDay, getScheduleRange, groupShiftsByMember } from '@rotaline/domain';
+import {
+  DAY_MS,
+  getEpochDay,
+  getScheduleRange,
+  groupShiftsByMember,
+  isLeaveRequest,
+} from '@rotaline/domain';
 import { groupBy, pick } from 'es-toolkit';
 
-import { toTimestamp } from '../core/index.js';
+import { createRequestStatusQuery, listDepartmentMembers, toTimestamp } from '../core/index.js';
 import { listMemberShifts, shouldFilterByMember } from './shiftQueries.js';
 
 const LEAVE_PERIOD_FIELD_NAMES = ['id', 'memberId', 'from', 'to', 'isAllDay'];
@@ -15,14 +21,13 @@ async function listMemberDocuments(store, query, memberIds) {
 async function listLeavePeriods(store, memberIds, fromDate) {
   // UTC midnight of the previous day precedes the start of fromDate in every time zone.
   const earliestInstant = (getEpochDay(fromDate) - 1) * DAY_MS;
-  const query = store
-    .getCollection('requests')
-    .where('status', '==', 'approved')
-    .where('to', '>', toTimestamp(earliestInstant));
+  const query = createRequestStatusQuery(store, 'approved').where(
+    'to',
+    '>',
+    toTimestamp(earliestInstant),
+  );
   const requests = await listMemberDocuments(store, query, memberIds);
-  return requests
-    .filter(({ type }) => type === 'holiday' || type === 'absence')
-    .map((request) => pick(request, LEAVE_PERIOD_FIELD_NAMES));
+  return requests.filter(isLeaveRequest).map((request) => pick(request, LEAVE_PERIOD_FIELD_NAMES));
 }
 
 /**
@@ -65,4 +70,24 @@ export async function loadSchedules(
       },
     ]),
   );
+}
+
+/**
+ * Returns the schedules of the departments' members, removed ones excepted.
+ * @param {import('../core/runCallable.js').Context} context
+ * @param {{ departmentIds: string[], fromDate: string, toDate: string, constraints: object }} selection
+ */
+export async function listDepartmentSchedules(context, { departmentIds, ...selection }) {
+  const members = await listDepartmentMembers(context.store, departmentIds);
+  const schedules = await loadSchedules(context, {
+    ...selection,
+    members: members.filter((member) => member.status !== 'removed'),
+  });
+  return [...schedules.values()];
+}
+
+/** Returns `schedule` as a worker may know it. A result that counted drafts would reveal them. */
+export function excludeDrafts(schedule) {
+  const assignedShifts = schedule.assignedShifts.filter(({ status }) => status === 'published');
+  return { ...schedule, assignedShifts };
 }

@@ -39,7 +39,7 @@ export function updateOrganisation(context, settings) {
       await convertRequestInstants(store, timeZone, settings.timeZone);
     }
 
-    store.updateReference(store.getRootCollection('orgs').doc(orgId), {
+    store.updateReference(store.getOrganisationReference(), {
       name: settings.organisationName,
       timeZone: settings.timeZone,
     });

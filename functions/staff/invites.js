@@ -32,9 +32,9 @@ async function deliverInvite(context, member) {
 }
 
 async function saveInvitee(context, { memberId, name, ...fields }) {
-  const holder = await findCurrentMember(context, 'email', fields.email);
+  const existingMember = await findCurrentMember(context, 'email', fields.email);
   // A retry after a failed mail finds the member by id, also when it corrects the address.
-  const before = holder ?? (await context.store.findDocument('members', memberId));
+  const before = existingMember ?? (await context.store.findDocument('members', memberId));
   assertNotActive(before);
   const member = before ?? createMember({ id: memberId, orgId: context.orgId });
   const memberName =

@@ -6,7 +6,7 @@ import {
 } from '@rotaline/domain';
 import { difference } from 'es-toolkit';
 
-import { getEditableDepartment } from '../core/index.js';
+import { createActiveRoleQuery, getEditableDepartment } from '../core/index.js';
 
 /** Returns the member, or throws `notFound` or `memberRemoved`. */
 export async function getCurrentMember({ store }, memberId) {
@@ -54,12 +54,7 @@ export async function assertManagerRemains({ store }, changes) {
     ({ before, after }) => isActiveManager(before) && !isActiveManager(after),
   );
   if (demotions.length === 0) return;
-  const managers = await store.listDocuments(
-    store
-      .getCollection('members')
-      .where('appRole', '==', 'manager')
-      .where('status', '==', 'active'),
-  );
+  const managers = await store.listDocuments(createActiveRoleQuery(store, 'manager'));
   if (managers.length <= demotions.length) {
     const { id, name } = demotions[0].before;
     throw new DomainError('lastManager', `memberId ${id} is the last active manager`, {
@@ -75,12 +70,16 @@ function isActiveManager(member) {
 async function assertFieldUnique(context, { before, after }, fieldName) {
   const value = after[fieldName];
   if (value === null || value === before?.[fieldName]) return;
-  const holder = await findCurrentMember(context, fieldName, value);
-  if (holder) {
-    throw new DomainError(`${fieldName}Taken`, `${fieldName} belongs to memberId ${holder.id}`, {
-      fieldName,
-      memberName: holder.name,
-    });
+  const existingMember = await findCurrentMember(context, fieldName, value);
+  if (existingMember) {
+    throw new DomainError(
+      `${fieldName}Taken`,
+      `${fieldName} belongs to memberId ${existingMember.id}`,
+      {
+        fieldName,
+        memberName: existingMember.name,
+      },
+    );
   }
 }
 

@@ -1,7 +1,7 @@
 import { createSkillNormaliser, getSkillKey, recountSkills } from '@rotaline/domain';
 import { isEqual, keyBy, uniq } from 'es-toolkit';
 
-import { hashText } from '../auth/hashText.js';
+import { hashText } from '../core/index.js';
 
 // A tag may hold characters that a document id may not, such as the slash in "MIG/TIG".
 function getSkillId(skillTag) {

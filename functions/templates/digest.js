@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
+import { hashText } from '../core/index.js';
 
 /** Returns 24 hexadecimal characters that depend only on `values`. */
 export function createDigest(values) {
-  return createHash('sha256').update(JSON.stringify(values)).digest('hex').slice(0, 24);
+  return hashText(JSON.stringify(values)).slice(0, 24);
 }

@@ -22,7 +22,7 @@ function addOrganisation(demo, name, memberFields) {
   const orgId = randomUUID();
   const member = createMember({ id: 'jo-barnes', orgId, name: 'Jo Barnes', ...memberFields });
   return runTransaction({ ...demo.context, orgId }, (context) => {
-    context.store.setReference(context.store.getRootCollection('orgs').doc(orgId), { name });
+    context.store.setReference(context.store.getOrganisationReference(), { name });
     context.store.setDocument('members', member);
     saveMembership(context, member);
   });

@@ -1,0 +1,14 @@
+import { classifyLeaveShifts, getLeaveShiftRange } from '@rotaline/domain';
+
+import { listMemberShifts } from '../roster/index.js';
+
+/** Returns `classifyLeaveShifts` of the requester's stored shifts, and the request's `shiftCount`. */
+export async function loadLeaveShifts(context, request) {
+  const shifts = await listMemberShifts(context, {
+    memberIds: [request.memberId],
+    ...getLeaveShiftRange(request),
+  });
+  const leaveShifts = classifyLeaveShifts(request, shifts, context.now);
+  const publishedShifts = leaveShifts.affectedShifts.filter(({ status }) => status === 'published');
+  return { ...leaveShifts, shiftCount: publishedShifts.length };
+}
