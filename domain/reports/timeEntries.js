@@ -1,5 +1,6 @@
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 
+import { doesLeaveCoverShift, getAddedOvertimeMinutes } from '../rules/index.js';
 import { compareShiftsByStart, groupShiftsByMember } from '../shifts/index.js';
 import {
   MINUTE_MS,
@@ -45,8 +46,7 @@ function createAssignedEntry(shift, timedLeave) {
   for (const leave of timedLeave) {
     const from = Math.max(leave.from, countedUntil);
     const to = Math.min(leave.to, shift.end);
-    const coversShift = leave.from <= shift.start && leave.to >= shift.end;
-    if (from >= to || coversShift) continue;
+    if (from >= to || doesLeaveCoverShift(leave, shift)) continue;
     const missedMinutes = Math.min((to - from) / MINUTE_MS, entry.rosteredMinutes);
     entry.rosteredMinutes -= missedMinutes;
     entry[LEAVE_FIELD_NAMES[leave.type]] += missedMinutes;
@@ -56,16 +56,19 @@ function createAssignedEntry(shift, timedLeave) {
 }
 
 // With a threshold of 40 h and five 9 h shifts, the fifth shift carries all 5 h of overtime.
-function allocateOvertime(assignedEntries, thresholdMinutes, epochWeeksByDate) {
+function allocateOvertime(assignedEntries, constraints, epochWeeksByDate) {
   let currentWeek = null;
   let weekMinutes = 0;
   for (const entry of assignedEntries) {
     const epochWeek = epochWeeksByDate.get(entry.date);
     if (epochWeek !== currentWeek) weekMinutes = 0;
     currentWeek = epochWeek;
+    entry.rosteredOvertimeMinutes = getAddedOvertimeMinutes(
+      weekMinutes,
+      entry.rosteredMinutes,
+      constraints,
+    );
     weekMinutes += entry.rosteredMinutes;
-    const excessMinutes = Math.max(0, weekMinutes - thresholdMinutes);
-    entry.rosteredOvertimeMinutes = Math.min(entry.rosteredMinutes, excessMinutes);
   }
 }
 
@@ -117,7 +120,7 @@ export function indexTimeEntries({ shifts, members, requests, constraints, timeZ
     const assignedEntries = shiftsByMemberId
       .get(memberId)
       .map((shift) => createAssignedEntry(shift, timedLeave));
-    allocateOvertime(assignedEntries, constraints.overtimeAfterHoursWeek * 60, epochWeeksByDate);
+    allocateOvertime(assignedEntries, constraints, epochWeeksByDate);
     const displacedEntries = allLeave.flatMap((leave) => createDisplacedEntries(leave, shiftsById));
     return [
       ...assignedEntries,

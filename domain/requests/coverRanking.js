@@ -1,7 +1,7 @@
 import { compact, pick, sortBy } from 'es-toolkit';
 
 import { indexTimeEntries, sumTimeEntries } from '../reports/timeEntries.js';
-import { findViolations } from '../rules/index.js';
+import { findViolations, selectErrors } from '../rules/index.js';
 import { getNamesakeLabels } from '../staff/index.js';
 import { addDays, getWeekStartDate } from '../time/index.js';
 import { getWorkload } from './workload.js';
@@ -60,7 +60,7 @@ export function buildCoverCandidates(shift, schedules) {
     .map((schedule) => {
       const { member } = schedule;
       const { violations, ...workload } = assessShift(shift, schedule);
-      const errors = violations.filter(({ severity }) => severity === 'error');
+      const errors = selectErrors(violations);
       const isOwnDepartment = member.departmentIds.includes(shift.departmentId);
       return {
         ...pick(member, ['id', 'name', 'phone', 'departmentIds']),

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import { DomainError } from '../errors.js';
-import { doesLeaveAffectShift } from '../rules/index.js';
+import { doesLeaveAffectShift, doesLeaveCoverShift } from '../rules/index.js';
 import { compareShiftsByStart } from '../shifts/index.js';
 import { addDays, getInstant } from '../time/index.js';
 
@@ -35,8 +35,7 @@ export function getLeaveShiftRange({ fromDate, toDate }) {
 }
 
 function isPartlyWorked(leave, shift, now) {
-  const coversShift = leave.isAllDay || (leave.from <= shift.start && leave.to >= shift.end);
-  return shift.start <= now && !coversShift;
+  return shift.start <= now && !leave.isAllDay && !doesLeaveCoverShift(leave, shift);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { getWeeklyHours } from '../rules/index.js';
+import { getAddedOvertimeMinutes, getWeeklyMinutes } from '../rules/index.js';
 
 /**
  * Compares one member's week before and after a change.
@@ -7,8 +7,12 @@ import { getWeeklyHours } from '../rules/index.js';
  * @returns {{ weeklyHours: number, overtimeHours: number, addedOvertimeHours: number }} After the change.
  */
 export function getWorkload({ shiftsBefore, shiftsAfter, date, constraints }) {
-  const weeklyHours = getWeeklyHours(shiftsAfter, date);
-  const overtimeHours = Math.max(0, weeklyHours - constraints.overtimeAfterHoursWeek);
-  const addedHours = Math.max(0, weeklyHours - getWeeklyHours(shiftsBefore, date));
-  return { weeklyHours, overtimeHours, addedOvertimeHours: Math.min(addedHours, overtimeHours) };
+  const minutesBefore = getWeeklyMinutes(shiftsBefore, date);
+  const minutesAfter = getWeeklyMinutes(shiftsAfter, date);
+  const addedMinutes = minutesAfter - minutesBefore;
+  return {
+    weeklyHours: minutesAfter / 60,
+    overtimeHours: getAddedOvertimeMinutes(0, minutesAfter, constraints) / 60,
+    addedOvertimeHours: getAddedOvertimeMinutes(minutesBefore, addedMinutes, constraints) / 60,
+  };
 }

@@ -25,3 +25,8 @@ export function doesLeaveAffectShift({ from, to, isAllDay }, shift) {
   if (isAllDay) return from <= shift.start && shift.start < to;
   return doIntervalsOverlap({ start: from, end: to }, shift);
 }
+
+/** Returns true when [from, to) contains the whole of `shift`. */
+export function doesLeaveCoverShift({ from, to }, shift) {
+  return from <= shift.start && to >= shift.end;
+}

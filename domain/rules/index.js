@@ -1,9 +1,16 @@
 export { DEFAULT_CONSTRAINTS, getScheduleRange } from './constraints.js';
-export { doesLeaveAffectShift, hasRequiredSkills } from './eligibility.js';
+export { doesLeaveAffectShift, doesLeaveCoverShift, hasRequiredSkills } from './eligibility.js';
+export { getAddedOvertimeMinutes } from './overtime.js';
 export {
   addShiftToSchedule,
   createSchedule,
   getWeeklyHours,
-  removeShiftFromSchedule,
+  getWeeklyMinutes,
 } from './schedule.js';
-export { findScheduleViolations, findViolations, hasErrors } from './violations.js';
+export {
+  findScheduleViolations,
+  findViolations,
+  hasErrors,
+  selectErrors,
+  SHIFT_SUMMARY_FIELD_NAMES,
+} from './violations.js';

@@ -88,12 +88,6 @@ export function addShiftToSchedule(schedule, shift) {
   if (isCountedShift(shift)) insertEntry(schedule, createScheduleEntry(shift));
 }
 
-/** Removes the shift with `shiftId`, if `schedule` holds it. */
-export function removeShiftFromSchedule(schedule, shiftId) {
-  const entry = schedule.entries.find(({ shift }) => shift.id === shiftId);
-  if (entry) removeEntry(schedule, entry);
-}
-
 /**
  * Indexes one member's shifts, approved leave and availability for repeated checks.
  * @param {object} parameters As for `findViolations`, without `shift`.
@@ -118,11 +112,16 @@ export function createSchedule({
   return schedule;
 }
 
-/** Returns the paid hours of the `shifts`, cancelled ones excepted, in the week of `date`. */
-export function getWeeklyHours(shifts, date) {
+/** Returns the paid minutes of the `shifts`, cancelled ones excepted, in the week of `date`. */
+export function getWeeklyMinutes(shifts, date) {
   const { fromDate, toDate } = getWeekRange(date);
   const weekShifts = shifts.filter(
     (shift) => isCountedShift(shift) && fromDate <= shift.startDate && shift.startDate <= toDate,
   );
-  return sumBy(weekShifts, getPaidMinutes) / 60;
+  return sumBy(weekShifts, getPaidMinutes);
+}
+
+/** Returns `getWeeklyMinutes` in hours. */
+export function getWeeklyHours(shifts, date) {
+  return getWeeklyMinutes(shifts, date) / 60;
 }

@@ -19,7 +19,8 @@ import { createSchedule, createScheduleEntry } from './schedule.js';
  * @property {{ from: number, to: number, isAllDay: boolean }} [leavePeriod] For `approvedLeave`.
  */
 
-const CONFLICTING_SHIFT_FIELDS = [
+/** The fields by which a response names a shift. */
+export const SHIFT_SUMMARY_FIELD_NAMES = [
   'id',
   'name',
   'departmentId',
@@ -35,7 +36,7 @@ function serialiseViolation({ ruleName, severity, actualValue, limitValue, detai
   const { conflictingEntry, firstDay, lastDay, ...otherDetails } = details;
   const violation = { ruleName, severity, actualValue, limitValue, ...otherDetails };
   if (conflictingEntry) {
-    violation.conflictingShift = pick(conflictingEntry.shift, CONFLICTING_SHIFT_FIELDS);
+    violation.conflictingShift = pick(conflictingEntry.shift, SHIFT_SUMMARY_FIELD_NAMES);
   }
   if (firstDay !== undefined) {
     violation.fromDate = formatEpochDay(firstDay);
@@ -74,7 +75,12 @@ export function findViolations({ shift, assignedShifts = [], ...parameters }) {
   return findScheduleViolations(schedule, shift);
 }
 
+/** Returns those of `violations` that block the assignment unless they are overridden. */
+export function selectErrors(violations) {
+  return violations.filter(({ severity }) => severity === 'error');
+}
+
 /** Returns true when any of `violations` blocks the assignment. */
 export function hasErrors(violations) {
-  return violations.some(({ severity }) => severity === 'error');
+  return selectErrors(violations).length > 0;
 }

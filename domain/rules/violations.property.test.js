@@ -4,14 +4,13 @@ import fc from 'fast-check';
 import { createTestMember, createTestShift } from '../../test/support/factories.js';
 import { HOUR_MS, addDays } from '../time/index.js';
 import {
-  addShiftToSchedule,
   createSchedule,
   findScheduleViolations,
   findViolations,
   getScheduleRange,
   getWeeklyHours,
-  removeShiftFromSchedule,
 } from './index.js';
+import { createScheduleEntry, insertEntry, removeEntry } from './schedule.js';
 
 const OPTIONS = { seed: 1, numRuns: 300 };
 const formatHour = (hour) => `${String(hour % 24).padStart(2, '0')}:00`;
@@ -111,8 +110,9 @@ describe('a schedule', () => {
   it('gives the same result after shifts are added and removed again', () => {
     const property = fc.property(inputArbitrary, fc.array(shiftArbitrary), (input, extraShifts) => {
       const schedule = createSchedule(input);
-      for (const shift of extraShifts) addShiftToSchedule(schedule, shift);
-      for (const shift of extraShifts) removeShiftFromSchedule(schedule, shift.id);
+      const entries = extraShifts.map(createScheduleEntry);
+      for (const entry of entries) insertEntry(schedule, entry);
+      for (const entry of entries) removeEntry(schedule, entry);
 
       expect(findScheduleViolations(schedule, input.shift)).toEqual(findViolations(input));
     });

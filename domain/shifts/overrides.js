@@ -1,4 +1,5 @@
 import { DomainError } from '../errors.js';
+import { selectErrors } from '../rules/index.js';
 
 /** Identifies a violation with its amount, so that an override of 50 h does not cover 58 h. */
 export function getViolationKey({ shiftId, memberId, ruleName, conflictingShift, actualValue }) {
@@ -12,9 +13,8 @@ export function getViolationKey({ shiftId, memberId, ruleName, conflictingShift,
  */
 export function assertViolationsOverridden(violations, override) {
   const overriddenKeys = new Set(override?.violationKeys);
-  const blockingViolation = violations.find(
-    (violation) =>
-      violation.severity === 'error' && !overriddenKeys.has(getViolationKey(violation)),
+  const blockingViolation = selectErrors(violations).find(
+    (violation) => !overriddenKeys.has(getViolationKey(violation)),
   );
   if (blockingViolation) {
     const { memberId, shiftId, ruleName } = blockingViolation;

@@ -4,6 +4,7 @@ import {
   autoFillShifts,
   canAutoFillShift,
   getShiftDateRange,
+  SHIFT_SUMMARY_FIELD_NAMES,
 } from '@rotaline/domain';
 import { countBy, pick, uniq } from 'es-toolkit';
 
@@ -11,14 +12,7 @@ import { createRequestStatusQuery, listApprovedRequests } from '../core/index.js
 import { listDepartmentSchedules, listDepartmentShifts } from '../roster/index.js';
 
 const SHIFT_FIELD_NAMES = [
-  'id',
-  'name',
-  'departmentId',
-  'startDate',
-  'startTime',
-  'endTime',
-  'start',
-  'end',
+  ...SHIFT_SUMMARY_FIELD_NAMES,
   'breakMinutes',
   'requiredCount',
   'requiredSkills',

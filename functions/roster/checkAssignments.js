@@ -4,21 +4,14 @@ import {
   findViolations,
   getShiftDateRange,
   groupShiftsByMember,
+  selectErrors,
+  SHIFT_SUMMARY_FIELD_NAMES,
 } from '@rotaline/domain';
 import { difference, isEqual, pick } from 'es-toolkit';
 
 import { loadSchedules } from './loadSchedules.js';
 
 const RULE_INPUT_FIELD_NAMES = ['start', 'end', 'breakMinutes', 'requiredSkills'];
-const SHIFT_SUMMARY_FIELD_NAMES = [
-  'id',
-  'name',
-  'startDate',
-  'startTime',
-  'endTime',
-  'start',
-  'end',
-];
 
 function listMemberIdsToCheck({ before, after }) {
   if (!after || after.status === 'cancelled') return [];
@@ -35,7 +28,7 @@ function assertMemberAssignable(member, { before, after }, now) {
 
 /**
  * Returns the violations of everyone whom `changes` add to a shift, and of everyone on a shift whose
- * times or skills change. It judges the state after all the changes, so a swap is checked as a whole.
+ * times or skills change. It checks the state after all the changes, so a swap is checked as a whole.
  * Each violation also carries `memberId`, `memberName`, `shiftId` and a summary of the `shift`.
  * @param {import('../core/runCallable.js').Context} context
  * @param {import('./writeShiftChanges.js').ShiftChange[]} changes
@@ -90,7 +83,7 @@ export async function checkAssignments(context, changes, override) {
   const violations = await findChangeViolations(context, changes);
   assertViolationsOverridden(violations, override);
 
-  const errors = violations.filter((violation) => violation.severity === 'error');
+  const errors = selectErrors(violations);
   function buildOverride(shiftId, memberId) {
     const memberErrors = errors.filter(
       (error) => error.shiftId === shiftId && error.memberId === memberId,
