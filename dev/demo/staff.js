@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { DAY_MS } from '@rotaline/domain';
 
 import { runTransaction } from '../../functions/core/index.js';
 import { updateSkillCatalogue } from '../../functions/staff/skillCatalogue.js';
@@ -18,7 +18,7 @@ function buildSkillCatalogue({ context, members }) {
 
 async function addTrainee({ callAs, manager, now }, { name, inviteAgeDays, ...fields }) {
   const { id: memberId, email } = getDemoIdentity(name);
-  const options = { now: now - (inviteAgeDays ?? 3) * millisecondsInDay };
+  const options = { now: now - (inviteAgeDays ?? 3) * DAY_MS };
   const profile = {
     name,
     email,
@@ -45,6 +45,6 @@ export async function addDemoData(demo) {
       memberId: demo.getMember('Rosa Jiménez').id,
       days: [SCHOOL_HOURS, SCHOOL_HOURS, NO_EVENING, ANY_TIME, ANY_TIME, DAY_OFF, DAY_OFF],
     },
-    { now: demo.now - millisecondsInDay },
+    { now: demo.now - DAY_MS },
   );
 }

@@ -1,4 +1,10 @@
-import { addDays, getWeekRange, getWeekStartDate } from '../time/index.js';
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  getWeekRange,
+  getWeekStartDate,
+} from '../time/index.js';
 
 export const DEFAULT_CONSTRAINTS = {
   maxHoursWeek: 48,
@@ -25,13 +31,14 @@ export function getScheduleRange({ fromDate, toDate, constraints }) {
     Math.ceil(minRestHours / 24) + 2,
   );
   const averagingDayCount = (averagingWeeks - 1) * 7;
-  const [earliestDate] = [
-    addDays(fromDate, -marginDayCount),
-    addDays(getWeekStartDate(fromDate), -averagingDayCount),
-  ].sort();
-  const [, latestDate] = [
-    addDays(toDate, marginDayCount),
-    addDays(getWeekRange(toDate).toDate, averagingDayCount),
-  ].sort();
-  return { fromDate: earliestDate, toDate: latestDate };
+  return {
+    fromDate: getEarlierDate(
+      addDays(fromDate, -marginDayCount),
+      addDays(getWeekStartDate(fromDate), -averagingDayCount),
+    ),
+    toDate: getLaterDate(
+      addDays(toDate, marginDayCount),
+      addDays(getWeekRange(toDate).toDate, averagingDayCount),
+    ),
+  };
 }

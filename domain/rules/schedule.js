@@ -1,6 +1,12 @@
 import { sumBy } from 'es-toolkit';
 
-import { getEpochDay, getEpochWeek, getPaidMinutes, getWeekRange } from '../time/index.js';
+import {
+  getEpochDay,
+  getEpochWeek,
+  getPaidMinutes,
+  getWeekRange,
+  isDateInRange,
+} from '../time/index.js';
 import { createAvailabilityIndex } from './availability.js';
 import { DEFAULT_CONSTRAINTS } from './constraints.js';
 
@@ -114,9 +120,9 @@ export function createSchedule({
 
 /** Returns the paid minutes of the `shifts`, cancelled ones excepted, in the week of `date`. */
 export function getWeeklyMinutes(shifts, date) {
-  const { fromDate, toDate } = getWeekRange(date);
+  const week = getWeekRange(date);
   const weekShifts = shifts.filter(
-    (shift) => isCountedShift(shift) && fromDate <= shift.startDate && shift.startDate <= toDate,
+    (shift) => isCountedShift(shift) && isDateInRange(shift.startDate, week),
   );
   return sumBy(weekShifts, getPaidMinutes);
 }

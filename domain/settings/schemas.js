@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { addDateRangeFields, departmentIdsSchema, idSchema, nameSchema } from '../fields.js';
 import { timeZoneSchema } from '../organisation/index.js';
-
-const WEEK_HOURS = 7 * 24;
+import { WEEK_HOURS } from '../time/index.js';
 
 export const MAX_AVERAGING_WEEKS = 26;
 

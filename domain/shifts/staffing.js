@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
+import { isDateInRange } from '../time/index.js';
+
 export function getVacancyCount(shift) {
   return Math.max(0, shift.requiredCount - shift.memberIds.length);
 }
@@ -18,9 +20,6 @@ export function summariseStaffing(shifts) {
 /** Returns the closure that covers the department on `date`, or undefined. */
 export function findClosure(closures, departmentId, date) {
   return closures.find(
-    (closure) =>
-      closure.fromDate <= date &&
-      date <= closure.toDate &&
-      closure.departmentIds.includes(departmentId),
+    (closure) => isDateInRange(date, closure) && closure.departmentIds.includes(departmentId),
   );
 }

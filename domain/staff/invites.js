@@ -1,10 +1,10 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { DAY_MS } from '../time/index.js';
 
 export const INVITE_EXPIRY_DAYS = 7;
 
 /** Returns the instant from which an invitation sent at `invitedAt` is refused. */
 export function getInviteExpiry({ invitedAt }) {
-  return invitedAt + INVITE_EXPIRY_DAYS * millisecondsInDay;
+  return invitedAt + INVITE_EXPIRY_DAYS * DAY_MS;
 }
 
 /** Returns false for a member who has signed in, was removed or has no invitation. */

@@ -10,11 +10,11 @@ import {
   timeSchema,
 } from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { WEEK_HOURS } from '../time/index.js';
 import { MAX_PERIODS_PER_DAY } from './weeklyAvailability.js';
 
 /** How many people one `inviteMembers` call mails. */
 export const INVITE_BATCH_SIZE = 20;
-const HOURS_IN_WEEK = 168;
 
 // "+44 (0)113 496-0000", with an optional extension such as "ext. 12".
 const PHONE_PATTERN = /^\(?\+?(?:[ ()./-]*\d){3,}\)?(?: ?(?:x|ext\.?) ?\d+)?$/i;
@@ -40,7 +40,7 @@ export const memberProfileSchema = z.object({
   appRole: appRoleSchema,
   departmentIds: departmentIdsSchema,
   skillTags: skillTagsSchema,
-  contractHoursWeek: z.number().min(0).max(HOURS_IN_WEEK),
+  contractHoursWeek: z.number().min(0).max(WEEK_HOURS),
 });
 
 export const memberReferenceSchema = z.object({ memberId: idSchema });

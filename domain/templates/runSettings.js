@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { addDays, countDays } from '../time/index.js';
+import { addDays, countDays, getLaterDate } from '../time/index.js';
 
 const DEFAULT_DAY_COUNT = 28;
 
@@ -31,7 +31,7 @@ function listDefaultCrews(teams, previousRun) {
  */
 export function getDefaultRunSettings({ template, teams, previousRun, today }) {
   const nextDate = addDays(previousRun?.toDate ?? today, 1);
-  const fromDate = nextDate > today ? nextDate : today;
+  const fromDate = getLaterDate(nextDate, today);
   const dayCount = previousRun
     ? countDays(previousRun.fromDate, previousRun.toDate)
     : DEFAULT_DAY_COUNT;

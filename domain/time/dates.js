@@ -9,12 +9,29 @@ export function getEpochDay(date) {
   return Date.parse(date) / DAY_MS;
 }
 
+/** The inverse of `getEpochDay`. */
 export function formatEpochDay(epochDay) {
   return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** Returns the date `dayCount` days after `date`. `dayCount` may be negative. */
 export function addDays(date, dayCount) {
   return formatEpochDay(getEpochDay(date) + dayCount);
+}
+
+/** Returns the earlier of two dates. */
+export function getEarlierDate(firstDate, secondDate) {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
+/** Returns the later of two dates. */
+export function getLaterDate(firstDate, secondDate) {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
+/** Returns true when `date` is in [fromDate, toDate]. */
+export function isDateInRange(date, { fromDate, toDate }) {
+  return fromDate <= date && date <= toDate;
 }
 
 /** Returns the number of dates in [fromDate, toDate]. */

@@ -1,4 +1,5 @@
 export const DAY_MINUTES = 24 * 60;
+export const WEEK_HOURS = 7 * 24;
 
 /** Returns the minutes from midnight to an `HH:mm` time. */
 export function getMinuteOfDay(time) {

@@ -1,6 +1,6 @@
 // Only a member's latest run can be undone, so each run overwrites the documents of the last one.
 
-import { getShiftDateRange } from '@rotaline/domain';
+import { getEarlierDate, getLaterDate, getShiftDateRange } from '@rotaline/domain';
 import { range, sumBy } from 'es-toolkit';
 
 /**
@@ -48,8 +48,8 @@ export async function recordRunChunk(context, runId, additions) {
     runId,
     assignmentCount: run.assignmentCount + sumBy(additions, ({ members }) => members.length),
     chunkCount: run.chunkCount + 1,
-    fromDate: run.fromDate < fromDate ? run.fromDate : fromDate,
-    toDate: run.toDate > toDate ? run.toDate : toDate,
+    fromDate: getEarlierDate(run.fromDate, fromDate),
+    toDate: getLaterDate(run.toDate, toDate),
     createdAt: now,
   });
 }

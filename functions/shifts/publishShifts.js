@@ -1,6 +1,7 @@
 import {
   assertCanEditDepartments,
   compareShiftsByStart,
+  isDateInRange,
   isUnderstaffed,
   summariseStaffing,
 } from '@rotaline/domain';
@@ -13,8 +14,7 @@ function isSelectedDraft(shift, { departmentIds, fromDate, toDate, templateRunId
   return (
     shift.status === 'draft' &&
     departmentIds.includes(shift.departmentId) &&
-    shift.startDate >= fromDate &&
-    shift.startDate <= toDate &&
+    isDateInRange(shift.startDate, { fromDate, toDate }) &&
     (!templateRunId || shift.templateRunId === templateRunId)
   );
 }
