@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import { isUnderstaffed, summariseStaffing } from '../shifts/index.js';
 
@@ -18,9 +18,6 @@ export function summariseToday(shifts, { today, now }) {
     ...summariseStaffing(todayShifts),
     onShiftCount: new Set(runningShifts.flatMap((shift) => shift.memberIds)).size,
     draftCount: todayShifts.filter((shift) => shift.status === 'draft').length,
-    understaffedShifts: partition(
-      todayShifts.filter(isUnderstaffed),
-      (shift) => shift.end > now,
-    ).flat(),
+    understaffedShifts: sortBy(todayShifts.filter(isUnderstaffed), [(shift) => shift.end <= now]),
   };
 }

@@ -21,7 +21,7 @@ export function listAbsenceCandidates({ members, shifts, today, now }) {
   ]);
   const membersById = new Map(members.map((member) => [member.id, member]));
 
-  const rosteredPeople = rankedShifts.flatMap((shift) =>
+  const rosteredMembers = rankedShifts.flatMap((shift) =>
     sortBy(
       shift.memberIds.map((id) => ({
         id,
@@ -32,7 +32,7 @@ export function listAbsenceCandidates({ members, shifts, today, now }) {
       ['name'],
     ),
   );
-  return uniqBy([...rosteredPeople, ...members], ({ id }) => id);
+  return uniqBy([...rosteredMembers, ...members], ({ id }) => id);
 }
 
 /**

@@ -5,6 +5,7 @@ export const DECIDED_STATUSES = ['approved', 'declined', 'cancelled'];
 export const LEAVE_TYPES = ['holiday', 'absence'];
 export const ABSENCE_KINDS = ['sickness', 'other'];
 
+/** Returns true for a holiday or an absence, whatever its status. */
 export function isLeaveRequest({ type }) {
   return LEAVE_TYPES.includes(type);
 }

@@ -43,7 +43,7 @@ export const leaveFormSchema = addDateRangeFields(
     },
   );
 
-export const coverFormSchema = z
+const coverFormSchema = z
   .object({
     shiftId: idSchema,
     coverMemberId: idSchema.nullish(),
@@ -55,7 +55,7 @@ export const coverFormSchema = z
     params: { code: 'swapNeedsColleague' },
   });
 
-export const overtimeFormSchema = z.object({
+const overtimeFormSchema = z.object({
   date: dateSchema,
   hours: z.number().min(0.25).max(24),
   departmentId: idSchema,

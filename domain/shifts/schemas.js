@@ -14,31 +14,27 @@ import {
 import { LIMITS } from '../limits.js';
 import { getWallClockMinutes } from '../time/index.js';
 
-/** Returns `objectSchema` with a valid `startTime`, `endTime` and `breakMinutes`. */
-export function addShiftTimeFields(objectSchema) {
-  return objectSchema
-    .extend({ startTime: timeSchema, endTime: timeSchema, breakMinutes: z.int().min(0).default(0) })
-    .refine(({ startTime, endTime }) => startTime !== endTime, {
-      path: ['endTime'],
-      params: { code: 'equalTimes' },
-      abort: true,
-    })
-    .refine((times) => times.breakMinutes < getWallClockMinutes(times), {
-      path: ['breakMinutes'],
-      params: { code: 'breakTooLong' },
-    });
-}
-
-export const shiftFormSchema = addShiftTimeFields(
-  z.object({
+export const shiftFormSchema = z
+  .object({
     name: nameSchema,
     departmentId: idSchema,
     startDate: dateSchema,
+    startTime: timeSchema,
+    endTime: timeSchema,
+    breakMinutes: z.int().min(0).default(0),
     requiredCount: z.int().min(1).max(LIMITS.shiftMemberCount),
     requiredSkills: skillTagsSchema.default([]),
     notes: noteSchema.default(''),
-  }),
-);
+  })
+  .refine(({ startTime, endTime }) => startTime !== endTime, {
+    path: ['endTime'],
+    params: { code: 'equalTimes' },
+    abort: true,
+  })
+  .refine((times) => times.breakMinutes < getWallClockMinutes(times), {
+    path: ['breakMinutes'],
+    params: { code: 'breakTooLong' },
+  });
 
 export const saveShiftSchema = shiftFormSchema.safeExtend({
   shiftId: idSchema,

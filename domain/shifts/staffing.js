@@ -2,10 +2,12 @@ import { sumBy } from 'es-toolkit';
 
 import { isDateInRange } from '../time/index.js';
 
+/** Returns how many members `shift` lacks to reach its `requiredCount`. */
 export function getVacancyCount(shift) {
   return Math.max(0, shift.requiredCount - shift.memberIds.length);
 }
 
+/** Returns true when `shift` has a vacancy and is not cancelled. */
 export function isUnderstaffed(shift) {
   return shift.status !== 'cancelled' && getVacancyCount(shift) > 0;
 }

@@ -11,6 +11,7 @@ export const MAX_PERIODS_PER_DAY = 4;
 export const DEFAULT_AVAILABILITY_PERIOD = { startTime: '06:00', endTime: '14:00' };
 const WHOLE_DAY = { startTime: '00:00', endTime: '00:00' };
 
+/** Returns true when the `mode` of a DayAvailability reads its `periods`. */
 export function hasAvailabilityPeriods({ mode }) {
   return mode === 'only' || mode === 'except';
 }

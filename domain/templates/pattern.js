@@ -1,7 +1,7 @@
 import { isEqual, pick, range, uniqWith } from 'es-toolkit';
 
 /** Returns `dividend` mod `divisor` in [0, divisor), also for a negative `dividend`. */
-export function getModulo(dividend, divisor) {
+function getModulo(dividend, divisor) {
   return ((dividend % divisor) + divisor) % divisor;
 }
 

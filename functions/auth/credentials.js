@@ -69,8 +69,8 @@ export function consumeToken(context, token) {
 export async function consumeCode(context, email, code) {
   const codeHash = await hashCode(email, code);
 
-  // The refusal is returned, because throwing it would roll back the count of failed attempts.
-  const refusal = await runTransaction(context, async ({ store, now }) => {
+  // The error is returned, because throwing it would roll back the count of failed attempts.
+  const error = await runTransaction(context, async ({ store, now }) => {
     const credentials = await listCredentials(store, email);
     const validCredentials = credentials.filter(
       ({ expiresAt, failedAttemptCount }) =>
@@ -91,6 +91,6 @@ export async function consumeCode(context, email, code) {
     return new DomainError('wrongCode', 'code matches no credential of email');
   });
 
-  if (refusal) throw refusal;
+  if (error) throw error;
   return email;
 }

@@ -55,7 +55,7 @@ const CONTENT_SECURITY_POLICY = [
 
 /**
  * Serves the page behind the e-mailed links. It only opens the app, so a mail scanner that follows
- * a link uses nothing up.
+ * a link does not consume its token.
  * @param {import('firebase-functions/https').Request} request
  * @param {import('express').Response} response
  */

@@ -3,6 +3,7 @@ import {
   findOverlappingShiftIds,
   getShiftDateRange,
   groupShiftsByMember,
+  isDateInRange,
 } from '@rotaline/domain';
 import { difference, uniq, uniqBy, xor } from 'es-toolkit';
 
@@ -36,7 +37,7 @@ export async function findOverlapUpdates(context, changes, nearbyShifts) {
   const memberIds = uniq(changes.flatMap(listAffectedMemberIds));
   if (memberIds.length === 0) return new Map();
 
-  // A shift lasts under 24 h, so it can overlap only shifts that start within a day of it. Judging
+  // A shift lasts under 24 h, so it can overlap only shifts that start within a day of it. Checking
   // those neighbours takes their own neighbours, hence two days.
   const { fromDate, toDate } = getShiftDateRange(
     changes.flatMap(({ before, after }) => [before, after]).filter(Boolean),
@@ -66,11 +67,10 @@ export async function findOverlapUpdates(context, changes, nearbyShifts) {
       marksByShiftId.get(shiftId).push(memberId);
   }
 
-  const firstJudgedDate = addDays(fromDate, -1);
-  const lastJudgedDate = addDays(toDate, 1);
+  const checkedRange = { fromDate: addDays(fromDate, -1), toDate: addDays(toDate, 1) };
   return new Map(
     shifts
-      .filter((shift) => shift.startDate >= firstJudgedDate && shift.startDate <= lastJudgedDate)
+      .filter((shift) => isDateInRange(shift.startDate, checkedRange))
       .filter((shift) => xor(shift.overlappingMemberIds, marksByShiftId.get(shift.id)).length > 0)
       .map((shift) => [shift.id, marksByShiftId.get(shift.id)]),
   );

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@rotaline/domain';
 import { difference, intersection, keyBy, uniq } from 'es-toolkit';
 
+/** Returns the document id of the assignment of `memberId` to `shiftId`. */
 export function getAssignmentId(shiftId, memberId) {
   return `${shiftId}_${memberId}`;
 }

@@ -16,10 +16,10 @@ const WEEKDAY_FIELD_NAMES = [
 ];
 
 function describeDay({ mode, periods }) {
+  if (mode === 'any') return 'Any time';
+  if (mode === 'none') return 'Not available';
   const times = periods.map(({ startTime, endTime }) => `${startTime}–${endTime}`).join(', ');
-  return { any: 'Any time', only: `Only ${times}`, except: `Not ${times}`, none: 'Not available' }[
-    mode
-  ];
+  return mode === 'only' ? `Only ${times}` : `Not ${times}`;
 }
 
 function describeWeek(rows) {

@@ -21,29 +21,29 @@ const FORMULA_ERROR_PATTERN = /^#(#+|(ref|value|num|div\/0|null)!|name\?)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-const { shape } = memberProfileSchema;
+const profileSchemas = memberProfileSchema.shape;
 
 /** How each field is read: `convert` turns the cell into the input of `schema`. */
 const FIELD_PARSERS = {
-  name: { schema: shape.name, convert: joinLines, errorCode: 'tooLong' },
-  email: { schema: shape.email, convert: extractEmail, errorCode: 'invalidEmail' },
-  phone: { schema: shape.phone, convert: stripZeroFraction, errorCode: 'invalidPhone' },
-  jobTitle: { schema: shape.jobTitle, convert: joinLines, errorCode: 'tooLong' },
+  name: { schema: profileSchemas.name, convert: joinLines, errorCode: 'tooLong' },
+  email: { schema: profileSchemas.email, convert: extractEmail, errorCode: 'invalidEmail' },
+  phone: { schema: profileSchemas.phone, convert: stripZeroFraction, errorCode: 'invalidPhone' },
+  jobTitle: { schema: profileSchemas.jobTitle, convert: joinLines, errorCode: 'tooLong' },
   employeeNumber: {
-    schema: shape.employeeNumber,
+    schema: profileSchemas.employeeNumber,
     convert: stripZeroFraction,
     errorCode: 'tooLong',
   },
-  appRole: { schema: shape.appRole, convert: parseAppRole, errorCode: 'invalidRole' },
+  appRole: { schema: profileSchemas.appRole, convert: parseAppRole, errorCode: 'invalidRole' },
   siteName: { schema: nameSchema, convert: joinLines, errorCode: 'tooLong' },
   departmentNames: {
     schema: z.array(nameSchema).max(LIMITS.departmentCount),
     convert: splitList,
     errorCode: 'tooLong',
   },
-  skillTags: { schema: shape.skillTags, convert: splitList, errorCode: 'invalidSkills' },
+  skillTags: { schema: profileSchemas.skillTags, convert: splitList, errorCode: 'invalidSkills' },
   contractHoursWeek: {
-    schema: shape.contractHoursWeek,
+    schema: profileSchemas.contractHoursWeek,
     convert: parseHours,
     errorCode: 'invalidHours',
   },
