@@ -3,6 +3,7 @@ import { difference, uniq } from 'es-toolkit';
 
 import { getEditableDepartment, runTransaction } from '../core/index.js';
 import { chunkShifts } from '../roster/index.js';
+import { createMemberLoader } from './memberLoader.js';
 import { listConflictDigests, planDrafts } from './planDrafts.js';
 import { writeDrafts } from './writeDrafts.js';
 
@@ -49,12 +50,14 @@ function getStaffedShift({ shift, memberIds }) {
  * @returns {Promise<number>} The number of shifts created.
  */
 export async function commitDrafts(context, { draftSet, decisions, auditEntry, recordProgress }) {
-  const { checkedDrafts } = await planDrafts(context, draftSet, decisions.overrides);
+  const { overrides } = decisions;
+  const options = { loadMembers: createMemberLoader(draftSet.drafts) };
+  const { checkedDrafts } = await planDrafts(context, draftSet, overrides, options);
   assertConflictsSeen(checkedDrafts, decisions);
   assertEmptiedShiftsAccepted(checkedDrafts, decisions);
 
   async function commitChunk(transactionContext, drafts, progress) {
-    const plan = await planDrafts(transactionContext, { ...draftSet, drafts }, decisions.overrides);
+    const plan = await planDrafts(transactionContext, { ...draftSet, drafts }, overrides, options);
     assertConflictsSeen(plan.checkedDrafts, decisions);
     const createdCount = plan.checkedDrafts.length;
     await Promise.all([

@@ -5,10 +5,11 @@ import {
   getShiftDateRange,
   getViolationKey,
 } from '@rotaline/domain';
-import { partition, uniq } from 'es-toolkit';
+import { keyBy, partition, uniq } from 'es-toolkit';
 
 import { loadSchedules } from '../roster/index.js';
 import { createDigest } from './digest.js';
+import { createMemberLoader } from './memberLoader.js';
 
 /**
  * @typedef {object} DraftSet What a template run or a week copy proposes.
@@ -27,17 +28,37 @@ const EMPTY_PLAN = {
 };
 
 // `loadSchedules` reads by id only, so the member documents load concurrently with it.
-async function loadCurrentSchedules(context, drafts, selection) {
+async function loadCurrentSchedules(context, drafts, loadMembers, selection) {
   const memberIds = uniq(drafts.flatMap((draft) => draft.memberIds));
   const [members, schedules] = await Promise.all([
-    context.store.getDocuments('members', memberIds),
+    loadMembers(context),
     loadSchedules(context, { members: memberIds.map((id) => ({ id })), ...selection }),
   ]);
   return new Map(
     members
-      .filter(({ status }) => status !== 'removed')
+      .filter(({ id }) => schedules.has(id))
       .map((member) => [member.id, { ...schedules.get(member.id), member }]),
   );
+}
+
+// Sets `isStored` on each draft. One whose shift a closure cancelled takes a derived id, so that the
+// cancelled shift stays in the history and the day can be rostered again.
+async function resolveShiftIds(store, drafts) {
+  if (drafts.length === 0) return [];
+  const shiftIds = drafts.map(({ shift }) => shift.id);
+  const storedShiftsById = keyBy(await store.getDocuments('shifts', shiftIds), ({ id }) => id);
+  const [cancelledDrafts, otherDrafts] = partition(
+    drafts,
+    ({ shift }) => storedShiftsById[shift.id]?.isCancelledByClosure,
+  );
+  const replacementDrafts = cancelledDrafts.map((draft) => ({
+    ...draft,
+    shift: { ...draft.shift, id: createDigest([draft.shift.id]) },
+  }));
+  return [
+    ...otherDrafts.map((draft) => ({ ...draft, isStored: draft.shift.id in storedShiftsById })),
+    ...(await resolveShiftIds(store, replacementDrafts)),
+  ];
 }
 
 // Recognises a shift that exists under another id, as it does after its team was created again.
@@ -55,27 +76,31 @@ function isEveryMemberRostered({ shift, memberIds }, schedules) {
  * @param {import('../core/runCallable.js').Context} context
  * @param {Pick<DraftSet, 'drafts' | 'constraints'>} draftSet
  * @param {{ reason: string, groupKeys: string[] }[]} overrides
- * @param {{ includesAvailability?: boolean }} [options] Availability only warns, so a commit omits it.
+ * @param {object} [options]
+ * @param {boolean} [options.includesAvailability] Availability only warns, so a commit omits it.
+ * @param {Function} [options.loadMembers] A `createMemberLoader` result that several plans share.
  */
 export async function planDrafts(
   context,
   { drafts, constraints },
   overrides,
-  { includesAvailability = false } = {},
+  { includesAvailability = false, loadMembers = createMemberLoader(drafts) } = {},
 ) {
   if (drafts.length === 0) return EMPTY_PLAN;
   const { store } = context;
-  const shifts = drafts.map(({ shift }) => shift);
-  const shiftIds = shifts.map(({ id }) => id);
-  const { fromDate, toDate } = getShiftDateRange(shifts);
-  const [schedules, storedShifts, closures] = await Promise.all([
-    loadCurrentSchedules(context, drafts, { fromDate, toDate, constraints, includesAvailability }),
-    store.getDocuments('shifts', shiftIds),
+  const { fromDate, toDate } = getShiftDateRange(drafts.map(({ shift }) => shift));
+  const [schedules, resolvedDrafts, closures] = await Promise.all([
+    loadCurrentSchedules(context, drafts, loadMembers, {
+      fromDate,
+      toDate,
+      constraints,
+      includesAvailability,
+    }),
+    resolveShiftIds(store, drafts),
     store.listDocuments(store.getCollection('departmentClosures').where('toDate', '>=', fromDate)),
   ]);
 
-  const storedShiftIds = new Set(storedShifts.map(({ id }) => id));
-  const currentDrafts = drafts.map((draft) => ({
+  const currentDrafts = resolvedDrafts.map((draft) => ({
     ...draft,
     memberIds: draft.memberIds.filter((memberId) => schedules.has(memberId)),
     closure: findClosure(closures, draft.shift.departmentId, draft.shift.startDate),
@@ -83,10 +108,7 @@ export async function planDrafts(
   const [closedDrafts, openDrafts] = partition(currentDrafts, ({ closure }) => Boolean(closure));
   const [existingDrafts, newDrafts] = partition(
     openDrafts,
-    (draft) =>
-      draft.isDuplicate ||
-      storedShiftIds.has(draft.shift.id) ||
-      isEveryMemberRostered(draft, schedules),
+    (draft) => draft.isDuplicate || draft.isStored || isEveryMemberRostered(draft, schedules),
   );
   const schedulesByMemberId = new Map(
     [...schedules].map(([memberId, schedule]) => [memberId, createSchedule(schedule)]),

@@ -107,6 +107,18 @@ it('stops at leave that is approved between two chunks', async () => {
   await expect(call).rejects.toMatchObject({ code: 'conflictsChanged' });
 });
 
+it('stops assigning a member who is removed between two chunks', async () => {
+  const { plant, teams, input } = await createRotationPlant({ teamSize: 50 });
+  const [memberId] = teams[0].memberIds;
+  const firestore = interceptSecondTransaction(() =>
+    callAs(plant.manager, 'removeMember', { memberId }),
+  );
+  await previewAndApply(plant, { ...input, toDate: '2027-05-18' }, { firestore });
+  const shifts = await listSortedShifts(plant);
+  expect(shifts).toHaveLength(48);
+  expect(shifts.flatMap(({ memberIds }) => memberIds)).not.toContain(memberId);
+});
+
 it('marks both shifts of an overridden overlap with another department', async () => {
   const { plant, teams, input } = await createRotationPlant();
   const [member] = teams[0].members;
