@@ -14,6 +14,8 @@ import { ShiftMenu } from './ShiftMenu';
 import { ShiftSummary } from './ShiftSummary';
 import { ViewerActions } from './ViewerActions';
 
+const MAX_ROW_COUNT_ABOVE_ACTIONS = 4;
+
 function ShiftDetail({ storedShift, isRefreshing }) {
   const { t } = useTranslation();
   const { member } = useSession();
@@ -24,6 +26,19 @@ function ShiftDetail({ storedShift, isRefreshing }) {
   const isEditable = isOwnDepartment && shift.status !== 'cancelled';
   const people = sortByName(shift.memberIds.map((id) => ({ id, name: shift.memberNames[id] })));
   const displayNames = getDistinctNames(people);
+
+  const isLongList = people.length > MAX_ROW_COUNT_ABOVE_ACTIONS;
+  const actions = (
+    <>
+      {isEditable && (
+        <StaffingActions
+          shift={shift}
+          onAssign={(person) => moveMember({ member: person, toShift: shift })}
+        />
+      )}
+      <ViewerActions shift={shift} />
+    </>
+  );
 
   function renderPerson({ item: person }) {
     return (
@@ -51,6 +66,7 @@ function ShiftDetail({ storedShift, isRefreshing }) {
         ListHeaderComponent={
           <>
             <ShiftSummary shift={shift} />
+            {isLongList && actions}
             <SectionHeader
               title={t('shifts.detail.people')}
               right={
@@ -68,17 +84,7 @@ function ShiftDetail({ storedShift, isRefreshing }) {
             </Text>
           </Card>
         }
-        ListFooterComponent={
-          <>
-            {isEditable && (
-              <StaffingActions
-                shift={shift}
-                onAssign={(person) => moveMember({ member: person, toShift: shift })}
-              />
-            )}
-            <ViewerActions shift={shift} />
-          </>
-        }
+        ListFooterComponent={isLongList ? undefined : actions}
       />
       {overrideSheet}
     </Screen>

@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { findText, pickTime, press, renderApp, typeText, waitForScreen } from '../../support/app';
+import {
+  findText,
+  listVisibleTexts,
+  pickTime,
+  press,
+  renderApp,
+  typeText,
+  waitForScreen,
+} from '../../support/app';
+import { createTestMember } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { callAs } from '../../support/server';
 
@@ -108,6 +117,16 @@ describe('Shift Detail', () => {
 
     await findText('Undo');
     expect((await plant.findShift(shift)).memberIds).toEqual([plant.worker.id]);
+  });
+
+  it('puts its actions above a list of 30 members', async () => {
+    const members = Array.from({ length: 30 }, () => createTestMember());
+    await openShift(plant.supervisor, { members: await plant.addDocuments('members', members) });
+
+    await findText('Add a person');
+
+    const texts = listVisibleTexts();
+    expect(texts.indexOf('Add a person')).toBeLessThan(texts.indexOf('People'));
   });
 
   it('publishes a draft', async () => {
