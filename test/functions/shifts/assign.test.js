@@ -1,6 +1,11 @@
 import { getViolationKey } from '@rotaline/domain';
 
-import { createTestLeave, DAY_TIMES, LATE_TIMES } from '../../support/factories.js';
+import {
+  createTestLeave,
+  createTestMember,
+  DAY_TIMES,
+  LATE_TIMES,
+} from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
 
@@ -78,6 +83,15 @@ describe('assign', () => {
     await assignWorker(shift);
 
     expect((await plant.findShift(shift)).memberIds).toHaveLength(2);
+  });
+
+  it('rejects the 501st member and names the limit', async () => {
+    const members = Array.from({ length: 500 }, () => createTestMember());
+    const shift = await plant.addShift({ members: await plant.addDocuments('members', members) });
+
+    await expect(assignWorker(shift)).rejects.toMatchObject({
+      details: { limitName: 'shiftMemberCount', limit: 500 },
+    });
   });
 
   it('allows a member of another department', async () => {
