@@ -65,6 +65,7 @@
  * @property {?string} templateRunId
  * @property {boolean} isOpen
  * @property {boolean} isEdited
+ * @property {boolean} [isCancelledByClosure] Also by archiving. A template run may replace such a shift.
  * @property {string[]} memberIds
  * @property {Record<string, string>} memberNames By member id.
  * @property {string[]} overlappingMemberIds

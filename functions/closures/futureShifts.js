@@ -28,11 +28,17 @@ async function listFutureShifts(context, selection) {
   return shifts.filter((shift) => isSelected(shift, selection, context.now));
 }
 
+function closeShift(shift) {
+  const cancelledShift = discardShift(shift);
+  return shift.status === 'published'
+    ? { ...cancelledShift, isCancelledByClosure: true }
+    : cancelledShift;
+}
+
 async function discardFutureShifts(context, selection, auditEntry) {
   return changeShiftsInChunks(context, {
     shifts: await listFutureShifts(context, selection),
-    changeShift: (shift) =>
-      isSelected(shift, selection, context.now) ? discardShift(shift) : shift,
+    changeShift: (shift) => (isSelected(shift, selection, context.now) ? closeShift(shift) : shift),
     auditEntry: { action: 'delete', ...auditEntry },
   });
 }

@@ -10,6 +10,42 @@ import {
   previewAndApply,
 } from './fixtures.js';
 
+describe('applying a template again after a published shift was cancelled', () => {
+  let plant;
+  let input;
+
+  beforeEach(async () => {
+    ({ plant, input } = await createRotationPlant());
+    await previewAndApply(plant, input);
+    const [shift] = await listSortedShifts(plant);
+    await plant.updateDocument('shifts', shift.id, { status: 'published' });
+  });
+
+  async function countCreatedShifts() {
+    const result = await previewAndApply(plant, { ...input, runId: createTestId() });
+    return result.committedShiftCount;
+  }
+
+  it('replaces it once when its closure has been deleted', async () => {
+    const closureId = createTestId();
+    await callAs(plant.supervisor, 'createClosure', {
+      closureId,
+      name: 'Shutdown',
+      departmentIds: [plant.assembly.id],
+      fromDate: input.fromDate,
+      toDate: input.fromDate,
+    });
+    await callAs(plant.supervisor, 'deleteClosure', { closureId });
+    expect([await countCreatedShifts(), await countCreatedShifts()]).toEqual([1, 0]);
+  });
+
+  it('does not replace it when a supervisor cancelled it', async () => {
+    const [{ id, updatedAt }] = await listSortedShifts(plant);
+    await callAs(plant.supervisor, 'deleteShift', { shiftId: id, expectedUpdatedAt: updatedAt });
+    expect(await countCreatedShifts()).toBe(0);
+  });
+});
+
 describe('applying a template twice', () => {
   it('returns the same result for a retry with the same runId', async () => {
     const { plant, input } = await createRotationPlant();
