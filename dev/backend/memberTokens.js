@@ -1,6 +1,11 @@
+/** Returns the claims of the member's custom token. */
+export function getMemberClaims({ id, orgId, appRole }) {
+  return { orgId, memberId: id, appRole };
+}
+
 /** Returns the verified token that a callable receives from `member`. */
-export function getAuthData({ id, orgId, userId, email, appRole }) {
-  return { uid: userId, token: { email, orgId, memberId: id, appRole } };
+export function getAuthData(member) {
+  return { uid: member.userId, token: { email: member.email, ...getMemberClaims(member) } };
 }
 
 /** Returns an unsigned custom token for `member`, which only the Auth emulator accepts. */

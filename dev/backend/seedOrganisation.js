@@ -1,15 +1,19 @@
 import { DEFAULT_CONSTRAINTS } from '@rotaline/domain';
 
-import { callables } from '../../functions/callables.js';
 import {
   createStore,
-  runCallable,
+  needsMembership,
   runTransaction,
   saveMembership,
 } from '../../functions/core/index.js';
 import { chunkShifts, writeShiftChanges } from '../../functions/roster/index.js';
-import { LOOPBACK_HOST } from './environments.js';
-import { getAuthData } from './memberTokens.js';
+import { createCaller } from './createCaller.js';
+
+/** Stores `member` and its sign-in lookup entry in the context's transaction. */
+export function writeMember(context, member) {
+  context.store.setDocument('members', member);
+  if (needsMembership(member)) saveMembership(context, member);
+}
 
 function writeEntities(context, { organisation, sites, departments, members, constraints }) {
   const { store, orgId } = context;
@@ -22,10 +26,7 @@ function writeEntities(context, { organisation, sites, departments, members, con
   });
   for (const site of sites) store.setDocument('sites', site);
   for (const department of departments) store.setDocument('departments', department);
-  for (const member of members) {
-    store.setDocument('members', member);
-    if (member.status === 'active' || member.invitedAt) saveMembership(context, member);
-  }
+  for (const member of members) writeMember(context, member);
 }
 
 /** Stores new shifts with their assignments, and returns them as stored. */
@@ -59,10 +60,7 @@ export async function seedOrganisation(dependencies, entities) {
   );
   const shifts = await writeShifts(context, entities.shifts ?? []);
 
-  function callAs(member, name, data, { now = context.now } = {}) {
-    const request = { auth: getAuthData(member), data, ipAddress: LOOPBACK_HOST };
-    return runCallable(callables[name], { ...dependencies, clock: { now: () => now } }, request);
-  }
+  const callAs = createCaller({ ...dependencies, clock: { now: () => context.now } });
 
   return { ...entities, shifts, orgId, manager, store, context, now: context.now, callAs };
 }

@@ -7,7 +7,7 @@ import { readFileSync } from 'node:fs';
 
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, TEST_ENVIRONMENT } from './environments.js';
 
-const PROJECTS_URL = `http://${LOOPBACK_HOST}:${TEST_ENVIRONMENT.ports.firestore}/emulator/v1/projects`;
+export const PROJECTS_URL = `http://${LOOPBACK_HOST}:${TEST_ENVIRONMENT.ports.firestore}/emulator/v1/projects`;
 
 const rulesByProjectId = new Map();
 

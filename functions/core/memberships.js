@@ -1,8 +1,12 @@
-// `memberships` maps an e-mail address to its members across organisations, for sign-in. An entry
-// exists while the member is active or has an invitation.
+// `memberships` maps an e-mail address to its members across organisations, for sign-in.
 
 function getMembershipReference(store, { orgId, id }) {
   return store.getRootCollection('memberships').doc(`${orgId}_${id}`);
+}
+
+/** Returns true while `member` is active or has an invitation, and so must have a lookup entry. */
+export function needsMembership({ status, invitedAt }) {
+  return status === 'active' || (status === 'invited' && invitedAt !== null);
 }
 
 /** Writes the lookup entry of `member` in the context's transaction. */

@@ -1,4 +1,4 @@
-import { deleteMembership, saveMembership } from '../core/index.js';
+import { deleteMembership, needsMembership, saveMembership } from '../core/index.js';
 import { syncMemberRequests } from '../requests/syncMemberRequests.js';
 import { updateSkillCatalogue } from './skillCatalogue.js';
 
@@ -8,10 +8,6 @@ import { updateSkillCatalogue } from './skillCatalogue.js';
  *   null to create.
  * @property {import('@rotaline/domain/entities.js').Member} after
  */
-
-function needsMembership(member) {
-  return member?.status === 'active' || (member?.status === 'invited' && member.invitedAt !== null);
-}
 
 /**
  * Writes members together with what derives from them: the sign-in lookup, the skill catalogue and
@@ -25,7 +21,7 @@ export async function writeMemberChanges(context, changes) {
   for (const { before, after } of storedChanges) {
     context.store.setDocument('members', after);
     if (needsMembership(after)) saveMembership(context, after);
-    else if (needsMembership(before)) deleteMembership(context, before);
+    else if (before && needsMembership(before)) deleteMembership(context, before);
   }
   await syncMemberRequests(context, storedChanges);
   return storedChanges;

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 
 import { differenceWith, isEqual } from 'es-toolkit';
 
-import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/backend/environments.js';
+import { PROJECTS_URL } from '../../dev/backend/temporaryProjects.js';
 
 export const INDEX_CONFIGURATION = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
 
@@ -20,9 +20,8 @@ function listDeclaredIndexes({ indexes, fieldOverrides }) {
 }
 
 async function listRequiredIndexes(projectId) {
-  const origin = `http://${LOOPBACK_HOST}:${TEST_ENVIRONMENT.ports.firestore}`;
   const database = `projects/${projectId}/databases/(default)`;
-  const url = `${origin}/emulator/v1/projects/${projectId}:indexUsage?database=${database}`;
+  const url = `${PROJECTS_URL}/${projectId}:indexUsage?database=${database}`;
   const response = await fetch(url);
   if (!response.ok) throw new Error(`GET ${url} returned ${response.status}`);
   const { reports = [] } = await response.json();

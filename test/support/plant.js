@@ -1,14 +1,8 @@
-import { DEFAULT_CONSTRAINTS } from '@rotaline/domain';
-
-import { createStore, runTransaction, saveMembership } from '../../functions/core/index.js';
+import { seedOrganisation, writeMember } from '../../dev/backend/seedOrganisation.js';
+import { runTransaction } from '../../functions/core/index.js';
 import { writeShiftChanges } from '../../functions/roster/index.js';
 import { FROZEN_NOW, serverDependencies } from './emulators.js';
 import { createTestId, createTestMember, createTestShift, TEST_TIME_ZONE } from './factories.js';
-
-function writeMember(context, member) {
-  context.store.setDocument('members', member);
-  if (member.status === 'active' || member.invitedAt) saveMembership(context, member);
-}
 
 /** Returns functions that arrange and inspect the organisation. They write no audit entry. */
 function createPlantAccessors(context, { departmentId, timeZone }) {
@@ -92,15 +86,12 @@ export async function createTestPlant({ timeZone = TEST_TIME_ZONE, constraints }
   });
   const worker = createTestMember({ orgId, name: 'Asha Patel', departmentIds });
 
-  const store = createStore(serverDependencies.firestore, orgId);
-  const context = { ...serverDependencies, orgId, store, caller: manager, now: FROZEN_NOW };
-  await runTransaction(context, (transactionContext) => {
-    const { setReference, setDocument } = transactionContext.store;
-    setReference(store.getRootCollection('orgs').doc(orgId), organisation);
-    setDocument('constraints', { id: 'current', orgId, ...DEFAULT_CONSTRAINTS, ...constraints });
-    setDocument('sites', site);
-    for (const department of [assembly, packing]) setDocument('departments', department);
-    for (const member of [manager, supervisor, worker]) writeMember(transactionContext, member);
+  const { store, context } = await seedOrganisation(serverDependencies, {
+    organisation,
+    constraints,
+    sites: [site],
+    departments: [assembly, packing],
+    members: [manager, supervisor, worker],
   });
 
   return {
