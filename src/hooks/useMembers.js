@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { createMemberQueries } from '../services/queries/common';
-import { sortByName } from './sortByName';
+import { sortByName } from '../utils';
 import { useLiveQuery } from './useLiveQuery';
 
 /** Returns the members of `departmentIds`, or all members, by name. Workers may not call it. */

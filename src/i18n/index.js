@@ -6,9 +6,7 @@ import { englishCatalogue } from './en';
 import { formatters } from './formatters';
 import { getValidationMessage } from './validation';
 
-export const i18n = i18next;
-
-i18n.use(initReactI18next).init({
+i18next.use(initReactI18next).init({
   lng: 'en-GB',
   fallbackLng: 'en',
   resources: { en: { translation: englishCatalogue } },
@@ -18,9 +16,7 @@ i18n.use(initReactI18next).init({
 });
 
 for (const [name, formatValue] of Object.entries(formatters)) {
-  i18n.services.formatter.add(name, (value, _language, params) => formatValue(value, params));
+  i18next.services.formatter.add(name, (value, _language, params) => formatValue(value, params));
 }
 
 z.config({ customError: getValidationMessage });
-
-export { t } from 'i18next';

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { getErrorMessage } from '../i18n/errors';
+
 export const useSnackbarStore = create(() => ({ snackbar: null, sequenceNumber: 0 }));
 
 /** Shows `message` in place of the current snackbar. `action` is `{ label, onPress }`. */
@@ -8,6 +10,10 @@ export function showSnackbar(message, action) {
     snackbar: { message, action },
     sequenceNumber: sequenceNumber + 1,
   }));
+}
+
+export function showErrorSnackbar(error) {
+  showSnackbar(getErrorMessage(error));
 }
 
 export function hideSnackbar() {

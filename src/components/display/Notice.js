@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
 import { radii, spacing } from '../../constants/theme';
-import { getErrorMessage } from '../../hooks/getErrorMessage';
+import { getErrorMessage } from '../../i18n/errors';
 import { joinDetails } from '../../utils';
 import { TextLink } from '../controls/TextLink';
 import { Announcement } from './Announcement';

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import { t } from 'i18next';
 
 export const RULE_ICONS = {
@@ -30,4 +31,9 @@ export function describeViolation(violation) {
     shortText: t(`rules.${ruleName}.short`, parameters),
     detail: t(`rules.${ruleName}.detail`, parameters),
   };
+}
+
+/** Returns the one of `violations`, which share a rule, that is furthest from its limit. */
+export function findWorstViolation(violations) {
+  return maxBy(violations, ({ actualValue, limitValue }) => Math.abs(actualValue - limitValue));
 }

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
-import { getErrorMessage, useCallFunction } from '../../hooks';
 import { useOptimisticMoves } from '../../hooks/roster/useOptimisticMoves';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { useCallFunction } from '../../hooks/useCallFunction';
+import { showErrorSnackbar, showSnackbar } from '../../stores/snackbarStore';
 import { describeViolation } from './describeViolation';
 import { useOverridePrompt } from './useOverridePrompt';
 
@@ -57,7 +57,7 @@ export function useAssignmentMoves(storedShifts) {
         await callFunction('setShiftOpen', { shiftId: toShift.id, isOpen: true });
       showSnackbar(describeMove(reverseMove));
     } catch (error) {
-      showSnackbar(getErrorMessage(error));
+      showErrorSnackbar(error);
     }
   }
 
@@ -70,7 +70,7 @@ export function useAssignmentMoves(storedShifts) {
         onPress: () => undoMove(move),
       });
     } catch (error) {
-      showSnackbar(getErrorMessage(error));
+      showErrorSnackbar(error);
     }
   }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { getErrorMessage } from '../../hooks/getErrorMessage';
+import { getErrorMessage } from '../../i18n/errors';
 import { Button } from '../controls/Button';
 import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';

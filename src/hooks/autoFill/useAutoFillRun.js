@@ -3,8 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BULK_CALL_TIMEOUT_MS } from '../../constants/timeouts';
-import { showSnackbar } from '../../stores/snackbarStore';
-import { getErrorMessage } from '../getErrorMessage';
+import { showErrorSnackbar, showSnackbar } from '../../stores/snackbarStore';
 import { useCallable } from '../useCallable';
 import { useLiveDocument } from '../useLiveDocument';
 import { useServices } from '../useServices';
@@ -29,7 +28,7 @@ export function useUndoAutoFill() {
       showSnackbar(t('autoFill.undo.done', { count: revertedShiftCount }));
       queryClient.invalidateQueries({ queryKey: ['proposeAutoFill'] });
     },
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 }
 

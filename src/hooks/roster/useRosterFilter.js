@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 
 import { setRosterFilter, useRosterFilterStore } from '../../stores/rosterFilterStore';
+import { matchesDepartmentFilter } from '../../utils';
 import { useSession } from '../useSession';
 
 // A larger site opens on one department, so that the first load does not grow with the plant.
@@ -19,24 +20,19 @@ function getDefaultFilter({ member, isSupervisor, activeDepartments }) {
   return { siteId, departmentId: departmentCount > MAX_DEFAULT_DEPARTMENT_COUNT ? id : null };
 }
 
-function matchesFilter(department, { siteId, departmentId }) {
-  return (
-    (!siteId || department.siteId === siteId) && (!departmentId || department.id === departmentId)
-  );
-}
-
 /** Returns the filter and the departments that match it, archived included, editable ones first. */
 export function useRosterFilter() {
   const session = useSession();
   const { member, departments: allDepartments, activeDepartments } = session;
   const storedFilter = useRosterFilterStore((filters) => filters[member.id]);
   const isUsable =
-    storedFilter && activeDepartments.some((department) => matchesFilter(department, storedFilter));
+    storedFilter &&
+    activeDepartments.some((department) => matchesDepartmentFilter(department, storedFilter));
   const { siteId, departmentId } = isUsable ? storedFilter : getDefaultFilter(session);
 
   const departments = useMemo(() => {
     const matches = allDepartments.filter((department) =>
-      matchesFilter(department, { siteId, departmentId }),
+      matchesDepartmentFilter(department, { siteId, departmentId }),
     );
     return partition(matches, ({ id }) => canEditDepartment(member, id)).flat();
   }, [allDepartments, siteId, departmentId, member]);

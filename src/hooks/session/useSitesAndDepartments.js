@@ -3,7 +3,7 @@ import { union, uniq } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 
 import { createCollectionSource, createDocumentSource } from '../../services/liveSources';
-import { sortByName } from '../sortByName';
+import { sortByName } from '../../utils';
 import { useIdentity } from '../useIdentity';
 import { useLiveSources } from '../useLiveSources';
 import { useServices } from '../useServices';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { createSkillsQuery } from '../../services/queries/staff';
-import { sortByName } from '../sortByName';
+import { sortByName } from '../../utils';
 import { useLiveQuery } from '../useLiveQuery';
 
 /**

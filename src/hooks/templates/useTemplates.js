@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { createTeamQueries, createTemplateQueries } from '../../services/queries/templates';
-import { sortByName } from '../sortByName';
+import { sortByName } from '../../utils';
 import { useLiveDocument } from '../useLiveDocument';
 import { useLiveQuery } from '../useLiveQuery';
 

@@ -1,4 +1,3 @@
-import { addDays } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,15 +12,13 @@ import {
 } from '../../components';
 import { useSession, useToday } from '../../hooks';
 import { useAuditEntries } from '../../hooks/audit/useAuditEntries';
+import { createRangePresets } from '../../utils';
 import { AuditEntryList } from './components/AuditEntryList';
 import { PersonFilter } from './components/PersonFilter';
 import { ShiftFilter } from './components/ShiftFilter';
 
 const NO_FILTERS = { memberId: null, shiftId: null };
-
-function getRecentRange(today, dayCount) {
-  return { fromDate: addDays(today, 1 - dayCount), toDate: today };
-}
+const PRESET_NAMES = ['today', 'last7Days', 'last30Days'];
 
 export function AuditLogScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -32,12 +29,7 @@ export function AuditLogScreen({ route: { params } }) {
   const entriesQuery = useAuditEntries(filters);
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });
 
-  const presets = [
-    { label: t('common.today'), ...getRecentRange(today, 1) },
-    { label: t('audit.lastDays', { count: 7 }), ...getRecentRange(today, 7) },
-    { label: t('audit.lastDays', { count: 30 }), ...getRecentRange(today, 30) },
-    { label: t('audit.anyTime') },
-  ];
+  const presets = [...createRangePresets(PRESET_NAMES, today), { label: t('audit.anyTime') }];
   const selectedPreset = presets.find(
     (preset) => preset.fromDate === fromDate && preset.toDate === toDate,
   );

@@ -1,4 +1,4 @@
-import { AUTO_FILL_MAX_DAY_COUNT, addDays, getWeekRange } from '@rotaline/domain';
+import { AUTO_FILL_MAX_DAY_COUNT } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +7,13 @@ import {
   DateRangeChip,
   MultiPickerSheet,
   SwitchRow,
-  WrapRow,
   useDepartmentOptions,
+  WrapRow,
 } from '../../components';
 import { useSession, useToday } from '../../hooks';
-import { formatList } from '../../utils';
+import { createRangePresets, formatList } from '../../utils';
 
-const PRESET_WEEK_COUNTS = [4, 8];
+const PRESET_NAMES = ['thisWeek', 'nextWeek', 'next4Weeks', 'next8Weeks'];
 
 function DepartmentsChip({ departmentIds, onChange }) {
   const { t } = useTranslation();
@@ -50,15 +50,6 @@ export function AutoFillFilters({ selection, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
   const { departmentIds, fromDate, toDate, allowOvertime } = selection;
-  const presets = [
-    { label: t('autoFill.presets.thisWeek'), ...getWeekRange(today) },
-    { label: t('autoFill.presets.nextWeek'), ...getWeekRange(addDays(today, 7)) },
-    ...PRESET_WEEK_COUNTS.map((weekCount) => ({
-      label: t('autoFill.presets.nextWeeks', { weekCount }),
-      fromDate: today,
-      toDate: addDays(today, weekCount * 7 - 1),
-    })),
-  ];
 
   return (
     <>
@@ -69,9 +60,9 @@ export function AutoFillFilters({ selection, onChange }) {
         />
         <DateRangeChip
           value={{ fromDate, toDate }}
-          presets={presets}
+          presets={createRangePresets(PRESET_NAMES, today)}
           maxDayCount={AUTO_FILL_MAX_DAY_COUNT}
-          onChange={(range) => onChange({ fromDate: range.fromDate, toDate: range.toDate })}
+          onChange={onChange}
         />
       </WrapRow>
       <SwitchRow

@@ -3,8 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Notice, SegmentedControl, Text } from '../../components';
-import { sortByName } from '../../hooks/sortByName';
-import { getDistinctNames } from '../../utils';
+import { getDistinctNames, sortByName } from '../../utils';
 import { FilledShiftRow, SuggestionRow, UnfilledShiftRow } from './proposalRows';
 import { ProposalSummary } from './ProposalSummary';
 

@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, GroupedList, IconButton, QueryState, Screen } from '../../components';
@@ -10,17 +9,9 @@ import {
   useNotificationPermission,
   useOpenTarget,
 } from '../../hooks/notifications';
-import { formatRelativeDate } from '../../utils';
+import { createDateSections } from '../../utils';
 import { NotificationRow } from './NotificationRow';
 import { PermissionPrompt } from './PermissionPrompt';
-
-function groupByDate(notifications, today) {
-  return Object.entries(groupBy(notifications, ({ date }) => date)).map(([date, data]) => ({
-    key: date,
-    title: formatRelativeDate(date, today),
-    data,
-  }));
-}
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
@@ -66,7 +57,7 @@ export function NotificationsScreen() {
         {(notifications) => (
           <GroupedList
             testID="notification-feed"
-            sections={groupByDate(notifications, today)}
+            sections={createDateSections(notifications, ({ date }) => date, today)}
             renderItem={({ item }) => (
               <NotificationRow notification={item} onPress={() => openNotification(item)} />
             )}

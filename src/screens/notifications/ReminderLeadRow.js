@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { ListRow, PickerSheet } from '../../components';
-import { getErrorMessage, useCallable, useSession } from '../../hooks';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { useCallable, useSession } from '../../hooks';
+import { showErrorSnackbar, showSnackbar } from '../../stores/snackbarStore';
 
 const LEAD_MINUTES_OPTIONS = [15, 30, 60, 90, 120, 240, 720, 1440];
 
@@ -14,7 +14,7 @@ export function ReminderLeadRow() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const update = useCallable('updateReminderLead', {
     onSuccess: () => showSnackbar(t('notifications.lead.saved')),
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 
   function formatLead(minutes) {

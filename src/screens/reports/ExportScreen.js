@@ -13,11 +13,10 @@ import {
   Text,
   useSchemaForm,
 } from '../../components';
-import { useCallable, useSession, useToday } from '../../hooks';
-import { useShareFile } from '../../hooks/reports/useShareFile';
+import { useCallable, useSession, useShareFile, useToday } from '../../hooks';
+import { createRangePresets } from '../../utils';
 import { CalendarSyncButton } from './components/CalendarSyncButton';
 import { ExportFields } from './components/ExportFields';
-import { createRangePresets } from './rangePresets';
 
 const PRESET_NAMES = ['next90Days', 'thisWeek', 'nextWeek', 'lastMonth', 'thisMonth', 'nextMonth'];
 const EXPORT_TIMEOUT_MS = 300_000;

@@ -14,12 +14,11 @@ import {
   SiteDepartmentFilter,
   WrapRow,
 } from '../../components';
-import { useSession, useToday } from '../../hooks';
+import { useSession, useShareFile, useToday } from '../../hooks';
 import { useReport } from '../../hooks/reports/useReport';
-import { useShareFile } from '../../hooks/reports/useShareFile';
+import { createRangePresets, matchesDepartmentFilter } from '../../utils';
 import { ReportList } from './components/ReportList';
 import { ReportSkeleton } from './components/ReportSkeleton';
-import { createRangePresets } from './rangePresets';
 
 const PRESET_NAMES = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'];
 
@@ -34,8 +33,7 @@ export function ReportsScreen({ navigation }) {
   // Archived departments are included, because their past hours still have to be paid.
   const ownDepartments = departments.filter(({ id }) => canEditDepartment(member, id));
   const departmentIds = ownDepartments
-    .filter(({ siteId }) => !filter.siteId || siteId === filter.siteId)
-    .filter(({ id }) => !filter.departmentId || id === filter.departmentId)
+    .filter((department) => matchesDepartmentFilter(department, filter))
     .map(({ id }) => id);
   const selection = { ...range, departmentIds };
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverridePrompt } from '../../components/shifts';
 import { useCallable } from '../../hooks';
-import { showSnackbar } from '../../stores/snackbarStore';
-import { showErrorSnackbar } from './showErrorSnackbar';
+import { showErrorSnackbar, showSnackbar } from '../../stores/snackbarStore';
 
 /**
  * `decideRequest(request, { decision, note, coverMemberId })` asks for an override when a rule would

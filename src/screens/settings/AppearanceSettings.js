@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, SectionHeader, SegmentedControl } from '../../components';
-import { getErrorMessage, useServices } from '../../hooks';
+import { useServices } from '../../hooks';
 import { APPEARANCES, saveAppearance, useAppearanceStore } from '../../stores/appearanceStore';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { showErrorSnackbar } from '../../stores/snackbarStore';
 
 export function AppearanceSettings() {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export function AppearanceSettings() {
   const appearance = useAppearanceStore((state) => state.appearance);
 
   function changeAppearance(value) {
-    saveAppearance(storage, value).catch((error) => showSnackbar(getErrorMessage(error)));
+    saveAppearance(storage, value).catch(showErrorSnackbar);
   }
 
   return (

@@ -4,13 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Columns, SwitchRow } from '../../components';
-import { getErrorMessage, useCallable, useIsOffline, useNow } from '../../hooks';
-import { showSnackbar } from '../../stores/snackbarStore';
+import { useCallable, useIsOffline, useNow } from '../../hooks';
+import { showErrorSnackbar, showSnackbar } from '../../stores/snackbarStore';
 import { AddPersonSheet } from './AddPersonSheet';
-
-function showError(error) {
-  showSnackbar(getErrorMessage(error));
-}
 
 /** The ways in which a supervisor fills the shift. */
 export function StaffingActions({ shift, onAssign }) {
@@ -19,7 +15,7 @@ export function StaffingActions({ shift, onAssign }) {
   const isOffline = useIsOffline();
   const now = useNow();
   const [isAdding, setIsAdding] = useState(false);
-  const opening = useCallable('setShiftOpen', { onError: showError });
+  const opening = useCallable('setShiftOpen', { onError: showErrorSnackbar });
   const needsCover = isUnderstaffed(shift) && shift.end > now;
 
   return (
@@ -66,7 +62,7 @@ export function EditorActions({ shift }) {
   const navigation = useNavigation();
   const publication = useCallable('saveShift', {
     onSuccess: () => showSnackbar(t('shifts.published')),
-    onError: showError,
+    onError: showErrorSnackbar,
   });
   const isDraft = shift.status === 'draft';
 

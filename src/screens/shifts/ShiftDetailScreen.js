@@ -5,8 +5,7 @@ import { Card, GroupedList, Screen, SectionHeader, StaffingPill, Text } from '..
 import { useAssignmentMoves } from '../../components/shifts';
 import { useSession, useShift } from '../../hooks';
 import { useOverrideReasons } from '../../hooks/roster/useOverrideReasons';
-import { sortByName } from '../../hooks/sortByName';
-import { getDistinctNames } from '../../utils';
+import { getDistinctNames, sortByName } from '../../utils';
 import { EditorActions, StaffingActions } from './ShiftActions';
 import { ShiftFallbackScreen } from './ShiftFallbackScreen';
 import { ShiftMemberRow } from './ShiftMemberRow';

@@ -1,8 +1,9 @@
-import { getShiftKind, getWallClockMinutes } from '@rotaline/domain';
+import { getWallClockMinutes } from '@rotaline/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, Columns, Text, TimeField, WrapRow } from '../../components';
+import { suggestShiftName } from '../../utils';
 
 export const STANDARD_TIMES = {
   early: { startTime: '06:00', endTime: '14:00' },
@@ -17,12 +18,13 @@ export function ShiftTimeFields({ form }) {
   const { control, getValues, setValue, trigger } = form;
   const [startTime, endTime] = useWatch({ control, name: ['startTime', 'endTime'] });
   const times = { startTime, endTime };
-  const suggestName = (shiftTimes) => t(`shifts.kinds.${getShiftKind(shiftTimes)}`);
 
   function changeTimes(changedTimes) {
     const nextTimes = { ...times, ...changedTimes };
-    const isNameSuggested = ['', suggestName(times)].includes(getValues('name'));
-    const values = isNameSuggested ? { ...nextTimes, name: suggestName(nextTimes) } : nextTimes;
+    const isNameSuggested = ['', suggestShiftName(times)].includes(getValues('name'));
+    const values = isNameSuggested
+      ? { ...nextTimes, name: suggestShiftName(nextTimes) }
+      : nextTimes;
     for (const [name, value] of Object.entries(values))
       setValue(name, value, { shouldDirty: true });
     trigger(Object.keys(values));

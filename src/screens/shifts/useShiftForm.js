@@ -6,8 +6,9 @@ import { useState } from 'react';
 
 import { useDiscardGuard, useSchemaForm } from '../../components';
 import { useOverridePrompt } from '../../components/shifts';
-import { getErrorMessage, useCallFunction, useServices, useSession, useToday } from '../../hooks';
+import { useCallFunction, useServices, useSession, useToday } from '../../hooks';
 import { useFetchShift } from '../../hooks/roster/useFetchShift';
+import { getErrorMessage } from '../../i18n/errors';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { STANDARD_TIMES } from './ShiftTimeFields';
 

@@ -1,10 +1,9 @@
 import { getLocalDate } from '@rotaline/domain';
-import { groupBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { GroupedList, ListSkeleton } from '../../../components';
 import { useSession, useToday } from '../../../hooks';
-import { formatRelativeDate } from '../../../utils';
+import { createDateSections } from '../../../utils';
 import { AuditEntryRow } from './AuditEntryRow';
 
 export function AuditEntryList({
@@ -12,14 +11,10 @@ export function AuditEntryList({
 }) {
   const { timeZone } = useSession();
   const today = useToday();
-  const sections = useMemo(() => {
-    const entriesByDate = groupBy(entries, (entry) => getLocalDate(entry.at, timeZone));
-    return Object.entries(entriesByDate).map(([date, data]) => ({
-      key: date,
-      title: formatRelativeDate(date, today),
-      data,
-    }));
-  }, [entries, timeZone, today]);
+  const sections = useMemo(
+    () => createDateSections(entries, ({ at }) => getLocalDate(at, timeZone), today),
+    [entries, timeZone, today],
+  );
 
   return (
     <GroupedList

@@ -1,22 +1,20 @@
 import { getLocalDateTime } from '@rotaline/domain';
 import { useRecyclingState } from '@shopify/flash-list';
-import { groupBy, maxBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
 import { ListRow, Notice, Text } from '../../../components';
+import { findWorstViolation } from '../../../components/shifts';
 import { useSession } from '../../../hooks';
 import { formatList, joinDetails } from '../../../utils';
 import { describeAuditChanges } from '../describeAuditChanges';
 import { getAuditIcon } from '../getAuditIcon';
 import { ChangeList } from './ChangeList';
 
-/** Returns one violation per rule: the one furthest from its limit. */
 function listWorstViolations(violations) {
-  return Object.values(groupBy(violations, ({ ruleName }) => ruleName)).map((ruleViolations) =>
-    maxBy(ruleViolations, ({ actualValue, limitValue }) => Math.abs(actualValue - limitValue)),
-  );
+  return Object.values(groupBy(violations, ({ ruleName }) => ruleName)).map(findWorstViolation);
 }
 
 function OverrideNotice({ entry }) {

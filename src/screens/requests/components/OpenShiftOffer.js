@@ -6,9 +6,8 @@ import { Button, Card, Notice } from '../../../components';
 import { RULE_ICONS } from '../../../components/shifts';
 import { useCallable, useNow, useServices, useSession } from '../../../hooks';
 import { useOwnPendingRequests, useShiftAssessments } from '../../../hooks/requests';
-import { showSnackbar } from '../../../stores/snackbarStore';
+import { showErrorSnackbar, showSnackbar } from '../../../stores/snackbarStore';
 import { describeWorkload, joinSentences } from '../describeEffect';
-import { showErrorSnackbar } from '../showErrorSnackbar';
 import { NoticePlaceholder } from './NoticePlaceholder';
 
 function WithdrawControls({ offer }) {

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
 import { useCallable } from '../../../hooks';
-import { showSnackbar } from '../../../stores/snackbarStore';
-import { showErrorSnackbar } from '../showErrorSnackbar';
+import { showErrorSnackbar, showSnackbar } from '../../../stores/snackbarStore';
 
 /** Tells the department's eligible `candidates` who have signed in. */
 export function AnnounceButton({ shiftId, candidates }) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Button, IconButton, ListRow, Pill } from '../../../components';
 import { describeViolation } from '../../../components/shifts';
 import { useSession } from '../../../hooks';
-import { dialPhoneNumber } from '../../../hooks/staff/contactLinks';
 import { joinDetails } from '../../../utils';
+import { dialPhoneNumber } from '../../../utils/contactLinks';
 import { ActionRow } from '../components/ActionRow';
 
 function useHomeDepartmentName({ isOwnDepartment, departmentIds }) {

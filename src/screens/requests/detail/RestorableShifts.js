@@ -7,10 +7,9 @@ import { Button, ErrorNotice, OptionRow, SectionHeader } from '../../../componen
 import { useOverridePrompt } from '../../../components/shifts';
 import { useCallable, useSession } from '../../../hooks';
 import { useDisplacedShifts } from '../../../hooks/requests';
-import { showSnackbar } from '../../../stores/snackbarStore';
+import { showErrorSnackbar, showSnackbar } from '../../../stores/snackbarStore';
 import { formatDate, formatTimeRange, joinDetails } from '../../../utils';
 import { ExpandableRowGroup } from '../components/ExpandableRowGroup';
-import { showErrorSnackbar } from '../showErrorSnackbar';
 
 /** Offers the shifts that cancelled leave had vacated. Those still understaffed start selected. */
 export function RestorableShifts({ request }) {

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ListRow, OverflowMenu } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import { getErrorMessage, useCallable, useSession } from '../../../hooks';
-import { showSnackbar } from '../../../stores/snackbarStore';
+import { useCallable, useSession } from '../../../hooks';
+import { showErrorSnackbar, showSnackbar } from '../../../stores/snackbarStore';
 
 function TargetMenu({ target, onRename, onArchive }) {
   const { t } = useTranslation();
@@ -70,7 +70,7 @@ export function ArchivedRow({ target }) {
   const { kind, name, input, callableNames } = target;
   const { mutate, isPending } = useCallable(callableNames.restore, {
     onSuccess: () => showSnackbar(t('sites.restored', { name })),
-    onError: (error) => showSnackbar(getErrorMessage(error)),
+    onError: showErrorSnackbar,
   });
 
   return (

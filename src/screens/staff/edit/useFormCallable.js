@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDiscardGuard } from '../../../components';
-import { getErrorMessage, useCallable } from '../../../hooks';
+import { useCallable } from '../../../hooks';
+import { getErrorMessage } from '../../../i18n/errors';
 import { showSnackbar } from '../../../stores/snackbarStore';
 
 /**

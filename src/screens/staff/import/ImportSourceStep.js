@@ -13,7 +13,7 @@ import {
   SectionHeader,
   TextInput,
 } from '../../../components';
-import { useShareFile } from '../../../hooks/reports/useShareFile';
+import { useShareFile } from '../../../hooks';
 import { useStaffFilePicker } from '../../../hooks/staff/useStaffFilePicker';
 
 function ExampleFileRow() {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '../../../components';
 import { useSession } from '../../../hooks';
-import { composeEmail, dialPhoneNumber } from '../../../hooks/staff/contactLinks';
 import { formatList } from '../../../utils';
+import { composeEmail, dialPhoneNumber } from '../../../utils/contactLinks';
 
 export function ProfileDetails({ member }) {
   const { t } = useTranslation();

@@ -2,7 +2,8 @@ import { createTeamCrew, listWorkersWithoutTeam, splitIntoTeams } from '@rotalin
 import { useTranslation } from 'react-i18next';
 
 import { Button, FieldFrame } from '../../../components';
-import { getErrorMessage, useCallable, useMembers, useServices } from '../../../hooks';
+import { useCallable, useMembers, useServices } from '../../../hooks';
+import { getErrorMessage } from '../../../i18n/errors';
 import { listUnusedTeamNames } from '../labels';
 
 /** Offers to create a team for each of `teamIndexes` from the workers who have none. */

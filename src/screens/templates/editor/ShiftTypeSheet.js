@@ -1,4 +1,4 @@
-import { getShiftKind, shiftTypeSchema } from '@rotaline/domain';
+import { shiftTypeSchema } from '@rotaline/domain';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,14 +12,17 @@ import {
   TimeField,
   useSchemaForm,
 } from '../../../components';
+import { suggestShiftName } from '../../../utils';
 
 const NEW_SHIFT_TIMES = { start: '06:00', end: '14:00', breakMinutes: 0 };
+
+function suggestName({ start, end }) {
+  return suggestShiftName({ startTime: start, endTime: end });
+}
 
 /** Edits `shiftType`, or a new one when it is null. `onSave` receives null to remove it. */
 export function ShiftTypeSheet({ shiftType, onSave, onDismiss }) {
   const { t } = useTranslation();
-  const suggestName = ({ start, end }) =>
-    t(`shifts.kinds.${getShiftKind({ startTime: start, endTime: end })}`);
   const initialValues = shiftType ?? { name: suggestName(NEW_SHIFT_TIMES), ...NEW_SHIFT_TIMES };
   const { control, handleSubmit, getValues, setValue, formState } = useSchemaForm(
     shiftTypeSchema,

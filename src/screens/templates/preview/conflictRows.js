@@ -1,6 +1,7 @@
-import { groupBy, maxBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import { t } from 'i18next';
 
+import { findWorstViolation } from '../../../components/shifts';
 import { getDistinctNames, joinDetails } from '../../../utils';
 
 const MAX_ROW_COUNT_PER_RULE = 3;
@@ -12,7 +13,7 @@ function describeAmount({ ruleName, actualValue }, { averagingWeeks }) {
   return t(`templates.preview.amounts.${ruleName}`, { actualValue, context });
 }
 
-/** "Only 8 h rest · 4 shifts, 9 – 12 April" */
+/** "4 shifts, 9 – 12 April · 8 h rest" */
 export function describeConflictGroup(group, constraints) {
   const { shiftCount, fromDate, toDate } = group;
   return joinDetails(
@@ -26,11 +27,10 @@ export function describeConflictRow(groups, constraints) {
   if (groups.length === 1) {
     return joinDetails(groups[0].memberName, describeConflictGroup(groups[0], constraints));
   }
-  const worstGroup = maxBy(groups, (group) => Math.abs(group.actualValue - group.limitValue));
   return joinDetails(
     t('units.people', { count: groups.length }),
     t('templates.preview.places', { count: sumBy(groups, ({ shiftCount }) => shiftCount) }),
-    describeAmount(worstGroup, constraints),
+    describeAmount(findWorstViolation(groups), constraints),
   );
 }
 

@@ -1,5 +1,6 @@
-import { t } from '../i18n';
-import { getValidationMessage } from '../i18n/validation';
+import { t } from 'i18next';
+
+import { getValidationMessage } from './validation';
 
 const ERROR_CODE_BY_FIREBASE_CODE = {
   'auth/network-request-failed': 'unreachable',

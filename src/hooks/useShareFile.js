@@ -1,7 +1,7 @@
 import { DomainError } from '@rotaline/domain';
 import { useMutation } from '@tanstack/react-query';
 
-import { useServices } from '../useServices';
+import { useServices } from './useServices';
 
 /** Returns a mutation that opens the share sheet for `{ fileName, mimeType, text }`. */
 export function useShareFile() {

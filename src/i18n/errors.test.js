@@ -1,6 +1,7 @@
 import { DomainError } from '@rotaline/domain';
 
-import { getErrorMessage } from './getErrorMessage';
+import './index';
+import { getErrorMessage } from './errors';
 
 describe('getErrorMessage', () => {
   it('names the field of an invalidInput issue', () => {

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { Linking } from 'react-native';
 
-import { showSnackbar } from '../../stores/snackbarStore';
+import { showSnackbar } from '../stores/snackbarStore';
 
 // `openURL` rejects when no installed app handles the scheme, as on a tablet without telephony.
 function openContactUrl(url, failureMessage) {
