@@ -1,9 +1,9 @@
-import { createTestMember, createTestShift } from '../../test/support/factories.js';
 import {
-  createReportInput,
   createTestClaim,
-  list45HourWeekFields,
-} from '../../test/support/reportFactories.js';
+  createTestMember,
+  createTestShift,
+} from '../../test/support/factories.js';
+import { createReportInput, list45HourWeekFields } from '../../test/support/reportFactories.js';
 import { buildMemberReport } from './buildMemberReport.js';
 import { buildReport } from './buildReport.js';
 

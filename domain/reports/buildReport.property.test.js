@@ -1,18 +1,16 @@
 import fc from 'fast-check';
 
 import {
+  createTestClaim,
   createTestLeave,
   createTestMember,
   createTestShift,
+  createTimedAbsence,
   DAY_TIMES,
   EARLY_TIMES,
   NIGHT_TIMES,
 } from '../../test/support/factories.js';
-import {
-  createReportInput,
-  createTestClaim,
-  createTimedAbsence,
-} from '../../test/support/reportFactories.js';
+import { createReportInput } from '../../test/support/reportFactories.js';
 import { addDays } from '../time/index.js';
 import { buildReport } from './buildReport.js';
 

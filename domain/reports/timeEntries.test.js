@@ -1,15 +1,12 @@
 import {
+  createTestClaim,
   createTestLeave,
   createTestMember,
   createTestShift,
+  createTimedAbsence,
   NIGHT_TIMES,
 } from '../../test/support/factories.js';
-import {
-  createReportInput,
-  createTestClaim,
-  createTimedAbsence,
-  list45HourWeekFields,
-} from '../../test/support/reportFactories.js';
+import { createReportInput, list45HourWeekFields } from '../../test/support/reportFactories.js';
 import { buildReport } from './buildReport.js';
 
 const member = createTestMember({ departmentIds: ['assembly'] });

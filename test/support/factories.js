@@ -3,12 +3,12 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  addDays,
   addShiftMember,
   createMember,
+  createRequest,
+  createRequestPeriod,
   createShift,
   createShiftInterval,
-  getInstant,
 } from '@rotaline/domain';
 
 export const TEST_TIME_ZONE = 'Europe/London';
@@ -17,6 +17,8 @@ export const EARLY_TIMES = { name: 'Early', startTime: '06:00', endTime: '14:00'
 export const DAY_TIMES = { name: 'Day', startTime: '06:00', endTime: '18:00' };
 export const LATE_TIMES = { name: 'Late', startTime: '14:00', endTime: '22:00' };
 export const NIGHT_TIMES = { name: 'Night', startTime: '22:00', endTime: '06:00' };
+
+const APPROVED_AT = Date.parse('2027-03-01T09:00:00Z');
 
 export function createTestId() {
   return randomUUID();
@@ -56,22 +58,42 @@ export function createTestShift({ members = [], timeZone = TEST_TIME_ZONE, ...fi
   return members.reduce(addShiftMember, shift);
 }
 
-/** Returns the fields of an approved whole-day holiday that the constraint check reads. */
-export function createTestLeave({ member, fromDate, toDate = fromDate, ...fields }) {
-  const getMidnight = (date) => getInstant({ date, time: '00:00', timeZone: TEST_TIME_ZONE });
-  return {
+/** Returns an approved request of `member`, for whole days unless `fromTime` and `toTime` are given. */
+function createApprovedRequest({
+  member,
+  fromDate,
+  toDate = fromDate,
+  fromTime,
+  toTime,
+  ...fields
+}) {
+  const period = { fromDate, toDate, fromTime, toTime, isAllDay: !fromTime };
+  return createRequest(member, {
     id: createTestId(),
-    memberId: member.id,
-    memberName: member.name,
-    departmentIds: member.departmentIds,
-    type: 'holiday',
     status: 'approved',
-    isAllDay: true,
-    fromDate,
-    toDate,
-    from: getMidnight(fromDate),
-    to: getMidnight(addDays(toDate, 1)),
-    displacedShiftIds: [],
+    createdAt: APPROVED_AT,
+    decidedAt: APPROVED_AT,
+    ...createRequestPeriod(period, TEST_TIME_ZONE),
     ...fields,
-  };
+  });
+}
+
+/** Returns an approved holiday. `fields` has at least `member` and `fromDate`. */
+export function createTestLeave(fields) {
+  return createApprovedRequest({ type: 'holiday', ...fields });
+}
+
+/** Returns an approved absence on `date`. `fields` has at least `member`, `fromTime` and `toTime`. */
+export function createTimedAbsence({ date = '2027-03-10', ...fields }) {
+  return createApprovedRequest({ type: 'absence', fromDate: date, ...fields });
+}
+
+/** Returns an approved overtime claim on `date`. `fields` has at least `member`. */
+export function createTestClaim({ date = '2027-03-10', ...fields }) {
+  return createApprovedRequest({ type: 'overtime', fromDate: date, hours: 1.5, ...fields });
+}
+
+/** Returns an Availability row that makes `member` unavailable for the whole of `weekday`. */
+export function createUnavailableDay(member, weekday) {
+  return { memberId: member.id, weekday, startTime: '00:00', endTime: '00:00', available: false };
 }

@@ -1,4 +1,9 @@
-import { LATE_TIMES, NIGHT_TIMES, createTestLeave } from '../../support/factories.js';
+import {
+  createTestLeave,
+  createUnavailableDay,
+  LATE_TIMES,
+  NIGHT_TIMES,
+} from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
 
@@ -99,13 +104,7 @@ describe('proposeAutoFill', () => {
 
   it('marks a suggestion outside stored availability', async () => {
     await plant.addShift();
-    await plant.addDocument('availability', {
-      memberId: plant.worker.id,
-      weekday: 2,
-      startTime: '00:00',
-      endTime: '00:00',
-      available: false,
-    });
+    await plant.addDocument('availability', createUnavailableDay(plant.worker, 2));
 
     expect(await proposeWeek()).toMatchObject({ assignments: [{ isOutsideAvailability: true }] });
   });

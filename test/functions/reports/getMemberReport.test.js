@@ -1,6 +1,6 @@
-import { createTestLeave } from '../../support/factories.js';
+import { createTestClaim, createTestLeave } from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
-import { createTestClaim, TEST_WEEK } from '../../support/reportFactories.js';
+import { TEST_WEEK } from '../../support/reportFactories.js';
 import { callAs } from '../../support/server.js';
 
 let plant;

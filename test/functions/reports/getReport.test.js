@@ -1,14 +1,14 @@
 import { range } from 'es-toolkit';
 
 import { parseCsvFile } from '../../support/exportFiles.js';
-import { createTestId, createTestLeave } from '../../support/factories.js';
-import { createTestPlant } from '../../support/plant.js';
 import {
   createTestClaim,
+  createTestId,
+  createTestLeave,
   createTimedAbsence,
-  list45HourWeekFields,
-  TEST_WEEK,
-} from '../../support/reportFactories.js';
+} from '../../support/factories.js';
+import { createTestPlant } from '../../support/plant.js';
+import { list45HourWeekFields, TEST_WEEK } from '../../support/reportFactories.js';
 import { callAs } from '../../support/server.js';
 
 let plant;

@@ -13,9 +13,9 @@ import {
 } from '../../support/app';
 import { countClientReads } from '../../support/clientReads';
 import { parseCsvFile } from '../../support/exportFiles';
-import { createTestLeave, createTestMember } from '../../support/factories';
+import { createTestClaim, createTestLeave, createTestMember } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
-import { createTestClaim, list45HourWeekFields } from '../../support/reportFactories';
+import { list45HourWeekFields } from '../../support/reportFactories';
 import { waitUntil } from '../../support/waitUntil';
 
 let plant;

@@ -1,4 +1,4 @@
-import { addDays, createRequest, listDates } from '@rotaline/domain';
+import { addDays, listDates } from '@rotaline/domain';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
@@ -183,8 +183,9 @@ describe('deciding', () => {
 describe('the decided requests', () => {
   it('load older ones when the list is scrolled to its end', async () => {
     const requests = range(25).map((index) =>
-      createRequest(colleague, {
-        ...createTestLeave({ member: colleague, fromDate: NEXT_TUESDAY }),
+      createTestLeave({
+        member: colleague,
+        fromDate: NEXT_TUESDAY,
         memberName: `Person ${index}`,
         decidedAt: index + 1,
       }),
