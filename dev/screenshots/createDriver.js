@@ -36,8 +36,8 @@ export function createDriver(page, { projectId, getImagePath, textScale }) {
       page.getByLabel(name, { exact: true }).or(page.getByText(name, { exact: true })),
       index,
     );
-  const waitForRender = (quietMs = 200) =>
-    page.evaluate(waitForStableDom, { quietMs, timeoutMs: 2_500 });
+  const waitForRender = (debounceMs = 200) =>
+    page.evaluate(waitForStableDom, { debounceMs, timeoutMs: 2_500 });
 
   async function waitUntilIdle() {
     await waitForRender();

@@ -1,12 +1,12 @@
 // These functions run in the browser.
 
-/** Resolves once the DOM has not changed for `quietMs`, or after `timeoutMs`. */
-export function waitForStableDom({ quietMs, timeoutMs }) {
+/** Resolves once the DOM has not changed for `debounceMs`, or after `timeoutMs`. */
+export function waitForStableDom({ debounceMs, timeoutMs }) {
   return new Promise((resolve) => {
-    let quietTimer = setTimeout(stopObserving, quietMs);
+    let debounceTimer = setTimeout(stopObserving, debounceMs);
     const observer = new MutationObserver(() => {
-      clearTimeout(quietTimer);
-      quietTimer = setTimeout(stopObserving, quietMs);
+      clearTimeout(debounceTimer);
+      debounceTimer = setTimeout(stopObserving, debounceMs);
     });
     function stopObserving() {
       observer.disconnect();

@@ -1,13 +1,13 @@
 import { createPushGateway } from '../../src/services/notifications/createPushGateway';
-import { createFakeLinks } from './createFakeLinks';
-import { createFakeNetwork } from './createFakeNetwork';
-import { createMemoryStorage } from './createMemoryStorage';
 import { createFakeBackButton } from './fakeBackButton';
 import { createFakeCalendar } from './fakeCalendar';
 import { createFakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakeFiles } from './fakeFiles';
+import { createFakeLinks } from './fakeLinks';
+import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeScreenReader } from './fakeScreenReader';
+import { createMemoryStorage } from './memoryStorage';
 
 /**
  * Returns the `services` of App with a stand-in for each native module.

@@ -1,7 +1,7 @@
 /** Returns both halves of the PushGateway in memory: the server's `send`, and the app's methods. */
 export function createFakePushGateway() {
   const sentMessages = [];
-  const waitingMessages = [];
+  const queuedMessages = [];
   const handlers = new Set();
   let permissionStatus = 'granted';
   let registeredToken = null;
@@ -9,8 +9,7 @@ export function createFakePushGateway() {
 
   function dispatchMessages() {
     if (handlers.size === 0) return;
-    for (const message of waitingMessages.splice(0))
-      handlers.forEach((handler) => handler(message));
+    for (const message of queuedMessages.splice(0)) handlers.forEach((handler) => handler(message));
   }
 
   return {
@@ -26,8 +25,8 @@ export function createFakePushGateway() {
       dispatchMessages();
       return () => handlers.delete(handler);
     },
-    hasMessages: async () => waitingMessages.length > 0,
-    fetchMessages: async () => waitingMessages.splice(0),
+    hasMessages: async () => queuedMessages.length > 0,
+    fetchMessages: async () => queuedMessages.splice(0),
     permissionStatus: async () => permissionStatus,
     async send({ token }, message) {
       if (remainingFailureCount > 0) {
@@ -35,7 +34,7 @@ export function createFakePushGateway() {
         throw new Error(`Simulated failure of message ${message.id} to token ${token}`);
       }
       sentMessages.push({ token, message });
-      if (token === registeredToken) waitingMessages.push(message);
+      if (token === registeredToken) queuedMessages.push(message);
       dispatchMessages();
     },
 

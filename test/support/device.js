@@ -1,7 +1,7 @@
 import { inMemoryPersistence } from 'firebase/auth';
 
-import { createFakeNetwork } from '../../dev/standIns/createFakeNetwork';
-import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
+import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
+import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { TEST_PORTS } from './clientBackend';
 import { closeApp, renderApp } from './renderApp';
 import { startTcpProxy } from './tcpProxy';

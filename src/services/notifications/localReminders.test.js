@@ -2,7 +2,7 @@ import '../../i18n';
 
 import { getReminderId, getShiftMessageParams, MINUTE_MS } from '@rotaline/domain';
 
-import { createMemoryStorage } from '../../../dev/standIns/createMemoryStorage';
+import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
 import { createTestShift, LATE_TIMES } from '../../../test/support/factories';
 import { clearReminders, displayPushMessage, reconcileReminders } from './localReminders';

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@rotaline/domain';
 import { screen } from '@testing-library/react-native';
 
-import { createFakeLinks } from '../../../dev/standIns/createFakeLinks';
+import { createFakeLinks } from '../../../dev/standIns/fakeLinks';
 import { findLabel, findText, press, typeText, waitForScreen } from '../../support/app';
 import { createTestDevice } from '../../support/device';
 import { FROZEN_NOW } from '../../support/emulators';

@@ -1,7 +1,7 @@
 import { addDays } from '@rotaline/domain';
 import { range } from 'es-toolkit';
 
-import { createMemoryStorage } from '../../../dev/standIns/createMemoryStorage';
+import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { createDepartmentWeekAccessors } from '../../../src/services/offline/cacheAccessors';
 import { createOfflineCache, eraseOtherCaches } from '../../../src/services/offline/offlineCache';
 import { createTestMember, createTestShift } from '../../support/factories';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeLinks } from '../../../dev/standIns/createFakeLinks';
+import { createFakeLinks } from '../../../dev/standIns/fakeLinks';
 import { closeApp, findLabel, findText, press, waitForScreen } from '../../support/app';
 import { signInAs } from '../../support/clientBackend';
 import { createTestDevice } from '../../support/device';
