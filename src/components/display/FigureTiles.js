@@ -1,11 +1,18 @@
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { formatNumber } from '../../utils';
 import { Card } from '../layout/Card';
 import { Columns } from '../layout/Row';
 import { Text } from './Text';
 
 const MAX_HEADLINE_LENGTH = 8;
+
+/** Returns the figure of `count`, labelled by the catalogue's plural text `labelKey`. */
+export function createCountFigure(labelKey, count, tone) {
+  return { value: formatNumber(count), label: t(labelKey, { count }), tone };
+}
 
 /** `figures` is `[{ value, label, tone }]`. Three share a line; four form a 2×2 grid on a phone. */
 export function FigureTiles({ figures }) {

@@ -32,7 +32,7 @@ export function useUndoAutoFill() {
   });
 }
 
-/** Returns the `applyAutoFill` mutation's state, and `applyAssignments`, which offers Undo. */
+/** Returns the `applyAutoFill` mutation, and `applyAssignments`, which offers Undo. */
 export function useApplyAutoFill({ onApplied }) {
   const { t } = useTranslation();
   const { createId } = useServices();
@@ -48,15 +48,18 @@ export function useApplyAutoFill({ onApplied }) {
     );
   }
 
-  const { mutate, isIdle, isPending, error } = useCallable('applyAutoFill', {
+  const applyMutation = useCallable('applyAutoFill', {
     timeoutMs: BULK_CALL_TIMEOUT_MS,
     onSuccess: reportResult,
   });
 
   function applyAssignments({ assignments, allowOvertime }) {
     runIdRef.current ??= createId();
-    mutate({ runId: runIdRef.current, assignments, allowOvertime }, { onSuccess: onApplied });
+    applyMutation.mutate(
+      { runId: runIdRef.current, assignments, allowOvertime },
+      { onSuccess: onApplied },
+    );
   }
 
-  return { applyAssignments, isIdle, isPending, error };
+  return { applyAssignments, applyMutation };
 }

@@ -43,8 +43,7 @@ export function useRequestHistory(selection) {
     ...latest,
     data,
     isLoadingMore: pages.isLoading || pages.isLoadingMore,
-    pageError: pages.error,
-    retryPage: pages.retry,
+    pagesQuery: pages,
     loadMore: isPaging ? pages.loadMore : () => setIsPaging(hasOlderRequests),
   };
 }

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
-  ErrorNotice,
   QueryState,
   Screen,
+  SubmitFooter,
   useDiscardGuard,
 } from '../../components';
 import { spacing } from '../../constants/theme';
@@ -35,10 +35,10 @@ export function AutoFillScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  const { applyAssignments, isIdle, isPending, error } = useApplyAutoFill({
+  const { applyAssignments, applyMutation } = useApplyAutoFill({
     onApplied: closeScreen,
   });
-  const lastRunNotice = isIdle && <LastRunNotice />;
+  const lastRunNotice = applyMutation.isIdle && <LastRunNotice />;
   const hasDepartments = selection.departmentIds.length > 0;
 
   return (
@@ -54,22 +54,19 @@ export function AutoFillScreen({ navigation, route }) {
       }
       footer={
         preview?.filledShifts.length > 0 && (
-          <>
-            <ErrorNotice error={error} />
-            <Button
-              icon="auto-fix"
-              label={t('autoFill.submit', { count: preview.assignments.length })}
-              disabled={preview.assignments.length === 0 || proposalQuery.isRefreshing}
-              isBusy={isPending}
-              requiresNetwork
-              onPress={() =>
-                applyAssignments({
-                  assignments: preview.assignments,
-                  allowOvertime: selection.allowOvertime,
-                })
-              }
-            />
-          </>
+          <SubmitFooter
+            mutation={applyMutation}
+            icon="auto-fix"
+            label={t('autoFill.submit', { count: preview.assignments.length })}
+            disabled={preview.assignments.length === 0 || proposalQuery.isRefreshing}
+
+            onPress={() =>
+              applyAssignments({
+                assignments: preview.assignments,
+                allowOvertime: selection.allowOvertime,
+              })
+            }
+          />
         )
       }
     >

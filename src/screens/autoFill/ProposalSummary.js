@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FigureTiles } from '../../components';
-import { formatHours, formatNumber } from '../../utils';
+import { createCountFigure, FigureTiles } from '../../components';
+import { formatHours } from '../../utils';
 
 export function ProposalSummary({ preview }) {
   const { t } = useTranslation();
@@ -9,15 +9,12 @@ export function ProposalSummary({ preview }) {
   return (
     <FigureTiles
       figures={[
-        {
-          value: formatNumber(assignments.length),
-          label: t('autoFill.figures.filled', { count: assignments.length }),
-        },
-        {
-          value: formatNumber(vacancyCount),
-          label: t('autoFill.figures.vacant'),
-          tone: vacancyCount > 0 ? 'danger' : undefined,
-        },
+        createCountFigure('autoFill.figures.filled', assignments.length),
+        createCountFigure(
+          'autoFill.figures.vacant',
+          vacancyCount,
+          vacancyCount > 0 ? 'danger' : undefined,
+        ),
         { value: formatHours(overtimeHours), label: t('autoFill.figures.overtime') },
       ]}
     />

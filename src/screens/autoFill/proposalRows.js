@@ -2,25 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
-import { Avatar, ListRow, Notice, Pill, ShiftIcon, StaffingPill, Text } from '../../components';
-import { RULE_ICONS } from '../../components/shifts';
+import { Avatar, ListRow, Notice, Pill, StaffingPill, Text } from '../../components';
+import { RULE_ICONS, ShiftRow } from '../../components/shifts';
 import { spacing } from '../../constants/theme';
 import { useSession } from '../../hooks';
-import { formatDate, formatTimeRange, joinDetails } from '../../utils';
+import { joinDetails } from '../../utils';
 
 const REASON_ICONS = { ...RULE_ICONS, overtime: 'clock-plus-outline', excluded: 'swap-horizontal' };
 
-function ShiftSummaryRow({ shift, assignedCount, children }) {
-  const { departmentsById } = useSession();
+function ProposedShiftRow({ shift, assignedCount, children }) {
   return (
-    <ListRow
-      left={<ShiftIcon shift={shift} />}
-      title={joinDetails(shift.name, departmentsById[shift.departmentId].name)}
-      subtitle={joinDetails(formatDate(shift.startDate), formatTimeRange(shift))}
+    <ShiftRow
+      shift={shift}
       right={<StaffingPill assignedCount={assignedCount} requiredCount={shift.requiredCount} />}
     >
       {children}
-    </ListRow>
+    </ShiftRow>
   );
 }
 
@@ -28,14 +25,14 @@ export function FilledShiftRow({ shift, assignedCount }) {
   const { t } = useTranslation();
   const { offerCount, requiredCount } = shift;
   return (
-    <ShiftSummaryRow shift={shift} assignedCount={assignedCount}>
+    <ProposedShiftRow shift={shift} assignedCount={assignedCount}>
       {offerCount > 0 && assignedCount >= requiredCount && (
         <Notice
           icon="hand-back-right-outline"
           message={t('autoFill.offers', { count: offerCount })}
         />
       )}
-    </ShiftSummaryRow>
+    </ProposedShiftRow>
   );
 }
 
@@ -93,7 +90,7 @@ export function UnfilledShiftRow({ shift, vacancyCount, reasons }) {
   const { constraints } = useSession();
   const { requiredCount, requiredSkills } = shift;
   return (
-    <ShiftSummaryRow shift={shift} assignedCount={requiredCount - vacancyCount}>
+    <ProposedShiftRow shift={shift} assignedCount={requiredCount - vacancyCount}>
       {reasons.length === 0 && (
         <ReasonLine icon="account-off-outline" text={t('autoFill.reasons.nobodyElse')} />
       )}
@@ -104,7 +101,7 @@ export function UnfilledShiftRow({ shift, vacancyCount, reasons }) {
           text={t(`autoFill.reasons.${name}`, { ...constraints, count, requiredSkills })}
         />
       ))}
-    </ShiftSummaryRow>
+    </ProposedShiftRow>
   );
 }
 

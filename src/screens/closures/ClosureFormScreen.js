@@ -14,11 +14,10 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '../../components';
-import { BULK_CALL_TIMEOUT_MS } from '../../constants/timeouts';
-import { useCallable, useServices, useSession, useToday } from '../../hooks';
+import { CancelShiftsDialog } from '../../components/shifts';
+import { useServices, useSession, useToday } from '../../hooks';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { formatDateRange, joinDetails } from '../../utils';
-import { CancelShiftsDialog } from './CancelShiftsDialog';
 import { useDepartmentSummary } from './useDepartmentSummary';
 
 function CreateClosureDialog({ input, onCreated, onDismiss }) {
@@ -26,20 +25,16 @@ function CreateClosureDialog({ input, onCreated, onDismiss }) {
   const today = useToday();
   const { name, departmentIds, fromDate, toDate } = input;
   const departmentSummary = useDepartmentSummary(departmentIds);
-  const creation = useCallable('createClosure', {
-    timeoutMs: BULK_CALL_TIMEOUT_MS,
-    onSuccess: onCreated,
-  });
   return (
     <CancelShiftsDialog
       title={t('closures.confirmTitle', { name })}
       message={joinDetails(formatDateRange(fromDate, toDate, today), departmentSummary)}
-      previewName="previewClosure"
+      previewFunctionName="previewClosure"
       previewInput={{ departmentIds, fromDate, toDate }}
       confirmLabel={t('closures.submit')}
-      isBusy={creation.isPending}
-      error={creation.error}
-      onConfirm={() => creation.mutate(input)}
+      functionName="createClosure"
+      input={input}
+      onSuccess={onCreated}
       onDismiss={onDismiss}
     />
   );

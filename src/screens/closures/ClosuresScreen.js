@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  ConfirmDialog,
+  CallableDialog,
   CreateFab,
   EmptyState,
   GroupedList,
   QueryState,
   Screen,
 } from '../../components';
-import { useCallable, useClosures, useSession, useToday } from '../../hooks';
+import { useClosures, useSession, useToday } from '../../hooks';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { ClosureRow } from './ClosureRow';
 
@@ -21,21 +21,18 @@ const HISTORY_DAY_COUNT = 365;
 function DeleteClosureDialog({ closure, onDismiss }) {
   const { t } = useTranslation();
   const { id, name, fromDate, toDate } = closure;
-  const deletion = useCallable('deleteClosure', {
-    onSuccess: () => {
-      onDismiss();
-      showSnackbar(t('closures.deleted'));
-    },
-  });
+
+  function reportDeletion() {
+    onDismiss();
+    showSnackbar(t('closures.deleted'));
+  }
   return (
-    <ConfirmDialog
+    <CallableDialog
       title={t('closures.deleteTitle', { name })}
       message={t('closures.deleteMessage', { fromDate, toDate })}
-      confirmLabel={t('common.delete')}
-      isDestructive
-      isBusy={deletion.isPending}
-      error={deletion.error}
-      onConfirm={() => deletion.mutate({ closureId: id })}
+      functionName="deleteClosure"
+      input={{ closureId: id }}
+      onSuccess={reportDeletion}
       onDismiss={onDismiss}
     />
   );

@@ -3,18 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
-  ErrorNotice,
   HeroCard,
   Screen,
+  SubmitFooter,
   Text,
   TextField,
+  TimeZoneField,
   useDiscardGuard,
   useSchemaForm,
 } from '../../components';
 import { useServices, useSession } from '../../hooks';
 import { useTokenCallable } from '../../hooks/auth/useTokenCallable';
-import { TimeZoneField } from './TimeZoneField';
 
 export function CreateOrganisationScreen({ children }) {
   const { t } = useTranslation();
@@ -38,15 +37,12 @@ export function CreateOrganisationScreen({ children }) {
     <Screen
       title={t('organisation.createTitle')}
       footer={
-        <>
-          <ErrorNotice error={createOrganisation.error} />
-          <Button
-            label={t('organisation.create')}
-            isBusy={createOrganisation.isPending}
-            requiresNetwork
-            onPress={handleSubmit((input) => createOrganisation.mutate(input))}
-          />
-        </>
+        <SubmitFooter
+          mutation={createOrganisation}
+          label={t('organisation.create')}
+
+          onPress={handleSubmit((input) => createOrganisation.mutate(input))}
+        />
       }
     >
       <HeroCard>

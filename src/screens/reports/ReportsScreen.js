@@ -7,10 +7,10 @@ import {
   DateRangeChip,
   EmptyState,
   ErrorNotice,
-  IconButton,
   QueryState,
   Screen,
   SearchField,
+  SearchToggle,
   SiteDepartmentFilter,
   WrapRow,
 } from '../../components';
@@ -28,8 +28,8 @@ export function ReportsScreen({ navigation }) {
   const today = useToday();
   const [range, setRange] = useState(getWeekRange(today));
   const [filter, setFilter] = useState({ siteId: null, departmentId: null });
-  const [query, setQuery] = useState(null);
-  const isSearching = query !== null;
+  const [searchText, setSearchText] = useState(null);
+  const isSearching = searchText !== null;
   // Archived departments are included, because their past hours still have to be paid.
   const ownDepartments = departments.filter(({ id }) => canEditDepartment(member, id));
   const departmentIds = ownDepartments
@@ -68,13 +68,7 @@ export function ReportsScreen({ navigation }) {
       title={t('reports.title')}
       isScrollable={false}
       isRefreshing={reportQuery.isRefreshing}
-      headerRight={
-        <IconButton
-          icon={isSearching ? 'close' : 'magnify'}
-          label={t(isSearching ? 'reports.closeSearch' : 'common.search')}
-          onPress={() => setQuery(isSearching ? null : '')}
-        />
-      }
+      headerRight={<SearchToggle searchText={searchText} onChange={setSearchText} />}
       toolbar={
         <>
           <WrapRow>
@@ -85,7 +79,9 @@ export function ReportsScreen({ navigation }) {
             />
             <SiteDepartmentFilter {...filter} departments={ownDepartments} onChange={setFilter} />
           </WrapRow>
-          {isSearching && <SearchField autoFocus label={t('reports.search')} onSearch={setQuery} />}
+          {isSearching && (
+            <SearchField autoFocus label={t('reports.search')} onSearch={setSearchText} />
+          )}
         </>
       }
       footer={
@@ -109,7 +105,7 @@ export function ReportsScreen({ navigation }) {
       >
         <ReportList
           report={report}
-          query={query ?? ''}
+          searchText={searchText ?? ''}
           onRefresh={reportQuery.retry}
           onOpenMember={({ memberId, name }) =>
             navigation.navigate('MemberReport', { ...selection, memberId, memberName: name })

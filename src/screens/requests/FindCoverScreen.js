@@ -2,7 +2,7 @@ import { isUnderstaffed } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, QueryState, Screen, SearchField } from '../../components';
+import { EmptyState, QueryState, Screen, SearchField, SearchToggle } from '../../components';
 import { useNow } from '../../hooks';
 import { useCoverCandidates, useRequest } from '../../hooks/requests';
 import { AnnounceButton } from './cover/AnnounceButton';
@@ -56,13 +56,7 @@ export function FindCoverScreen({ route }) {
       title={t('findCover.title')}
       isScrollable={false}
       isRefreshing={isRefreshing}
-      headerRight={
-        <IconButton
-          icon={isSearching ? 'close' : 'magnify'}
-          label={t(isSearching ? 'findCover.closeSearch' : 'common.search')}
-          onPress={() => setSearchText(isSearching ? null : '')}
-        />
-      }
+      headerRight={<SearchToggle searchText={searchText} onChange={setSearchText} />}
       toolbar={
         isSearching && (
           <SearchField autoFocus label={t('findCover.search')} onSearch={setSearchText} />

@@ -51,7 +51,7 @@ function ConstraintsForm({ initialValues }) {
     <SettingsFormScreen
       title={t('constraints.title')}
       form={form}
-      callableName="updateConstraints"
+      functionName="updateConstraints"
       savedMessage={t('constraints.saved')}
     >
       <Notice message={t('constraints.introduction')} />

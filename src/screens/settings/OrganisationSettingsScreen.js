@@ -1,10 +1,9 @@
 import { organisationSettingsSchema } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Card, TextField, useSchemaForm } from '../../components';
+import { Card, TextField, TimeZoneField, useSchemaForm } from '../../components';
 import { useSession } from '../../hooks';
 import { useHasShifts } from '../../hooks/settings/useHasShifts';
-import { TimeZoneField } from '../organisation/TimeZoneField';
 import { SettingsFormScreen } from './SettingsFormScreen';
 
 export function OrganisationSettingsScreen() {
@@ -20,7 +19,7 @@ export function OrganisationSettingsScreen() {
     <SettingsFormScreen
       title={t('settings.organisation.title')}
       form={form}
-      callableName="updateOrganisation"
+      functionName="updateOrganisation"
       savedMessage={t('settings.organisation.saved')}
     >
       <Card>

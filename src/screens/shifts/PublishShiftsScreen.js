@@ -4,16 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
+  createCountFigure,
   DateRangeChip,
   EmptyState,
-  ErrorNotice,
   FigureTiles,
   Notice,
   QueryState,
   RowGroup,
   Screen,
   SectionHeader,
+  SubmitFooter,
   Text,
   WrapRow,
 } from '../../components';
@@ -21,25 +21,24 @@ import { ShiftRow } from '../../components/shifts';
 import { BULK_CALL_TIMEOUT_MS } from '../../constants/timeouts';
 import { useCallable, useCallableQuery, useSession } from '../../hooks';
 import { showSnackbar } from '../../stores/snackbarStore';
-import { formatList, formatNumber } from '../../utils';
+import { formatList } from '../../utils';
 
 function PublicationSummary({ summary, onPressShift }) {
   const { t } = useTranslation();
   const { draftCount, memberCount, vacancyCount, understaffedCount, understaffedShifts } = summary;
   const unlistedCount = understaffedCount - understaffedShifts.length;
-  const createFigure = (key, count, tone) => ({
-    value: formatNumber(count),
-    label: t(`shifts.publication.${key}`, { count }),
-    tone,
-  });
 
   return (
     <>
       <FigureTiles
         figures={[
-          createFigure('draftShifts', draftCount),
-          createFigure('peopleTold', memberCount),
-          createFigure('vacancies', vacancyCount, vacancyCount > 0 ? 'danger' : undefined),
+          createCountFigure('shifts.publication.draftShifts', draftCount),
+          createCountFigure('shifts.publication.peopleTold', memberCount),
+          createCountFigure(
+            'shifts.publication.vacancies',
+            vacancyCount,
+            vacancyCount > 0 ? 'danger' : undefined,
+          ),
         ]}
       />
       {understaffedCount === 0 ? (
@@ -96,16 +95,13 @@ export function PublishShiftsScreen({ navigation, route }) {
       isRefreshing={preview.isRefreshing}
       footer={
         draftCount > 0 && (
-          <>
-            <ErrorNotice error={publication.error} />
-            <Button
-              icon="send"
-              label={t('shifts.publication.submit', { count: draftCount })}
-              isBusy={publication.isPending}
-              requiresNetwork
-              onPress={() => publication.mutate(selection, { onSuccess: finishPublication })}
-            />
-          </>
+          <SubmitFooter
+            mutation={publication}
+            icon="send"
+            label={t('shifts.publication.submit', { count: draftCount })}
+
+            onPress={() => publication.mutate(selection, { onSuccess: finishPublication })}
+          />
         )
       }
     >

@@ -32,7 +32,7 @@ export function StaffingActions({ shift, onAssign }) {
           <Button
             variant="tonal"
             icon="account-search-outline"
-            label={t('shifts.detail.findCover')}
+            label={t('findCover.title')}
             requiresNetwork
             onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
           />

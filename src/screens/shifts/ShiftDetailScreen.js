@@ -1,8 +1,8 @@
 import { canEditDepartment } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Card, GroupedList, Screen, SectionHeader, StaffingPill, Text } from '../../components';
-import { useAssignmentMoves } from '../../components/shifts';
+import { Card, GroupedList, Screen, SectionHeader, Text } from '../../components';
+import { ShiftStaffingPill, useAssignmentMoves } from '../../components/shifts';
 import { useSession, useShift } from '../../hooks';
 import { useOverrideReasons } from '../../hooks/roster/useOverrideReasons';
 import { getDistinctNames, sortByName } from '../../utils';
@@ -68,11 +68,7 @@ function ShiftDetail({ storedShift, isRefreshing }) {
             {isLongList && actions}
             <SectionHeader
               title={t('shifts.detail.people')}
-              right={
-                shift.status !== 'cancelled' && (
-                  <StaffingPill assignedCount={people.length} requiredCount={shift.requiredCount} />
-                )
-              }
+              right={shift.status !== 'cancelled' && <ShiftStaffingPill shift={shift} />}
             />
           </>
         }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, OverflowMenu } from '../../components';
-import { useCallable } from '../../hooks';
+import { CallableDialog, OverflowMenu } from '../../components';
 import { showSnackbar } from '../../stores/snackbarStore';
 
 function DeleteShiftDialog({ shift, onDismiss }) {
@@ -11,16 +10,15 @@ function DeleteShiftDialog({ shift, onDismiss }) {
   const navigation = useNavigation();
   const isDraft = shift.status === 'draft';
   const textKey = isDraft ? 'shifts.detail.deleteDraft' : 'shifts.detail.cancelShift';
-  const deletion = useCallable('deleteShift', {
-    onSuccess: () => {
-      showSnackbar(t(isDraft ? 'shifts.detail.deleted' : 'shifts.detail.cancelled'));
-      onDismiss();
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  });
+
+  function reportDeletion() {
+    showSnackbar(t(isDraft ? 'shifts.detail.deleted' : 'shifts.detail.cancelled'));
+    onDismiss();
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   return (
-    <ConfirmDialog
+    <CallableDialog
       title={t(`${textKey}Title`)}
       message={t(`${textKey}Message`, {
         name: shift.name,
@@ -29,10 +27,9 @@ function DeleteShiftDialog({ shift, onDismiss }) {
       })}
       confirmLabel={t(textKey)}
       cancelLabel={t('shifts.detail.keep')}
-      isDestructive
-      isBusy={deletion.isPending}
-      error={deletion.error}
-      onConfirm={() => deletion.mutate({ shiftId: shift.id, expectedUpdatedAt: shift.updatedAt })}
+      functionName="deleteShift"
+      input={{ shiftId: shift.id, expectedUpdatedAt: shift.updatedAt }}
+      onSuccess={reportDeletion}
       onDismiss={onDismiss}
     />
   );

@@ -1,24 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice, RowGroup, SectionHeader } from '../../../components';
+import { QueryErrorNotice, RowGroup, SectionHeader } from '../../../components';
 import { RequestRow } from '../../requests/components/RequestRow';
 
 const MAX_ROW_COUNT = 3;
 
 /** The first requests of `requestsQuery`. Renders nothing while there is none. */
-export function RequestsSection({
-  title,
-  actionLabel,
-  requestsQuery: { data: requests, error, retry },
-}) {
-  const { t } = useTranslation();
+export function RequestsSection({ title, actionLabel, requestsQuery }) {
   const navigation = useNavigation();
 
-  if (error)
-    return (
-      <ErrorNotice title={title} error={error} actionLabel={t('common.retry')} onAction={retry} />
-    );
+  const requests = requestsQuery.data;
+  if (requestsQuery.error) return <QueryErrorNotice title={title} query={requestsQuery} />;
   if (!requests?.length) return null;
   return (
     <>

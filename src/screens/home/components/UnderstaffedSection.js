@@ -2,27 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { HOUR_MS } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ListRow,
-  RowGroup,
-  SectionHeader,
-  ShiftIcon,
-  StaffingPill,
-} from '../../../components';
+import { RowGroup, SectionHeader } from '../../../components';
+import { VacantShiftRow } from '../../../components/shifts';
 import { useNow, useSession, useToday } from '../../../hooks';
 import { formatTimeRange, joinDetails } from '../../../utils';
-import { useIsNarrow } from '../../requests/components/useIsNarrow';
 
 const MAX_ROW_COUNT = 6;
 const COUNTDOWN_THRESHOLD_MS = 2 * HOUR_MS;
 
 function UnderstaffedRow({ shift }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { departmentsById, sitesById, editableDepartments } = useSession();
   const now = useNow();
-  const isNarrow = useIsNarrow();
   const department = departmentsById[shift.departmentId];
   const isNameAmbiguous =
     editableDepartments.filter(({ name }) => name === department.name).length > 1;
@@ -36,35 +27,16 @@ function UnderstaffedRow({ shift }) {
       : formatTimeRange(shift);
   }
 
-  const coverButton = shift.end > now && (
-    <Button
-      isCompact
-      requiresNetwork
-      variant="tonal"
-      label={t('home.findCover')}
-      accessibilityHint={joinDetails(department.name, shift.name)}
-      onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
-    />
-  );
-
   return (
-    <ListRow
-      left={<ShiftIcon shift={shift} />}
-      title={department.name}
-      titleAccessory={
-        <StaffingPill assignedCount={shift.memberIds.length} requiredCount={shift.requiredCount} />
-      }
+    <VacantShiftRow
+      shift={shift}
       subtitle={joinDetails(
         shift.name,
         getTimeLabel(),
         isNameAmbiguous && sitesById[department.siteId].name,
         shift.status === 'draft' && t('values.status.draft'),
       )}
-      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
-      actions={!isNarrow && coverButton}
-    >
-      {isNarrow && coverButton}
-    </ListRow>
+    />
   );
 }
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FigureTiles } from '../../../components';
-import { formatNumber } from '../../../utils';
+import { createCountFigure, FigureTiles } from '../../../components';
 import { createHoursFigure } from '../hourFormats';
 
 export function MainFigures({ report }) {
@@ -19,29 +18,28 @@ export function MainFigures({ report }) {
               : t('reports.percent', { value: utilisationPercent }),
         },
         createHoursFigure(totals, 'overtimeHours'),
-        {
-          label: t('reports.figures.understaffed', { count: understaffedShiftCount }),
-          value: formatNumber(understaffedShiftCount),
-          tone: understaffedShiftCount > 0 ? 'danger' : undefined,
-        },
+        createCountFigure(
+          'reports.figures.understaffed',
+          understaffedShiftCount,
+          understaffedShiftCount > 0 ? 'danger' : undefined,
+        ),
       ]}
     />
   );
 }
 
 export function SecondaryFigures({ report: { totals, overrideCount } }) {
-  const { t } = useTranslation();
   return (
     <FigureTiles
       figures={[
         createHoursFigure(totals, 'holidayHours'),
         createHoursFigure(totals, 'absenceHours'),
         createHoursFigure(totals, 'contractHours'),
-        {
-          label: t('reports.figures.overrides', { count: overrideCount }),
-          value: formatNumber(overrideCount),
-          tone: overrideCount > 0 ? 'warning' : undefined,
-        },
+        createCountFigure(
+          'reports.figures.overrides',
+          overrideCount,
+          overrideCount > 0 ? 'warning' : undefined,
+        ),
       ]}
     />
   );

@@ -12,7 +12,7 @@ import { listReportItems } from './listReportItems';
 import { MainFigures, SecondaryFigures } from './ReportFigures';
 import { ReportSectionFooter, ReportSectionHeader } from './ReportSection';
 
-export function ReportList({ report, query, onOpenMember, onRefresh }) {
+export function ReportList({ report, searchText, onOpenMember, onRefresh }) {
   const { t } = useTranslation();
   const [expandedSectionNames, setExpandedSectionNames] = useState([]);
   const findRows = useMemo(
@@ -20,9 +20,9 @@ export function ReportList({ report, query, onOpenMember, onRefresh }) {
     [report.rows],
   );
   const items = useMemo(() => {
-    const rows = findRows(query);
-    return query && rows.length === 0 ? [] : listReportItems(rows, expandedSectionNames);
-  }, [findRows, query, expandedSectionNames]);
+    const rows = findRows(searchText);
+    return searchText && rows.length === 0 ? [] : listReportItems(rows, expandedSectionNames);
+  }, [findRows, searchText, expandedSectionNames]);
 
   function renderContent({ type, section, row, isExpanded }) {
     const openMember = () => onOpenMember(row);
@@ -61,7 +61,7 @@ export function ReportList({ report, query, onOpenMember, onRefresh }) {
         </View>
       )}
       ListHeaderComponent={
-        query ? null : (
+        searchText ? null : (
           <>
             <MainFigures report={report} />
             {report.draftCount > 0 && (
@@ -71,7 +71,7 @@ export function ReportList({ report, query, onOpenMember, onRefresh }) {
         )
       }
       ListEmptyComponent={<NoMatchesState />}
-      ListFooterComponent={query ? null : <SecondaryFigures report={report} />}
+      ListFooterComponent={searchText ? null : <SecondaryFigures report={report} />}
     />
   );
 }

@@ -2,13 +2,12 @@ import { hasErrors } from '@rotaline/domain';
 import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice } from '../../../components';
+import { Button, Card, Notice, NoticePlaceholder } from '../../../components';
 import { RULE_ICONS } from '../../../components/shifts';
 import { useCallable, useNow, useServices, useSession } from '../../../hooks';
 import { useOwnPendingRequests, useShiftAssessments } from '../../../hooks/requests';
 import { showErrorSnackbar, showSnackbar } from '../../../stores/snackbarStore';
 import { describeWorkload, joinSentences } from '../describeEffect';
-import { NoticePlaceholder } from './NoticePlaceholder';
 
 function WithdrawControls({ offer }) {
   const { t } = useTranslation();
@@ -70,7 +69,13 @@ export function OfferControls({ shift, assessmentsQuery }) {
   const assessment = assessmentsQuery.data?.[shift.id];
 
   if (offer) return <WithdrawControls offer={offer} />;
-  if (!assessment) return <NoticePlaceholder query={assessmentsQuery} />;
+  if (!assessment)
+    return (
+      <NoticePlaceholder
+        query={assessmentsQuery}
+        unavailableMessage={t('requests.effect.unavailable')}
+      />
+    );
   if (hasErrors(assessment.violations)) return <BlockedNotice violations={assessment.violations} />;
 
   const isAvailable = assessment.violations.length === 0;

@@ -1,11 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 
-import { Avatar, Card, Pill, Text } from '../../../components';
+import { Avatar, Card, Pill, PressableCardHeading, Text } from '../../../components';
 import { useSession } from '../../../hooks';
 import { useRequestPreview } from '../../../hooks/requests';
 import { describeHandover } from '../describeEffect';
 import { describeRequestKind, formatRequestSummary } from '../describeRequest';
-import { PressableCardHeading } from './CardHeading';
 import { DecisionControls } from './DecisionControls';
 import { RequestEffect } from './RequestEffect';
 import { RequestReason } from './RequestReason';

@@ -1,10 +1,18 @@
-import { Notice } from '../../../components';
+import { useTranslation } from 'react-i18next';
+
+import { Notice, NoticePlaceholder } from '../../../components';
 import { describeEffect } from '../describeEffect';
-import { NoticePlaceholder } from './NoticePlaceholder';
 
 /** What approving `request` would do to the roster. A claim does nothing to it. */
 export function RequestEffect({ request, previewQuery }) {
+  const { t } = useTranslation();
   if (request.type === 'overtime') return null;
-  if (!previewQuery.data) return <NoticePlaceholder query={previewQuery} />;
+  if (!previewQuery.data)
+    return (
+      <NoticePlaceholder
+        query={previewQuery}
+        unavailableMessage={t('requests.effect.unavailable')}
+      />
+    );
   return <Notice {...describeEffect(request, previewQuery.data)} />;
 }

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { getRequestMessageParams } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListRow } from '../../../components';
+import { Avatar, ListRow, useIsNarrow } from '../../../components';
 import { useSession } from '../../../hooks';
 import { describeRequestKind, formatRequestSummary } from '../describeRequest';
 import { RequestStatusPill } from './RequestStatusPill';
-import { useIsNarrow } from './useIsNarrow';
 
 /** A row that opens the request. It is titled by type for the member's own, and otherwise by person. */
 export function RequestRow({ request }) {

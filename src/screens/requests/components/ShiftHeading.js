@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ShiftIcon } from '../../../components';
+import { PressableCardHeading, ShiftIcon } from '../../../components';
 import { useSession, useToday } from '../../../hooks';
 import { formatRelativeDate, formatTimeRange, joinDetails } from '../../../utils';
-import { PressableCardHeading } from './CardHeading';
 
 /** "Early · Assembly" over "Today 06:00–14:00 · needs Forklift". It opens the shift. */
 export function ShiftHeading({ shift, pill }) {

@@ -4,10 +4,10 @@ import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardList, GroupedList, Pill } from '../../../components';
+import { VacantShiftRow } from '../../../components/shifts';
 import { useRequestQueue, useShiftAssessments } from '../../../hooks/requests';
 import { OfferControls } from './OpenShiftOffer';
 import { ShiftHeading } from './ShiftHeading';
-import { VacantShiftRow } from './VacantShiftRow';
 
 export function WorkerOpenShiftList({ shifts, ...listProps }) {
   const { t } = useTranslation();

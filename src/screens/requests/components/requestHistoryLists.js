@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
-  ErrorNotice,
   GroupedList,
   ListSkeleton,
   NoMatchesState,
+  QueryErrorNotice,
   QueryState,
 } from '../../../components';
 import {
@@ -23,15 +23,8 @@ function renderRow({ item }) {
 }
 
 function PageFooter({ history }) {
-  const { t } = useTranslation();
   if (history.isLoadingMore) return <ListSkeleton rowCount={1} />;
-  return (
-    <ErrorNotice
-      error={history.pageError}
-      actionLabel={t('common.retry')}
-      onAction={history.retryPage}
-    />
-  );
+  return <QueryErrorNotice query={history.pagesQuery} />;
 }
 
 function HistoryList({ history, filters, empty, ...listProps }) {

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Avatar,
-  Button,
   Card,
+  CardHeading,
   Chip,
-  ErrorNotice,
   Screen,
+  SubmitFooter,
   TextField,
   useDiscardGuard,
   useSchemaForm,
@@ -18,7 +18,6 @@ import {
 import { useCallable, useNow, useServices, useSession } from '../../../hooks';
 import { useLeaveShifts } from '../../../hooks/requests';
 import { showSnackbar } from '../../../stores/snackbarStore';
-import { CardHeading } from '../components/CardHeading';
 import { LeaveShifts } from '../components/LeaveShifts';
 import { AbsenceKindField, LeavePeriodFields } from '../forms/leaveFields';
 import { useFormPeriod } from '../forms/useFormPeriod';
@@ -62,15 +61,13 @@ export function AbsenceForm({ person }) {
     (shift) => shift.end > now && shift.memberIds.length <= shift.requiredCount,
   );
   const footer = (
-    <>
-      <ErrorNotice error={recording.error} />
-      <Button
-        requiresNetwork
-        label={t(needsCover ? 'recordAbsence.submitAndCover' : 'recordAbsence.submit')}
-        isBusy={recording.isPending}
-        onPress={handleSubmit((values) => recording.mutate(values, { onSuccess: leaveForm }))}
-      />
-    </>
+    <SubmitFooter
+      mutation={recording}
+
+      label={t(needsCover ? 'recordAbsence.submitAndCover' : 'recordAbsence.submit')}
+
+      onPress={handleSubmit((values) => recording.mutate(values, { onSuccess: leaveForm }))}
+    />
   );
 
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Notice, StaffingPill } from '../../../components';
+import { Card, Notice } from '../../../components';
+import { ShiftStaffingPill } from '../../../components/shifts';
 import { ShiftHeading } from '../components/ShiftHeading';
 
 /** The shift that needs cover, and why. */
@@ -11,15 +12,7 @@ export function CoverShiftCard({ shift, displacingLeave, coverRequest }) {
   );
   return (
     <Card>
-      <ShiftHeading
-        shift={shift}
-        pill={
-          <StaffingPill
-            assignedCount={shift.memberIds.length}
-            requiredCount={shift.requiredCount}
-          />
-        }
-      />
+      <ShiftHeading shift={shift} pill={<ShiftStaffingPill shift={shift} />} />
       {causes.length > 0 && (
         <Notice tone="neutral" icon="account-off-outline" message={causes.join('\n')} />
       )}

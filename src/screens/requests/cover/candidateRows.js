@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, IconButton, ListRow, Pill } from '../../../components';
+import { ActionRow, Avatar, Button, IconButton, ListRow, Pill } from '../../../components';
 import { describeViolation } from '../../../components/shifts';
 import { useSession } from '../../../hooks';
 import { joinDetails } from '../../../utils';
 import { dialPhoneNumber } from '../../../utils/contactLinks';
-import { ActionRow } from '../components/ActionRow';
 
 function useHomeDepartmentName({ isOwnDepartment, departmentIds }) {
   const { departmentsById } = useSession();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog } from '../../../components';
-import { useCallable, useSession } from '../../../hooks';
+import { Button, CallableDialog } from '../../../components';
+import { useSession } from '../../../hooks';
 import { showSnackbar } from '../../../stores/snackbarStore';
 
 function getConsequenceKey({ status, type, memberId }, member) {
@@ -16,12 +16,11 @@ export function CancelRequestButton({ request }) {
   const { member } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const label = t('requests.cancel.action', { context: request.type });
-  const cancellation = useCallable('cancelRequest', {
-    onSuccess() {
-      setIsConfirming(false);
-      showSnackbar(t('requests.cancel.done'));
-    },
-  });
+
+  function reportCancellation() {
+    setIsConfirming(false);
+    showSnackbar(t('requests.cancel.done'));
+  }
 
   return (
     <>
@@ -32,15 +31,14 @@ export function CancelRequestButton({ request }) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
-          isDestructive
+        <CallableDialog
           title={t('requests.cancel.title', { action: label })}
           message={t(`requests.cancel.${getConsequenceKey(request, member)}`, request)}
           confirmLabel={label}
           cancelLabel={t('requests.cancel.keep')}
-          isBusy={cancellation.isPending}
-          error={cancellation.error}
-          onConfirm={() => cancellation.mutate({ requestId: request.id })}
+          functionName="cancelRequest"
+          input={{ requestId: request.id }}
+          onSuccess={reportCancellation}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

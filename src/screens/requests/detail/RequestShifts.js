@@ -3,12 +3,11 @@ import { canReviewRequest, isLeaveRequest } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow, ListSkeleton, QueryState, SectionHeader } from '../../../components';
-import { ShiftRow } from '../../../components/shifts';
+import { ShiftRow, VacantShiftRow } from '../../../components/shifts';
 import { useSession, useShift } from '../../../hooks';
 import { useDisplacedShifts, useLeaveShifts } from '../../../hooks/requests';
 import { ExpandableRowGroup } from '../components/ExpandableRowGroup';
 import { LeaveShifts } from '../components/LeaveShifts';
-import { VacantShiftRow } from '../components/VacantShiftRow';
 import { RestorableShifts } from './RestorableShifts';
 
 function RowSection({ title, items, renderRow }) {

@@ -1,7 +1,6 @@
-import { Card, IconTile, Text } from '../../../components';
+import { Card, CardHeading, IconTile, Text } from '../../../components';
 import { useSession } from '../../../hooks';
 import { joinDetails } from '../../../utils';
-import { CardHeading } from '../components/CardHeading';
 import { RequestReason } from '../components/RequestReason';
 import { RequestStatusPill } from '../components/RequestStatusPill';
 import { describeHandover } from '../describeEffect';

@@ -3,7 +3,7 @@ import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, OptionRow, SectionHeader } from '../../../components';
+import { Button, OptionRow, QueryErrorNotice, SectionHeader } from '../../../components';
 import { useOverridePrompt } from '../../../components/shifts';
 import { useCallable, useSession } from '../../../hooks';
 import { useDisplacedShifts } from '../../../hooks/requests';
@@ -26,14 +26,7 @@ export function RestorableShifts({ request }) {
   const [toggledIds, setToggledIds] = useState([]);
 
   const shifts = shiftsQuery.data?.filter((shift) => canRestoreShift(member, request, shift)) ?? [];
-  if (shifts.length === 0)
-    return (
-      <ErrorNotice
-        error={shiftsQuery.error}
-        actionLabel={t('common.retry')}
-        onAction={shiftsQuery.retry}
-      />
-    );
+  if (shifts.length === 0) return <QueryErrorNotice query={shiftsQuery} />;
 
   const isSelected = (shift) => isUnderstaffed(shift) !== toggledIds.includes(shift.id);
   const shiftIds = shifts.filter(isSelected).map(({ id }) => id);

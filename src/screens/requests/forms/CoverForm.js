@@ -13,7 +13,8 @@ import {
 } from '../../../components';
 import { useOwnShifts, useShift } from '../../../hooks';
 import { ColleagueField, SwapShiftField, useShiftOptions } from './coverFields';
-import { RequestFormFrame, useRequestForm } from './RequestFormFrame';
+import { RequestFormFrame } from './RequestFormFrame';
+import { useRequestForm } from './useRequestForm';
 
 export function CoverForm({ shiftId: initialShiftId = null }) {
   const { t } = useTranslation();

@@ -7,8 +7,9 @@ import { useSession, useToday } from '../../../hooks';
 import { useLeaveShifts } from '../../../hooks/requests';
 import { LeaveShifts } from '../components/LeaveShifts';
 import { AbsenceKindField, LeavePeriodFields } from './leaveFields';
-import { RequestFormFrame, useRequestForm } from './RequestFormFrame';
+import { RequestFormFrame } from './RequestFormFrame';
 import { useFormPeriod } from './useFormPeriod';
+import { useRequestForm } from './useRequestForm';
 
 export function LeaveForm({ type: initialType }) {
   const { t } = useTranslation();

@@ -10,7 +10,8 @@ import {
   useDepartmentOptions,
 } from '../../../components';
 import { useSession, useToday } from '../../../hooks';
-import { RequestFormFrame, useRequestForm } from './RequestFormFrame';
+import { RequestFormFrame } from './RequestFormFrame';
+import { useRequestForm } from './useRequestForm';
 
 export function OvertimeForm() {
   const { t } = useTranslation();

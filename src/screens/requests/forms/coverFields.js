@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice, IconTile, SelectField, ShiftIcon } from '../../../components';
+import { IconTile, QueryErrorNotice, SelectField, ShiftIcon } from '../../../components';
 import { describeViolation } from '../../../components/shifts';
 import { useCallableQuery, useNow, useOwnShifts, useSession } from '../../../hooks';
 import { useColleagueShifts } from '../../../hooks/requests';
@@ -32,11 +32,10 @@ export function useShiftOptions(shifts) {
 }
 
 function LoadedSelectField({ query, ...fieldProps }) {
-  const { t } = useTranslation();
   return (
     <>
       <SelectField disabled={!query.data} {...fieldProps} />
-      <ErrorNotice error={query.error} actionLabel={t('common.retry')} onAction={query.retry} />
+      <QueryErrorNotice query={query} />
     </>
   );
 }

@@ -10,13 +10,13 @@ const SCHEMAS = { site: saveSiteSchema, department: saveDepartmentSchema };
 /** Renames `target`, or creates it when it has no name yet. */
 export function NameSheet({ target, onDismiss }) {
   const { t } = useTranslation();
-  const { kind, input, callableNames } = target;
+  const { kind, input, functionNames } = target;
   const isNew = target.name === undefined;
   const { control, handleSubmit, formState } = useSchemaForm(SCHEMAS[kind], {
     ...input,
     name: target.name ?? '',
   });
-  const { mutate, isPending, error } = useCallable(callableNames.save, {
+  const { mutate, isPending, error } = useCallable(functionNames.save, {
     onSuccess: (_result, { name }) => {
       onDismiss();
       showSnackbar(t(isNew ? 'sites.added' : 'sites.renamed', { name }));

@@ -67,8 +67,8 @@ export function AddDepartmentRow({ site, onPress }) {
 export function ArchivedRow({ target }) {
   const { t } = useTranslation();
   const { sitesById } = useSession();
-  const { kind, name, input, callableNames } = target;
-  const { mutate, isPending } = useCallable(callableNames.restore, {
+  const { kind, name, input, functionNames } = target;
+  const { mutate, isPending } = useCallable(functionNames.restore, {
     onSuccess: () => showSnackbar(t('sites.restored', { name })),
     onError: showErrorSnackbar,
   });

@@ -7,7 +7,7 @@ export function createSiteTarget(site, departments = []) {
     name: site.name,
     input: { siteId: site.id },
     departmentIds: departments.map(({ id }) => id),
-    callableNames: { save: 'saveSite', archive: 'archiveSite', restore: 'restoreSite' },
+    functionNames: { save: 'saveSite', archive: 'archiveSite', restore: 'restoreSite' },
   };
 }
 
@@ -17,7 +17,7 @@ export function createDepartmentTarget(department) {
     name: department.name,
     input: { departmentId: department.id, siteId: department.siteId },
     departmentIds: [department.id],
-    callableNames: {
+    functionNames: {
       save: 'saveDepartment',
       archive: 'archiveDepartment',
       restore: 'restoreDepartment',

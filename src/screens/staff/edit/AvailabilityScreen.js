@@ -2,13 +2,11 @@ import { saveAvailabilitySchema, toAvailabilityDays } from '@rotaline/domain';
 import { cloneDeep, range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Screen, useSchemaForm } from '../../../components';
+import { Notice, Screen, SubmitFooter, useFormCallable, useSchemaForm } from '../../../components';
 import { useMember } from '../../../hooks';
 import { useAvailability } from '../../../hooks/staff/useAvailability';
 import { MemberQueryState } from '../MemberQueryState';
-import { SubmitFooter } from '../SubmitFooter';
 import { DayAvailabilityCard } from './DayAvailabilityCard';
-import { useFormCallable } from './useFormCallable';
 
 const MONDAY = 0;
 const FRIDAY = 4;
@@ -19,10 +17,7 @@ function AvailabilityForm({ member, rows }) {
     memberId: member.id,
     days: toAvailabilityDays(rows),
   });
-  const { submitForm, ...callState } = useFormCallable('saveAvailability', form);
-  const saveAvailability = form.handleSubmit((values) =>
-    submitForm(values, t('staff.availability.saved')),
-  );
+  const submission = useFormCallable('saveAvailability', form, () => t('staff.availability.saved'));
 
   function copyMondayToWeekdays() {
     const { memberId, days } = form.getValues();
@@ -36,7 +31,13 @@ function AvailabilityForm({ member, rows }) {
     <Screen
       title={t('staff.availability.title')}
       subtitle={member.name}
-      footer={<SubmitFooter {...callState} label={t('common.save')} onPress={saveAvailability} />}
+      footer={
+        <SubmitFooter
+          mutation={submission}
+          label={t('common.save')}
+          onPress={form.handleSubmit(submission.mutate)}
+        />
+      }
     >
       <Notice message={t('staff.availability.hint')} />
       {range(7).map((weekday) => (

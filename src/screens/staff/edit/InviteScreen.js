@@ -3,12 +3,18 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Notice, Screen, Text, useSchemaForm } from '../../../components';
+import {
+  Card,
+  Notice,
+  Screen,
+  SubmitFooter,
+  Text,
+  useFormCallable,
+  useSchemaForm,
+} from '../../../components';
 import { useServices } from '../../../hooks';
 import { useMembersByEmail } from '../../../hooks/staff/useMembersByEmail';
-import { SubmitFooter } from '../SubmitFooter';
 import { AppRoleField, DepartmentsField, EmailField, NameField } from './memberFields';
-import { useFormCallable } from './useFormCallable';
 
 /**
  * Returns the person on the staff list who has the typed address and has not signed in. The form
@@ -44,22 +50,21 @@ export function InviteScreen() {
     appRole: 'worker',
     departmentIds: [],
   });
-  const { submitForm, ...callState } = useFormCallable('sendInvite', form);
+  const submission = useFormCallable('sendInvite', form, ({ email }) =>
+    t('staff.invite.sent', { email }),
+  );
   const invitee = useListedInvitee(form);
   const { control } = form;
-  const sendInvite = form.handleSubmit((values) =>
-    submitForm(values, t('staff.invite.sent', { email: values.email })),
-  );
 
   return (
     <Screen
       title={t('staff.invite.title')}
       footer={
         <SubmitFooter
-          {...callState}
+          mutation={submission}
           icon="send-outline"
           label={t('staff.invite.send')}
-          onPress={sendInvite}
+          onPress={form.handleSubmit(submission.mutate)}
         />
       }
     >

@@ -13,15 +13,15 @@ import {
   Screen,
   SectionHeader,
   SkillTagsField,
+  SubmitFooter,
   TextField,
+  useFormCallable,
   useSchemaForm,
 } from '../../../components';
 import { useSession } from '../../../hooks';
 import { useSkillTags } from '../../../hooks/staff/useSkillTags';
 import { requestConfirmation } from '../../../stores/confirmationStore';
-import { SubmitFooter } from '../SubmitFooter';
 import { AppRoleField, DepartmentsField, EmailField, NameField } from './memberFields';
-import { useFormCallable } from './useFormCallable';
 
 function getEmailHintKey({ status, invitedAt }) {
   if (status === 'active') return 'staff.edit.emailLocked';
@@ -38,7 +38,9 @@ export function MemberForm({ member, isNew = false }) {
     memberProfileSchema,
     mapValues(initialValues, (value) => value ?? ''),
   );
-  const { submitForm, ...callState } = useFormCallable(isNew ? 'addMember' : 'updateMember', form);
+  const submission = useFormCallable(isNew ? 'addMember' : 'updateMember', form, ({ name }) =>
+    isNew ? t('staff.edit.added', { name }) : t('staff.edit.saved'),
+  );
   const { control } = form;
 
   function confirmOwnDemotion() {
@@ -54,10 +56,7 @@ export function MemberForm({ member, isNew = false }) {
     const fields = isNew ? values : pick(values, getChangedProfileFields(initialValues, values));
     const isOwnDemotion = member.id === session.member.id && 'appRole' in fields;
     if (isOwnDemotion && !(await confirmOwnDemotion())) return;
-    submitForm(
-      { memberId: member.id, ...fields },
-      t(isNew ? 'staff.edit.added' : 'staff.edit.saved', { name: values.name }),
-    );
+    submission.mutate({ memberId: member.id, ...fields });
   }
 
   return (
@@ -65,7 +64,7 @@ export function MemberForm({ member, isNew = false }) {
       title={t(isNew ? 'staff.edit.addTitle' : 'staff.edit.title')}
       footer={
         <SubmitFooter
-          {...callState}
+          mutation={submission}
           label={t('common.save')}
           onPress={form.handleSubmit(saveMember)}
         />

@@ -2,8 +2,8 @@ import { sortBy, uniqBy, xor } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FigureTiles, GroupedList, Notice } from '../../../components';
-import { formatList, formatNumber } from '../../../utils';
+import { createCountFigure, FigureTiles, GroupedList, Notice } from '../../../components';
+import { formatList } from '../../../utils';
 import { AdditionRow, ErrorRow, NewDepartmentRow, RoleChangeRow, UpdateRow } from './previewRows';
 
 // In the order shown: what needs a decision comes first.
@@ -23,19 +23,18 @@ function PreviewSummary({ preview }) {
   const { t } = useTranslation();
   const { additions, updates, roleChanges, errors, unchangedCount, ignoredColumnNames } = preview;
   const skippedCount = uniqBy(errors, (error) => error.rowNumber).length;
-  const createFigure = (key, count, tone) => ({
-    value: formatNumber(count),
-    label: t(`staff.import.figures.${key}`, { count }),
-    tone,
-  });
 
   return (
     <>
       <FigureTiles
         figures={[
-          createFigure('additions', additions.length),
-          createFigure('updates', updates.length),
-          createFigure('skipped', skippedCount, skippedCount > 0 ? 'danger' : undefined),
+          createCountFigure('staff.import.figures.additions', additions.length),
+          createCountFigure('staff.import.figures.updates', updates.length),
+          createCountFigure(
+            'staff.import.figures.skipped',
+            skippedCount,
+            skippedCount > 0 ? 'danger' : undefined,
+          ),
         ]}
       />
       {roleChanges.length > 0 && (

@@ -8,12 +8,12 @@ import {
   FilterChip,
   QueryState,
   Screen,
+  SubmitFooter,
   Text,
   WrapRow,
 } from '../../../components';
 import { BULK_CALL_TIMEOUT_MS } from '../../../constants/timeouts';
 import { useBackButton, useCallable, useCallableQuery, useSession } from '../../../hooks';
-import { SubmitFooter } from '../SubmitFooter';
 import { ImportPreviewList } from './ImportPreviewList';
 
 function countImportedPeople({ additions, updates, roleChanges }, roleChangeMemberIds) {
@@ -52,7 +52,7 @@ export function ImportPreviewStep({ source: { fileName, text }, onBack, onImport
     gcTime: 0,
     staleTime: Infinity,
   });
-  const { mutate, isPending, error } = useCallable('importStaff', {
+  const importMutation = useCallable('importStaff', {
     timeoutMs: BULK_CALL_TIMEOUT_MS,
   });
   useBackButton(onBack);
@@ -74,9 +74,10 @@ export function ImportPreviewStep({ source: { fileName, text }, onBack, onImport
           <SubmitFooter
             label={t('staff.import.submit', { count })}
             disabled={count === 0}
-            isPending={isPending}
-            error={error}
-            onPress={() => mutate({ ...input, roleChangeMemberIds }, { onSuccess: onImported })}
+            mutation={importMutation}
+            onPress={() =>
+              importMutation.mutate({ ...input, roleChangeMemberIds }, { onSuccess: onImported })
+            }
           />
         )
       }

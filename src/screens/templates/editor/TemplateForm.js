@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  CallableDialog,
   Card,
   Columns,
   ErrorNotice,
@@ -23,7 +24,6 @@ import {
 } from '../../../components';
 import { useCallable, useServices } from '../../../hooks';
 import { showSnackbar } from '../../../stores/snackbarStore';
-import { DeleteDialog } from '../DeleteDialog';
 import { CoverageCard } from './CoverageCard';
 import { PatternCard } from './PatternCard';
 
@@ -142,12 +142,12 @@ export function TemplateForm({ template }) {
       <PatternCard control={form.control} />
       <CoverageCard control={form.control} />
       {isDeleteDialogOpen && (
-        <DeleteDialog
+        <CallableDialog
           title={t('templates.editor.deleteTitle', { name: template.name })}
           message={t('templates.editor.deleteMessage')}
           functionName="deleteTemplate"
           input={{ templateId }}
-          onDeleted={() => closeEditor(t('templates.editor.deleted'))}
+          onSuccess={() => closeEditor(t('templates.editor.deleted'))}
           onDismiss={() => setIsDeleteDialogOpen(false)}
         />
       )}

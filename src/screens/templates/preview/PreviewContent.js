@@ -1,8 +1,7 @@
 import { countDays } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FigureTiles, Notice } from '../../../components';
-import { formatNumber } from '../../../utils';
+import { createCountFigure, EmptyState, FigureTiles, Notice } from '../../../components';
 import { Conflicts } from './Conflicts';
 import { PreviewChart } from './PreviewChart';
 
@@ -10,18 +9,17 @@ export function PreviewContent({ preview, template, draftPreview }) {
   const { t } = useTranslation();
   const { existingShiftCount, closedShiftCount, closureNames } = preview;
   const conflictCount = preview.vacancyCount + preview.overrideCount;
-  const createFigure = (key, count, tone) => ({
-    value: formatNumber(count),
-    label: t(`templates.preview.${key}`, { count }),
-    tone,
-  });
   return (
     <>
       <FigureTiles
         figures={[
-          createFigure('days', countDays(preview.fromDate, preview.toDate)),
-          createFigure('draftShifts', preview.newShiftCount),
-          createFigure('conflicts', conflictCount, conflictCount > 0 ? 'danger' : 'success'),
+          createCountFigure('templates.preview.days', countDays(preview.fromDate, preview.toDate)),
+          createCountFigure('templates.preview.draftShifts', preview.newShiftCount),
+          createCountFigure(
+            'templates.preview.conflicts',
+            conflictCount,
+            conflictCount > 0 ? 'danger' : 'success',
+          ),
         ]}
       />
       {existingShiftCount > 0 && (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { CallableDialog } from '../../../components';
 import { BULK_CALL_TIMEOUT_MS } from '../../../constants/timeouts';
 import { showSnackbar } from '../../../stores/snackbarStore';
-import { DeleteDialog } from '../DeleteDialog';
 
 export function DeleteRunDialog({ runId, summaryQuery, onDeleted, onDismiss }) {
   const { t } = useTranslation();
@@ -15,14 +15,14 @@ export function DeleteRunDialog({ runId, summaryQuery, onDeleted, onDismiss }) {
   }
 
   return (
-    <DeleteDialog
+    <CallableDialog
       title={t('templates.runs.deleteTitle', { count: deletableCount })}
       message={t('templates.runs.deleteMessage', { count: keptCount })}
       functionName="deleteTemplateRun"
       input={{ runId }}
       timeoutMs={BULK_CALL_TIMEOUT_MS}
       isConfirmDisabled={summaryQuery.isRefreshing}
-      onDeleted={reportDeletion}
+      onSuccess={reportDeletion}
       onDismiss={onDismiss}
     />
   );

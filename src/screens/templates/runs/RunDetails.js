@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   CardSkeleton,
+  createCountFigure,
   FigureTiles,
   ListRow,
   Notice,
@@ -13,7 +14,6 @@ import {
   SectionHeader,
 } from '../../../components';
 import { useSession } from '../../../hooks';
-import { formatNumber } from '../../../utils';
 import { CrewRow } from '../apply/CrewsField';
 import { DeleteRunDialog } from './DeleteRunDialog';
 import { RunRow } from './RunList';
@@ -25,16 +25,13 @@ function RunFigures({ draftCount, publishedCount, understaffedCount }) {
     <>
       <FigureTiles
         figures={[
-          {
-            value: formatNumber(draftCount),
-            label: t('templates.runs.drafts', { count: draftCount }),
-          },
-          { value: formatNumber(publishedCount), label: t('templates.runs.published') },
-          {
-            value: formatNumber(understaffedCount),
-            label: t('templates.runs.understaffed'),
-            tone: understaffedCount > 0 ? 'danger' : undefined,
-          },
+          createCountFigure('templates.runs.drafts', draftCount),
+          createCountFigure('templates.runs.published', publishedCount),
+          createCountFigure(
+            'templates.runs.understaffed',
+            understaffedCount,
+            understaffedCount > 0 ? 'danger' : undefined,
+          ),
         ]}
       />
       {draftCount > 0 && <Notice icon="eye-off-outline" message={t('templates.runs.draftsHelp')} />}

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice, MultiSelectField, SwitchRow, useMemberOptions } from '../../../components';
+import {
+  MultiSelectField,
+  QueryErrorNotice,
+  SwitchRow,
+  useMemberOptions,
+} from '../../../components';
 import { useMembers } from '../../../hooks';
 
 /** Selects the form's `memberIds` from one department, or on request from the whole organisation. */
@@ -28,11 +33,7 @@ export function MembersField({ control, departmentId }) {
         emptyMessage={t('teams.noPeople')}
         disabled={!membersQuery.data}
       />
-      <ErrorNotice
-        error={membersQuery.error}
-        actionLabel={t('common.retry')}
-        onAction={membersQuery.retry}
-      />
+      <QueryErrorNotice query={membersQuery} />
       <SwitchRow
         label={t('teams.includeOtherDepartments')}
         value={includesOtherDepartments}

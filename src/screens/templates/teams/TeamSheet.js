@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  CallableDialog,
   FormSheet,
   SelectField,
   TextField,
@@ -13,7 +14,6 @@ import {
 } from '../../../components';
 import { useCallable, useServices, useSession } from '../../../hooks';
 import { showSnackbar } from '../../../stores/snackbarStore';
-import { DeleteDialog } from '../DeleteDialog';
 import { MembersField } from './MembersField';
 
 /** Edits `team`, which is new when it has no `id`. A new team can go in any of `departments`. */
@@ -73,12 +73,12 @@ export function TeamSheet({ team, departments = [], onSaved, onDeleted, onDismis
         ) : null}
       </FormSheet>
       {isDeleteDialogOpen && (
-        <DeleteDialog
+        <CallableDialog
           title={t('teams.deleteTitle', { name: team.name })}
           message={t('teams.deleteMessage')}
           functionName="deleteTeam"
           input={{ teamId }}
-          onDeleted={reportDeletion}
+          onSuccess={reportDeletion}
           onDismiss={() => setIsDeleteDialogOpen(false)}
         />
       )}

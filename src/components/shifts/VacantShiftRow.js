@@ -2,28 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { canEditDepartment, isUnderstaffed } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ShiftIcon, StaffingPill } from '../../../components';
-import { useNow, useSession, useToday } from '../../../hooks';
-import { formatRelativeDate, joinDetails } from '../../../utils';
-import { ActionRow } from './ActionRow';
+import { useNow } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { formatRelativeDate, joinDetails } from '../../utils';
+import { Button } from '../controls/Button';
+import { ShiftIcon } from '../display/IconTile';
+import { ActionRow } from '../layout/ActionRow';
+import { ShiftStaffingPill } from './ShiftStaffingPill';
 
 /** A shift's row, with Find cover for as long as the member can fill a vacancy on it. */
-export function VacantShiftRow({ shift, detail }) {
+export function VacantShiftRow({ shift, detail, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, departmentsById } = useSession();
   const now = useNow();
   const today = useToday();
+  const departmentName = departmentsById[shift.departmentId].name;
   const needsCover =
     isUnderstaffed(shift) && shift.end > now && canEditDepartment(member, shift.departmentId);
 
   return (
     <ActionRow
       left={<ShiftIcon shift={shift} />}
-      title={departmentsById[shift.departmentId].name}
-      titleAccessory={
-        <StaffingPill assignedCount={shift.memberIds.length} requiredCount={shift.requiredCount} />
-      }
+      title={departmentName}
+      titleAccessory={<ShiftStaffingPill shift={shift} />}
       subtitle={joinDetails(formatRelativeDate(shift.startDate, today), shift.name, detail)}
       actions={
         needsCover && (
@@ -32,11 +35,13 @@ export function VacantShiftRow({ shift, detail }) {
             requiresNetwork
             variant="tonal"
             label={t('findCover.title')}
+            accessibilityHint={joinDetails(departmentName, shift.name)}
             onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
           />
         )
       }
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+      {...rowProps}
     />
   );
 }

@@ -1,30 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  ConfirmDialog,
-  ErrorNotice,
-  Notice,
-  Skeleton,
-  SkeletonBlock,
-  Text,
-} from '../../components';
-import { useCallableQuery } from '../../hooks';
+import { BULK_CALL_TIMEOUT_MS } from '../../constants/timeouts';
+import { useCallableQuery } from '../../hooks/useCallableQuery';
+import { Notice } from '../display/Notice';
+import { Text } from '../display/Text';
+import { CallableDialog } from '../overlays/CallableDialog';
+import { NoticePlaceholder } from '../states/queryNotices';
 
 function ShiftCounts({ preview }) {
   const { t } = useTranslation();
-  if (preview.error)
+  if (preview.error || !preview.data)
     return (
-      <ErrorNotice error={preview.error} actionLabel={t('common.retry')} onAction={preview.retry} />
-    );
-  if (preview.isUnavailable)
-    return (
-      <Notice tone="neutral" icon="cloud-off-outline" message={t('states.unavailableTitle')} />
-    );
-  if (!preview.data)
-    return (
-      <Skeleton>
-        <SkeletonBlock height={60} />
-      </Skeleton>
+      <NoticePlaceholder
+        query={preview}
+        unavailableMessage={t('states.unavailableTitle')}
+        height={60}
+      />
     );
 
   const { publishedCount, draftCount, memberCount } = preview.data;
@@ -44,18 +35,19 @@ function ShiftCounts({ preview }) {
   );
 }
 
-/** A confirmation that is disabled until the callable `previewName` has counted the affected shifts. */
-export function CancelShiftsDialog({ previewName, previewInput, ...dialogProps }) {
+/** A `CallableDialog` that is disabled until `previewFunctionName` has counted the affected shifts. */
+export function CancelShiftsDialog({ previewFunctionName, previewInput, ...dialogProps }) {
   // `gcTime: 0` prevents a reopened dialog from showing the previous counts.
-  const preview = useCallableQuery(previewName, previewInput, { gcTime: 0 });
+  const preview = useCallableQuery(previewFunctionName, previewInput, { gcTime: 0 });
   const { publishedCount = 0, draftCount = 0 } = preview.data ?? {};
   return (
-    <ConfirmDialog
+    <CallableDialog
+      timeoutMs={BULK_CALL_TIMEOUT_MS}
       isDestructive={publishedCount + draftCount > 0}
       isConfirmDisabled={!preview.data}
       {...dialogProps}
     >
       <ShiftCounts preview={preview} />
-    </ConfirmDialog>
+    </CallableDialog>
   );
 }

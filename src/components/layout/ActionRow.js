@@ -1,4 +1,5 @@
-import { ListRow, WrapRow } from '../../../components';
+import { ListRow } from './ListRow';
+import { WrapRow } from './Row';
 import { useIsNarrow } from './useIsNarrow';
 
 /** A `ListRow` whose `actions` move under its text on a narrow screen or at a large text size. */

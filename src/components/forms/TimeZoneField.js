@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { SelectField } from '../../components';
+import { SelectField } from './selectFields';
 
 function getCityName(timeZone) {
   return timeZone.split('/').at(-1).replaceAll('_', ' ');

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components';
-import { opacities, spacing } from '../../../constants/theme';
+import { opacities, spacing } from '../../constants/theme';
+import { Text } from '../display/Text';
 
 /** The first row of a card. `pill` wraps under a long title, so that the title keeps its width. */
 export function CardHeading({ left, title, subtitle, pill }) {
