@@ -3,6 +3,7 @@ export { useCallable } from './useCallable';
 export { useCallableQuery } from './useCallableQuery';
 export { useCallFunction } from './useCallFunction';
 export { useClosures } from './useClosures';
+export { useHasShifts } from './useHasShifts';
 export { useIsOffline } from './useIsOffline';
 export { useMember } from './useMember';
 export { useMembers } from './useMembers';

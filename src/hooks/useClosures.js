@@ -2,7 +2,7 @@ import { addDays, getWeekStartDate } from '@rotaline/domain';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { createClosuresQuery } from '../services/queries/common';
+import { createClosuresQuery } from '../services/queries/closures';
 import { useLiveQuery } from './useLiveQuery';
 import { useToday } from './useToday';
 

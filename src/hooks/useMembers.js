@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { createMemberQueries } from '../services/queries/common';
+import { createMemberQueries } from '../services/queries/staff';
 import { sortByName } from '../utils';
 import { useLiveQuery } from './useLiveQuery';
 

@@ -1,4 +1,4 @@
-import { createOwnShiftsQuery } from '../services/queries/common';
+import { createUpcomingShiftsQuery } from '../services/queries/shifts';
 import { useLiveQuery } from './useLiveQuery';
 import { useNow } from './useNow';
 import { useShiftsWithDepartments } from './useShiftsWithDepartments';
@@ -14,7 +14,7 @@ export function useOwnShifts({ includeEnded = false } = {}) {
   const today = useToday();
   const state = useLiveQuery({
     queryKey: ['cachedShifts', 'own', today],
-    createQueries: (scope) => [createOwnShiftsQuery(scope, today)],
+    createQueries: (scope) => [createUpcomingShiftsQuery(scope, { today })],
     offlineEntryName: 'ownShifts',
   });
   const shifts = useStableArray(state.data?.filter((shift) => includeEnded || shift.end > now));

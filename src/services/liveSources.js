@@ -12,7 +12,7 @@ import {
   createDepartmentShiftQueries,
   createDepartmentWeekQueries,
   createWorkerWeekQueries,
-} from './queries/common';
+} from './queries/shifts';
 import { subscribeToDocument, subscribeToQueries } from './subscriptions';
 
 // A live source pairs a Firestore listener with its entries in the offline cache.

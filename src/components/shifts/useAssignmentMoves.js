@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { useOptimisticMoves } from '../../hooks/roster/useOptimisticMoves';
+import { useOptimisticMoves } from '../../hooks/shifts/useOptimisticMoves';
 import { useCallFunction } from '../../hooks/useCallFunction';
 import { showErrorSnackbar, showSnackbar } from '../../stores/snackbarStore';
 import { describeViolation } from './describeViolation';

@@ -1,6 +1,6 @@
 import { canEditDepartment, compareShiftsByStart, getWeekStartDate } from '@rotaline/domain';
 
-import { createDepartmentWeekQueries } from '../../services/queries/common';
+import { createDepartmentWeekQueries } from '../../services/queries/shifts';
 import { useLiveQuery } from '../useLiveQuery';
 import { useSession } from '../useSession';
 

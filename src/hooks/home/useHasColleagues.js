@@ -1,4 +1,4 @@
-import { createMemberSampleQuery } from '../../services/queries/home';
+import { createMemberSampleQuery } from '../../services/queries/staff';
 import { useLiveQuery } from '../useLiveQuery';
 
 /** Returns whether the organisation has a second member, or undefined until that is known. */

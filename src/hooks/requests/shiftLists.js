@@ -2,9 +2,9 @@ import { classifyLeaveShifts, getLeaveShiftRange } from '@rotaline/domain';
 
 import {
   createColleagueShiftQueries,
-  createMemberShiftsQuery,
+  createPublishedMemberShiftsQuery,
   createShiftIdQueries,
-} from '../../services/queries/requests';
+} from '../../services/queries/shifts';
 import { useLiveQuery } from '../useLiveQuery';
 import { useNow } from '../useNow';
 import { useShiftsWithDepartments } from '../useShiftsWithDepartments';
@@ -17,7 +17,7 @@ export function useLeaveShifts(memberId, period) {
   const state = useShiftsWithDepartments(
     useLiveQuery({
       queryKey: ['leaveShifts', selection],
-      createQueries: (scope) => [createMemberShiftsQuery(scope, selection)],
+      createQueries: (scope) => [createPublishedMemberShiftsQuery(scope, selection)],
       enabled: period !== null,
     }),
   );

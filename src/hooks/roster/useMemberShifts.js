@@ -1,4 +1,4 @@
-import { createMemberShiftQueries } from '../../services/queries/roster';
+import { createMemberShiftQueries } from '../../services/queries/shifts';
 import { useLiveQuery } from '../useLiveQuery';
 
 /** Returns the members' shifts of every status and department that start in [fromDate, toDate]. */

@@ -1,4 +1,4 @@
-import { createOwnShiftsQuery } from '../../services/queries/common';
+import { createUpcomingShiftsQuery } from '../../services/queries/shifts';
 import { useLiveQuery } from '../useLiveQuery';
 import { useNow } from '../useNow';
 import { useShiftsWithDepartments } from '../useShiftsWithDepartments';
@@ -11,7 +11,7 @@ export function useUpcomingShifts(member) {
   const today = useToday();
   const state = useLiveQuery({
     queryKey: ['upcomingShifts', member.id, today],
-    createQueries: (scope) => [createOwnShiftsQuery({ ...scope, member }, today)],
+    createQueries: (scope) => [createUpcomingShiftsQuery(scope, { memberId: member.id, today })],
   });
   const shifts = useStableArray(state.data?.filter((shift) => shift.start > now));
   return useShiftsWithDepartments({ ...state, data: shifts });

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Columns, Notice, QueryState } from '../../components';
-import { useSession, useToday } from '../../hooks';
-import { useHasShifts } from '../../hooks/home/useHasShifts';
+import { useHasShifts, useSession, useToday } from '../../hooks';
 import { useTodaySummary } from '../../hooks/home/useTodaySummary';
 import { usePendingRequests } from '../../hooks/requests';
 import { HomeFrame } from './components/HomeFrame';

@@ -2,8 +2,7 @@ import { organisationSettingsSchema } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card, TextField, TimeZoneField, useSchemaForm } from '../../components';
-import { useSession } from '../../hooks';
-import { useHasShifts } from '../../hooks/settings/useHasShifts';
+import { useHasShifts, useSession } from '../../hooks';
 import { SettingsFormScreen } from './SettingsFormScreen';
 
 export function OrganisationSettingsScreen() {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, GroupedList, Screen, SectionHeader, Text } from '../../components';
 import { ShiftStaffingPill, useAssignmentMoves } from '../../components/shifts';
 import { useSession, useShift } from '../../hooks';
-import { useOverrideReasons } from '../../hooks/roster/useOverrideReasons';
+import { useOverrideReasons } from '../../hooks/shifts/useOverrideReasons';
 import { getDistinctNames, sortByName } from '../../utils';
 import { EditorActions, StaffingActions } from './ShiftActions';
 import { ShiftFallbackScreen } from './ShiftFallbackScreen';

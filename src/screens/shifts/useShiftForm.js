@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useDiscardGuard, useSchemaForm } from '../../components';
 import { useOverridePrompt } from '../../components/shifts';
 import { useCallFunction, useServices, useSession, useToday } from '../../hooks';
-import { useFetchShift } from '../../hooks/roster/useFetchShift';
+import { useFetchShift } from '../../hooks/shifts/useFetchShift';
 import { getErrorMessage } from '../../i18n/errors';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { STANDARD_TIMES } from './ShiftTimeFields';

@@ -3,7 +3,7 @@ import { doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
 import { createQueryScope, parseDocument } from '../documents';
 import { getIdentity } from '../identity';
-import { createOwnShiftsQuery } from '../queries/common';
+import { createUpcomingShiftsQuery } from '../queries/shifts';
 import { clearReminders, displayPushMessage, reconcileReminders } from './localReminders';
 
 const STORAGE_KEY = 'backgroundSyncKey';
@@ -28,7 +28,7 @@ async function fetchOwnShifts({ backend: { firestore }, clock }, member) {
   const organisationSnapshot = await getDocFromServer(doc(firestore, 'orgs', member.orgId));
   const today = getLocalDate(clock.now(), organisationSnapshot.get('timeZone'));
   const { docs } = await getDocsFromServer(
-    createOwnShiftsQuery(createQueryScope(firestore, member), today),
+    createUpcomingShiftsQuery(createQueryScope(firestore, member), { today }),
   );
   return docs.map(parseDocument);
 }

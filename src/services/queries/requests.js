@@ -1,12 +1,11 @@
-import { addDays, DECIDED_STATUSES, LEAVE_TYPES, REQUEST_TYPES } from '@rotaline/domain';
+import { DECIDED_STATUSES, LEAVE_TYPES, REQUEST_TYPES } from '@rotaline/domain';
 import { chunk } from 'es-toolkit';
-import { documentId, limit, orderBy, query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 
 import { createChunkedQueries } from '../documents';
 
 // Firestore allows 30 disjunctions in a query: 2 departments × 5 types × 3 statuses.
 const HISTORY_DEPARTMENT_CHUNK_SIZE = 2;
-const SWAP_SHIFT_LIMIT = 40;
 
 function createOwnQuery({ getCollection, member }, ...constraints) {
   return query(getCollection('requests'), where('memberId', '==', member.id), ...constraints);
@@ -84,55 +83,4 @@ export function createLeaveQueries(scope, { departmentIds, fromDate, toDate }) {
       createDepartmentQuery(scope, ids, ...constraints),
     );
   });
-}
-
-function createPublishedShiftsQuery({ getCollection }, fromDate, ...constraints) {
-  return query(
-    getCollection('shifts'),
-    where('status', '==', 'published'),
-    where('startDate', '>=', fromDate),
-    orderBy('startDate'),
-    ...constraints,
-  );
-}
-
-/** Selects the departments' open shifts, from yesterday's night shift onwards. */
-export function createOpenShiftQueries(scope, { departmentIds, today, limitCount }) {
-  return createChunkedQueries(departmentIds, (ids) =>
-    createPublishedShiftsQuery(
-      scope,
-      addDays(today, -1),
-      where('isOpen', '==', true),
-      where('departmentId', 'in', ids),
-      limit(limitCount),
-    ),
-  );
-}
-
-export function createMemberShiftsQuery(scope, { memberId, fromDate, toDate }) {
-  return createPublishedShiftsQuery(
-    scope,
-    fromDate,
-    where('memberIds', 'array-contains', memberId),
-    where('startDate', '<=', toDate),
-  );
-}
-
-/** Selects a colleague's next shifts in the reader's departments, which are all that a worker may read. */
-export function createColleagueShiftQueries(scope, { colleagueId, today }) {
-  return createChunkedQueries(scope.member.departmentIds, (ids) =>
-    createPublishedShiftsQuery(
-      scope,
-      today,
-      where('memberIds', 'array-contains', colleagueId),
-      where('departmentId', 'in', ids),
-      limit(SWAP_SHIFT_LIMIT),
-    ),
-  );
-}
-
-export function createShiftIdQueries({ getCollection }, shiftIds) {
-  return createChunkedQueries(shiftIds, (ids) =>
-    query(getCollection('shifts'), where(documentId(), 'in', ids)),
-  );
 }

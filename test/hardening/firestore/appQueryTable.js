@@ -25,7 +25,7 @@ const AUDIT_FILTERS = [
  */
 export const APP_QUERY_TABLE = [
   ['createWorkerWeekQueries', 'worker', [today]],
-  ['createOwnShiftsQuery', 'worker', [today]],
+  ['createUpcomingShiftsQuery', 'worker', [{ today }]],
   ['createClosuresQuery', 'worker', [today]],
   ['createFeedQuery', 'worker', [1]],
   ['createUnreadQuery', 'worker', [1]],
@@ -42,7 +42,7 @@ export const APP_QUERY_TABLE = [
   ['createDepartmentShiftQueries', 'supervisor', [dates, departmentIds]],
   ['createShiftSampleQueries', 'supervisor', [departmentIds]],
   ['createShiftIdQueries', 'supervisor', [ids]],
-  ['createMemberShiftsQuery', 'supervisor', [{ memberId: 'id', ...dates }]],
+  ['createPublishedMemberShiftsQuery', 'supervisor', [{ memberId: 'id', ...dates }]],
   ['createMemberShiftQueries', 'supervisor', [{ memberIds: ids, ...dates }]],
   ['createAssignmentsQuery', 'supervisor', [{ id: 'id', departmentId }]],
   ['createMemberQueries', 'supervisor', [departmentIds]],
@@ -59,7 +59,7 @@ export const APP_QUERY_TABLE = [
   ['createLatestRunQuery', 'supervisor', [{ templateId: 'id', departmentId }]],
   ...AUDIT_FILTERS.map((filters) => ['createAuditQueries', 'supervisor', [filters], 'at']),
 
-  ['createAnyShiftQuery', 'manager', []],
+  ['createShiftSampleQueries', 'manager', [null]],
   ['createMemberSampleQuery', 'manager', []],
   ['createPendingRequestQueries', 'manager', []],
   ['createRequestHistoryQueries', 'manager', [{}], 'decidedAt'],

@@ -7,9 +7,9 @@ import { createQueryScope } from '../../../src/services/documents';
 import { fetchPage } from '../../../src/services/fetchPage';
 import {
   createDepartmentWeekQueries,
-  createMemberQueries,
   createWorkerWeekQueries,
-} from '../../../src/services/queries/common';
+} from '../../../src/services/queries/shifts';
+import { createMemberQueries } from '../../../src/services/queries/staff';
 import { createLiveQueryOptions, createQueryClient } from '../../../src/services/queryClient';
 import { subscribeToQueries } from '../../../src/services/subscriptions';
 import { closeTestBackend, createTestBackend } from '../../support/clientBackend';

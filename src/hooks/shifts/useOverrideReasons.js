@@ -1,6 +1,6 @@
 import { canEditDepartment } from '@rotaline/domain';
 
-import { createAssignmentsQuery } from '../../services/queries/roster';
+import { createAssignmentsQuery } from '../../services/queries/shifts';
 import { useLiveQuery } from '../useLiveQuery';
 import { useSession } from '../useSession';
 

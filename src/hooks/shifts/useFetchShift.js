@@ -1,4 +1,4 @@
-import { fetchShift } from '../../services/queries/roster';
+import { fetchShift } from '../../services/queries/shifts';
 import { useQueryScope } from '../useQueryScope';
 
 /** Returns a function that reads a shift from the server once. */
