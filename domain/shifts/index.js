@@ -5,4 +5,5 @@ export * from './rosterDays.js';
 export * from './schemas.js';
 export * from './shift.js';
 export * from './shiftNotifications.js';
+export * from './shiftPredicates.js';
 export * from './staffing.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canEditDepartment, isUnderstaffed } from '@rotaline/domain';
+import { canEditDepartment, needsCover } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
@@ -19,8 +19,7 @@ export function VacantShiftRow({ shift, detail, ...rowProps }) {
   const now = useNow();
   const today = useToday();
   const departmentName = departmentsById[shift.departmentId].name;
-  const needsCover =
-    isUnderstaffed(shift) && shift.end > now && canEditDepartment(member, shift.departmentId);
+  const canFindCover = needsCover(shift, now) && canEditDepartment(member, shift.departmentId);
 
   return (
     <ActionRow
@@ -29,7 +28,7 @@ export function VacantShiftRow({ shift, detail, ...rowProps }) {
       titleAccessory={<ShiftStaffingPill shift={shift} />}
       subtitle={joinDetails(formatRelativeDate(shift.startDate, today), shift.name, detail)}
       actions={
-        needsCover && (
+        canFindCover && (
           <Button
             isCompact
             requiresNetwork

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isUnderstaffed } from '@rotaline/domain';
+import { needsCover } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ export function StaffingActions({ shift, onAssign }) {
   const now = useNow();
   const [isAdding, setIsAdding] = useState(false);
   const opening = useCallable('setShiftOpen', { onError: showErrorSnackbar });
-  const needsCover = isUnderstaffed(shift) && shift.end > now;
+  const canFindCover = needsCover(shift, now);
 
   return (
     <>
@@ -28,7 +28,7 @@ export function StaffingActions({ shift, onAssign }) {
           requiresNetwork
           onPress={() => setIsAdding(true)}
         />
-        {needsCover && (
+        {canFindCover && (
           <Button
             variant="tonal"
             icon="account-search-outline"
@@ -38,7 +38,7 @@ export function StaffingActions({ shift, onAssign }) {
           />
         )}
       </Columns>
-      {needsCover && (
+      {canFindCover && (
         <Card>
           <SwitchRow
             label={t('shifts.detail.openSwitch')}

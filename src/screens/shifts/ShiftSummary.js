@@ -1,4 +1,4 @@
-import { getPaidHours, getWallClockMinutes, HOUR_MS, MINUTE_MS } from '@rotaline/domain';
+import { getPaidHours, HOUR_MS, spansClockChange } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,6 @@ export function ShiftSummary({ shift }) {
   const { departmentsById, sitesById } = useSession();
   const department = departmentsById[shift.departmentId];
   const elapsedMs = shift.end - shift.start;
-  const spansClockChange = elapsedMs !== getWallClockMinutes(shift) * MINUTE_MS;
   const hasSkills = shift.requiredSkills.length > 0;
 
   return (
@@ -57,7 +56,7 @@ export function ShiftSummary({ shift }) {
       {shift.status === 'draft' && (
         <Notice icon="eye-off-outline" message={t('shifts.detail.draftNotice')} />
       )}
-      {spansClockChange && (
+      {spansClockChange(shift) && (
         <Notice
           tone="warning"
           icon="clock-edit-outline"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canEditDepartment } from '@rotaline/domain';
+import { canEditDepartment, canRequestCover } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ReadOnlyNote } from '../../components';
@@ -13,15 +13,13 @@ export function ViewerActions({ shift }) {
   const navigation = useNavigation();
   const { member, isSupervisor, departmentsById } = useSession();
   const now = useNow();
-  const canAskForCover =
-    shift.status === 'published' && shift.start > now && shift.memberIds.includes(member.id);
   const readOnlyKey = isSupervisor
     ? 'shifts.detail.otherDepartment'
     : 'shifts.detail.workerReadOnly';
 
   return (
     <>
-      {canAskForCover && (
+      {canRequestCover(member, shift, now) && (
         <Button
           variant="outlined"
           icon="account-switch"

@@ -1,4 +1,4 @@
-import { hasErrors } from '@rotaline/domain';
+import { hasErrors, isShiftOpenToMember } from '@rotaline/domain';
 import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
@@ -105,8 +105,7 @@ export function OfferControls({ shift, assessmentsQuery }) {
 export function OpenShiftOffer({ shift }) {
   const { member, isSupervisor } = useSession();
   const now = useNow();
-  const isOpenToMember =
-    !isSupervisor && shift.isOpen && shift.end > now && !shift.memberIds.includes(member.id);
+  const isOpenToMember = !isSupervisor && isShiftOpenToMember(member, shift, now);
   const assessmentsQuery = useShiftAssessments([shift], { enabled: isOpenToMember });
   if (!isOpenToMember) return null;
   return (
