@@ -74,7 +74,7 @@ export function buildReport(input) {
         : null,
     shiftCount: publishedShifts.length,
     understaffedShiftCount: publishedShifts.filter(isUnderstaffed).length,
-    overrideCount: sumBy(publishedShifts, (shift) => shift.overrideCount),
+    overrideCount: sumBy(publishedShifts, (shift) => shift.overrideCount ?? 0),
     draftCount: selectedShifts.filter((shift) => shift.status === 'draft').length,
   };
 }
