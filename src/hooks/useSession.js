@@ -4,8 +4,9 @@ export const SessionContext = createContext(null);
 
 /**
  * Returns `{ member, organisation, timeZone, constraints, sites, departments, sitesById,
- * departmentsById, editableDepartments, isManager, isSupervisor, signOut }`, or null while no
- * organisation is open.
+ * departmentsById, activeSites, activeDepartments, editableDepartments, isManager, isSupervisor,
+ * loadDepartments, signOut }`, or null while no organisation is open. `isSupervisor` is also true
+ * for a manager. A worker's lists hold only their own departments and those of loaded shifts.
  */
 export function useSession() {
   return useContext(SessionContext);

@@ -5,7 +5,6 @@ import { notificationRoutes } from '../screens/notifications/routes';
 import { organisationRoutes } from '../screens/organisation/routes';
 import { reportRoutes } from '../screens/reports/routes';
 import { requestRoutes } from '../screens/requests/routes';
-import { rosterRoutes } from '../screens/roster/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { shiftRoutes } from '../screens/shifts/routes';
 import { staffRoutes } from '../screens/staff/routes';
@@ -20,7 +19,6 @@ export const stackRoutes = [
   ...organisationRoutes,
   ...reportRoutes,
   ...requestRoutes,
-  ...rosterRoutes,
   ...settingsRoutes,
   ...shiftRoutes,
   ...staffRoutes,

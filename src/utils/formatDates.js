@@ -6,7 +6,7 @@ import { t } from 'i18next';
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 
 /** Formats a `yyyy-MM-dd` date. It is parsed and printed in one zone, so the day never changes. */
-export function formatDatePattern(date, pattern) {
+function formatDatePattern(date, pattern) {
   return format(parseISO(date), pattern);
 }
 

@@ -8,14 +8,14 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSnackbarStore } from '../../stores/snackbarStore';
 
 /** Floats at the bottom right of its parent, and is disabled offline. */
-export function CreateFab({ label, icon = 'plus', onPress, style }) {
+export function CreateFab({ label, onPress }) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const hasSnackbar = useSnackbarStore((state) => state.snackbar !== null);
   return (
     <FAB
-      icon={icon}
+      icon="plus"
       accessibilityLabel={label}
       color={isOffline ? colors.onSurfaceDisabled : colors.onPrimary}
       disabled={isOffline}
@@ -24,7 +24,6 @@ export function CreateFab({ label, icon = 'plus', onPress, style }) {
         styles.fab,
         isInTab && hasSnackbar && styles.aboveSnackbar,
         { backgroundColor: isOffline ? colors.track : colors.primary },
-        style,
       ]}
     />
   );

@@ -7,14 +7,14 @@ import { Text } from '../display/Text';
 const SEGMENT_HIT_SLOP = { top: 6, bottom: 6 };
 
 /** `options` is `[{ value, label }]`. With `isCompact`, segments are as wide as their labels. */
-export function SegmentedControl({ options, value, onChange, label, isCompact = false, style }) {
+export function SegmentedControl({ options, value, onChange, label, isCompact = false }) {
   const { colors, shadows } = useTheme();
   const selectedStyle = { backgroundColor: colors.surface, boxShadow: shadows.card };
   return (
     <View
       accessibilityRole="tablist"
       accessibilityLabel={label}
-      style={[styles.track, { backgroundColor: colors.track }, style]}
+      style={[styles.track, { backgroundColor: colors.track }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

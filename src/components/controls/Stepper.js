@@ -11,34 +11,26 @@ import { IconButton } from './IconButton';
 
 export function Stepper({
   label,
-  description,
   value,
   onChange,
   min = 0,
   max = Infinity,
-  step = 1,
   formatValue = formatNumber,
-  disabled,
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const buttonProps = { size: 20, containerColor: colors.surfaceVariant, style: styles.button };
   return (
     <View style={styles.row}>
-      <View style={styles.labels}>
-        <Text variant="titleMedium">{label}</Text>
-        {description ? (
-          <Text variant="bodySmall" isMuted>
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="titleMedium" style={styles.label}>
+        {label}
+      </Text>
       <View style={styles.controls}>
         <IconButton
           icon="minus"
           label={t('forms.decrease', { label })}
-          disabled={disabled || value <= min}
-          onPress={() => onChange(clamp(value - step, min, max))}
+          disabled={value <= min}
+          onPress={() => onChange(clamp(value - 1, min, max))}
           {...buttonProps}
         />
         <LiveText variant="titleMedium" style={styles.value}>
@@ -47,8 +39,8 @@ export function Stepper({
         <IconButton
           icon="plus"
           label={t('forms.increase', { label })}
-          disabled={disabled || value >= max}
-          onPress={() => onChange(clamp(value + step, min, max))}
+          disabled={value >= max}
+          onPress={() => onChange(clamp(value + 1, min, max))}
           {...buttonProps}
         />
       </View>
@@ -58,7 +50,7 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   button: { borderRadius: radii.control },
   value: { minWidth: 68, paddingHorizontal: spacing.xs, textAlign: 'center' },

@@ -6,17 +6,9 @@ import { Text } from '../display/Text';
 import { useIsDisabled } from './useIsDisabled';
 
 /** A button with no padding, which aligns with the text around it. */
-export function TextLink({
-  label,
-  tone,
-  disabled,
-  requiresNetwork,
-  onPress,
-  style,
-  ...pressableProps
-}) {
+export function TextLink({ label, tone, requiresNetwork, onPress, style, ...pressableProps }) {
   const { colors, tones } = useTheme();
-  const isDisabled = useIsDisabled({ disabled, requiresNetwork });
+  const isDisabled = useIsDisabled({ requiresNetwork });
   return (
     <Pressable
       accessibilityRole="button"

@@ -5,10 +5,10 @@ import { Icon, useTheme } from 'react-native-paper';
 import { radii, spacing } from '../../constants/theme';
 import { Text } from './Text';
 
-export function Pill({ label, icon, tone = 'neutral', accessibilityLabel, style, testID }) {
+export function Pill({ label, icon, tone = 'neutral', accessibilityLabel, style }) {
   const { fill, text } = useTheme().tones[tone];
   return (
-    <View testID={testID} style={[styles.pill, { backgroundColor: fill }, style]}>
+    <View style={[styles.pill, { backgroundColor: fill }, style]}>
       {icon ? <Icon source={icon} size={14} color={text} /> : null}
       <Text
         variant="labelMedium"

@@ -19,9 +19,9 @@ const EMPTY_DRAFT = { text: '', tag: null };
  * Skill tags, with `suggestions` from the tags in use. A typed tag takes the spelling of a matching
  * suggestion, and is in the form's value while it is being typed, so that saving cannot lose it.
  */
-export function SkillTagsField({ control, name, label, suggestions = [], helperText, disabled }) {
+export function SkillTagsField({ control, name, suggestions = [] }) {
   const { t } = useTranslation();
-  const field = useField({ control, name, label });
+  const field = useField({ control, name });
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const addedTags = without(field.value, draft.tag);
   const unusedTags = differenceBy(uniqBy(suggestions, getSkillKey), addedTags, getSkillKey);
@@ -65,8 +65,6 @@ export function SkillTagsField({ control, name, label, suggestions = [], helperT
           )
         }
         errorMessage={field.errorMessage}
-        helperText={helperText}
-        disabled={disabled}
       />
       {addedTags.length + suggestedTags.length > 0 && (
         <WrapRow>
@@ -77,7 +75,6 @@ export function SkillTagsField({ control, name, label, suggestions = [], helperT
               accessibilityLabel={t('forms.removeTag', { tag })}
               trailingIcon="close"
               isSelected
-              disabled={disabled}
               onPress={() => field.onChange(without(field.value, tag))}
             />
           ))}
@@ -87,7 +84,6 @@ export function SkillTagsField({ control, name, label, suggestions = [], helperT
               label={tag}
               accessibilityLabel={t('forms.addTag', { tag })}
               icon="plus"
-              disabled={disabled}
               onPress={() => addSuggestion(tag)}
             />
           ))}

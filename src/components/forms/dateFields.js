@@ -44,8 +44,7 @@ export function DateInput({ value, ...inputProps }) {
   );
 }
 
-/** An `HH:mm` input that is not bound to a form. */
-export function TimeInput({ value, ...inputProps }) {
+function TimeInput({ value, ...inputProps }) {
   return (
     <NativePickerInput
       mode="time"
@@ -66,20 +65,12 @@ export function TimeField({ control, name, label, ...inputProps }) {
 }
 
 /** One input for the form's `fromDate` and `toDate`. Other props go to `DateRangeSheet`. */
-export function DateRangeField({
-  control,
-  fromName = 'fromDate',
-  toName = 'toDate',
-  label,
-  helperText,
-  disabled,
-  ...sheetProps
-}) {
+export function DateRangeField({ control, ...sheetProps }) {
   const { t } = useTranslation();
   const today = useToday();
-  const title = label ?? t('pickers.dates');
-  const { ref, ...fromField } = useField({ control, name: fromName, label: title });
-  const toField = useField({ control, name: toName, label: title });
+  const title = t('pickers.dates');
+  const { ref, ...fromField } = useField({ control, name: 'fromDate', label: title });
+  const toField = useField({ control, name: 'toDate', label: title });
   const [isOpen, setIsOpen] = useState(false);
 
   function selectRange({ fromDate, toDate }) {
@@ -99,13 +90,10 @@ export function DateRangeField({
             : ''
         }
         errorMessage={fromField.errorMessage ?? toField.errorMessage}
-        helperText={helperText}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <DateRangeSheet
-          title={title}
           value={{ fromDate: fromField.value, toDate: toField.value }}
           onSelect={selectRange}
           onDismiss={() => setIsOpen(false)}

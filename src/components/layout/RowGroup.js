@@ -5,15 +5,15 @@ import { useTheme } from 'react-native-paper';
 import { radii, spacing } from '../../constants/theme';
 import { Card } from './Card';
 
-export function RowSeparator({ style }) {
+export function RowSeparator() {
   const { colors } = useTheme();
-  return <View style={[styles.separator, { backgroundColor: colors.separator }, style]} />;
+  return <View style={[styles.separator, { backgroundColor: colors.separator }]} />;
 }
 
 /** A card of rows with separators between them. */
-export function RowGroup({ style, children, ...viewProps }) {
+export function RowGroup({ children, ...viewProps }) {
   return (
-    <Card style={[styles.group, style]} {...viewProps}>
+    <Card style={styles.group} {...viewProps}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <RowSeparator />}

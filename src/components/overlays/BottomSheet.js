@@ -86,7 +86,6 @@ export function BottomSheet({
   footer,
   isScrollable = true,
   isPadded = true,
-  testID = 'bottom-sheet',
   children,
 }) {
   const { t } = useTranslation();
@@ -101,7 +100,7 @@ export function BottomSheet({
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.close')}
-        testID={testID}
+        testID="bottom-sheet"
         style={styles.modal}
         contentContainerStyle={[
           styles.container,

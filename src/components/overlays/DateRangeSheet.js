@@ -15,7 +15,6 @@ import { RangeCalendar } from './RangeCalendar';
  * `presets`: `[{ label, fromDate, toDate }]`.
  */
 export function DateRangeSheet({
-  title,
   value,
   presets = [],
   minDate,
@@ -29,6 +28,10 @@ export function DateRangeSheet({
   const [isSelectingEnd, setIsSelectingEnd] = useState(false);
   const dayCount = range ? countDays(range.fromDate, range.toDate) : 0;
   const isTooLong = dayCount > maxDayCount;
+
+  function isDateDisabled(date) {
+    return Boolean((minDate && date < minDate) || (maxDate && date > maxDate));
+  }
 
   function selectDate(date) {
     const isEndDate = isSelectingEnd && date >= range.fromDate;
@@ -52,7 +55,7 @@ export function DateRangeSheet({
 
   return (
     <BottomSheet
-      title={title ?? t('pickers.dates')}
+      title={t('pickers.dates')}
       subtitle={getSubtitle()}
       onDismiss={onDismiss}
       footer={
@@ -80,11 +83,7 @@ export function DateRangeSheet({
           ))}
         </WrapRow>
       )}
-      <RangeCalendar
-        range={range}
-        isDateDisabled={(date) => date < (minDate ?? date) || date > (maxDate ?? date)}
-        onPressDate={selectDate}
-      />
+      <RangeCalendar range={range} isDateDisabled={isDateDisabled} onPressDate={selectDate} />
     </BottomSheet>
   );
 }

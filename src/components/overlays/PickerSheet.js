@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../controls/Button';
 import { TextLink } from '../controls/TextLink';
-import { useMemberOptions } from './options';
 import { OptionSheet } from './OptionSheet';
 
 /** Picks one of `options`: `[{ value, label, description, keywords, avatarName, left, disabled }]`. */
@@ -26,7 +25,7 @@ export function PickerSheet({ value, onSelect, onDismiss, ...sheetProps }) {
 }
 
 /** Picks several options. `onSelect` receives their values when the user confirms. */
-export function MultiPickerSheet({ value = [], confirmLabel, onSelect, onDismiss, ...sheetProps }) {
+export function MultiPickerSheet({ value = [], onSelect, onDismiss, ...sheetProps }) {
   const { t } = useTranslation();
   const [selectedValues, setSelectedValues] = useState(value);
 
@@ -61,16 +60,9 @@ export function MultiPickerSheet({ value = [], confirmLabel, onSelect, onDismiss
       isChecked={(optionValue) => selectedValues.includes(optionValue)}
       onPress={(optionValue) => setSelectedValues((values) => xor(values, [optionValue]))}
       renderHeaderRight={renderSelectAll}
-      footer={<Button label={confirmLabel ?? t('common.done')} onPress={confirmSelection} />}
+      footer={<Button label={t('common.done')} onPress={confirmSelection} />}
       onDismiss={onDismiss}
       {...sheetProps}
     />
   );
-}
-
-/** Picks the id of one of `members`, or several ids with `isMultiple`. */
-export function MemberPickerSheet({ members, isMultiple = false, ...pickerProps }) {
-  const options = useMemberOptions(members);
-  const Picker = isMultiple ? MultiPickerSheet : PickerSheet;
-  return <Picker options={options} {...pickerProps} />;
 }

@@ -7,11 +7,9 @@ import { radii, spacing } from '../../constants/theme';
 import { Card } from '../layout/Card';
 import { RowGroup } from '../layout/RowGroup';
 
-export function SkeletonBlock({ width = '100%', height = 14, radius = radii.control, style }) {
+export function SkeletonBlock({ width = '100%', height = 14, radius = radii.control }) {
   const { colors } = useTheme();
-  return (
-    <View style={[{ width, height, borderRadius: radius, backgroundColor: colors.track }, style]} />
-  );
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.track }} />;
 }
 
 /** Announces the blocks inside it as one loading indicator. */

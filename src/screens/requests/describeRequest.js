@@ -19,7 +19,7 @@ export function describeRequestKind(request) {
 }
 
 /** "16 – 18 March", "Tue 9 March, 10:00–14:00" or "9 March 22:00 – 10 March 06:00" */
-export function formatLeavePeriod(period) {
+function formatLeavePeriod(period) {
   if (period.isAllDay) return formatDateRange(period.fromDate, period.toDate);
   return t(
     period.fromDate === period.toDate ? 'requests.timesOnOneDay' : 'requests.timesOverDays',

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, MemberPickerSheet, QueryState, TextLink } from '../../components';
+import { BottomSheet, PickerSheet, QueryState, TextLink, useMemberOptions } from '../../components';
 import { useMembers, useSession } from '../../hooks';
 
 /** Picks someone who is not on `shift`: from its department, or on request from all staff. */
@@ -16,6 +16,7 @@ export function AddPersonSheet({ shift, onSelect, onDismiss }) {
     () => members.data?.filter(({ id }) => !shift.memberIds.includes(id)),
     [members.data, shift.memberIds],
   );
+  const options = useMemberOptions(candidates);
   const sheetProps = {
     title: t('shifts.detail.addPerson'),
     subtitle: isShowingEveryone
@@ -35,8 +36,8 @@ export function AddPersonSheet({ shift, onSelect, onDismiss }) {
     );
   }
   return (
-    <MemberPickerSheet
-      members={candidates}
+    <PickerSheet
+      options={options}
       emptyMessage={isShowingEveryone ? undefined : t('shifts.detail.noStaff')}
       onSelect={(memberId) => onSelect(candidates.find(({ id }) => id === memberId))}
       {...sheetProps}

@@ -25,7 +25,7 @@ export function ShiftSummary({ shift }) {
           <Pill
             tone="hero"
             icon={STATUS_ICONS[shift.status]}
-            label={t(`shifts.statuses.${shift.status}`)}
+            label={t(`values.status.${shift.status}`)}
           />
         </WrapRow>
         <View>

@@ -95,9 +95,8 @@ export function useShiftForm(shift, defaults) {
   async function saveShift(status) {
     setError(null);
     setSavingStatus(status);
-    await form
-      .handleSubmit((values) => sendShift(values, status))()
-      .catch(showSaveError);
+    const submitForm = form.handleSubmit((values) => sendShift(values, status));
+    await submitForm().catch(showSaveError);
     setSavingStatus(null);
   }
 

@@ -8,7 +8,7 @@ const STATUS_TONES = { invited: 'info', expired: 'warning' };
 
 export function RolePill({ appRole }) {
   const { t } = useTranslation();
-  return <Pill label={t(`staff.roles.${appRole}.label`)} tone={ROLE_TONES[appRole]} />;
+  return <Pill label={t(`values.appRole.${appRole}`)} tone={ROLE_TONES[appRole]} />;
 }
 
 export function InviteStatusPill({ member, now }) {

@@ -6,17 +6,17 @@ import { useTheme } from 'react-native-paper';
 import { Text } from '../../components';
 import { spacing } from '../../constants/theme';
 
-const MAX_FONT_SCALE = 1.4;
-const textProps = {
+const MAX_CHART_FONT_SCALE = 1.4;
+const TEXT_PROPS = {
   numberOfLines: 1,
   ellipsizeMode: 'clip',
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
+  maxFontSizeMultiplier: MAX_CHART_FONT_SCALE,
 };
 
 /** Returns how many days fit across a `ShiftChart` on a card. */
 export function useChartColumnCount() {
   const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / Math.min(fontScale, MAX_FONT_SCALE);
+  const scaledWidth = width / Math.min(fontScale, MAX_CHART_FONT_SCALE);
   if (scaledWidth >= 700) return 28;
   return scaledWidth >= 360 ? 14 : 7;
 }
@@ -33,7 +33,7 @@ function ChartCell({ text, tone, isOutlined, accessibilityLabel }) {
         isOutlined && styles.outlinedCell,
       ]}
     >
-      <Text variant="labelSmall" isBold tone={tone} {...textProps}>
+      <Text variant="labelSmall" isBold tone={tone} {...TEXT_PROPS}>
         {text}
       </Text>
     </View>
@@ -44,7 +44,7 @@ function ChartRow({ label, detail, columnCount, renderColumn, ...viewProps }) {
   return (
     <View style={styles.row} {...viewProps}>
       <View style={[styles.rowLabel, columnCount <= 7 && styles.wideRowLabel]}>
-        <Text variant="labelMedium" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="labelMedium" numberOfLines={2} maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
           {label}
         </Text>
         {detail ? (
@@ -52,7 +52,7 @@ function ChartRow({ label, detail, columnCount, renderColumn, ...viewProps }) {
             variant="labelSmall"
             isMuted
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
           >
             {detail}
           </Text>
@@ -76,7 +76,7 @@ export function ShiftChart({ columns, rows, columnCount }) {
 
   function renderHeading(columnIndex) {
     return columns[columnIndex]?.lines.map((line, lineIndex) => (
-      <Text key={lineIndex} variant="labelSmall" isMuted isCentred {...textProps}>
+      <Text key={lineIndex} variant="labelSmall" isMuted isCentred {...TEXT_PROPS}>
         {line}
       </Text>
     ));

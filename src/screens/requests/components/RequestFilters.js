@@ -32,7 +32,7 @@ export function RequestFilters({ viewName, filters, onChange }) {
           allLabel={t('requests.list.allStatuses')}
           options={statuses.map((status) => ({
             value: status,
-            label: t(`requests.statuses.${status}`),
+            label: t(`values.status.${status}`),
           }))}
           value={filters.status}
           isSelected={filters.status !== null}

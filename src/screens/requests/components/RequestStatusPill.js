@@ -18,9 +18,6 @@ export function RequestStatusPill({ request }) {
     return <Pill icon="reply" tone="warning" label={t('requests.replyNeeded')} />;
   }
   return (
-    <Pill
-      {...STATUS_APPEARANCES[request.status]}
-      label={t(`requests.statuses.${request.status}`)}
-    />
+    <Pill {...STATUS_APPEARANCES[request.status]} label={t(`values.status.${request.status}`)} />
   );
 }

@@ -15,7 +15,7 @@ const CELL_WIDTH_PERCENT = 14.28;
 
 function getCaption({ staffing, closures, hasOnlyDrafts }, t) {
   if (staffing.requiredCount === 0) return closures[0]?.name ?? '';
-  if (hasOnlyDrafts && staffing.vacancyCount === 0) return t('shifts.statuses.draft');
+  if (hasOnlyDrafts && staffing.vacancyCount === 0) return t('values.status.draft');
   return `${staffing.filledCount}/${staffing.requiredCount}`;
 }
 

@@ -42,7 +42,7 @@ export function MonthView({
       <ShiftRow
         shift={shift}
         subtitle={joinDetails(
-          shift.status === 'draft' && t('shifts.statuses.draft'),
+          shift.status === 'draft' && t('values.status.draft'),
           names || t('shifts.nobody'),
         )}
         onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}

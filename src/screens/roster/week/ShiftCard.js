@@ -14,7 +14,7 @@ function CardHeader({ shift, departmentName, isClosed, onPress }) {
   const staffing = { assignedCount: shift.memberIds.length, requiredCount: shift.requiredCount };
   const details = joinDetails(
     formatTimeRange(shift),
-    shift.status === 'draft' && t('shifts.statuses.draft'),
+    shift.status === 'draft' && t('values.status.draft'),
     shift.isOpen && t('shifts.open'),
   );
 

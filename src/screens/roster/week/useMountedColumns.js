@@ -9,7 +9,7 @@ import { getMountedColumnRange } from './gridLayout';
 
 /**
  * Virtualises the grid's columns. Each returned column is `{ department, title, style }`; the style's
- * margin stands in for the unmounted columns before it.
+ * margin takes the width of the unmounted columns before it.
  */
 export function useMountedColumns({ departments, columnWidth, visibleCount, offsetX }) {
   const { sitesById } = useSession();

@@ -41,8 +41,8 @@ export function AppRoleField({ control }) {
   const { t } = useTranslation();
   const options = APP_ROLES.map((value) => ({
     value,
-    label: t(`staff.roles.${value}.label`),
-    description: t(`staff.roles.${value}.description`),
+    label: t(`values.appRole.${value}`),
+    description: t(`staff.roleDescriptions.${value}`),
   }));
   return (
     <>

@@ -22,8 +22,8 @@ export function ErrorRow({ item: { code, ...details } }) {
 export function RoleChangeRow({ item: { name, before, after }, isChecked, onPress }) {
   const { t } = useTranslation();
   const description = t('staff.import.roleChange', {
-    before: t(`staff.roles.${before}.label`),
-    after: t(`staff.roles.${after}.label`),
+    before: t(`values.appRole.${before}`),
+    after: t(`values.appRole.${after}`),
   });
   return (
     <OptionRow

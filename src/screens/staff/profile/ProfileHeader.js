@@ -17,7 +17,7 @@ export function ProfileHeader({ member }) {
           </Text>
           {jobTitle ? <Text tone="hero">{jobTitle}</Text> : null}
           <WrapRow style={styles.pills}>
-            <Pill tone="hero" label={t(`staff.roles.${appRole}.label`)} />
+            <Pill tone="hero" label={t(`values.appRole.${appRole}`)} />
             {employeeNumber && (
               <Pill
                 tone="hero"

@@ -8,7 +8,7 @@ import { Text } from '../../../components';
 import { radii, spacing } from '../../../constants/theme';
 import { getEntrySymbol } from '../labels';
 
-const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3, isCentred: true };
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3, isCentred: true };
 
 function DayButton({ entry, onPress }) {
   const { t } = useTranslation();
@@ -26,10 +26,10 @@ function DayButton({ entry, onPress }) {
       style={[styles.day, { backgroundColor: tones[tone].fill }]}
     >
       <View>
-        <Text variant="labelSmall" tone={tone} {...textProps}>
+        <Text variant="labelSmall" tone={tone} {...TEXT_PROPS}>
           {number}
         </Text>
-        <Text variant="labelLarge" isBold tone={tone} {...textProps}>
+        <Text variant="labelLarge" isBold tone={tone} {...TEXT_PROPS}>
           {entry.off ? name : text}
         </Text>
       </View>
@@ -62,7 +62,7 @@ export function PatternGrid({ pattern, onPressDay }) {
           aria-hidden
           columnCount={columnCount}
           renderColumn={(weekday) => (
-            <Text variant="labelSmall" isMuted {...textProps}>
+            <Text variant="labelSmall" isMuted {...TEXT_PROPS}>
               {t(`common.shortWeekdays.${weekday}`)}
             </Text>
           )}
