@@ -24,7 +24,7 @@ describe('findDecisionErrorCode', () => {
     ],
     ['a manager, when the member has no department', manager, { departmentIds: [] }, null],
     ['the supervisor who made the request', supervisor, { memberId: supervisor.id }, 'ownRequest'],
-  ])('judges %s', (_description, member, fields, expectedCode) => {
+  ])('returns the expected result for %s', (_description, member, fields, expectedCode) => {
     expect(findDecisionErrorCode(member, { ...leave, ...fields }, { isOnlyManager: false })).toBe(
       expectedCode,
     );
@@ -50,7 +50,7 @@ describe('canCancelRequest', () => {
     ['a supervisor, a pending request', supervisor, { status: 'pending' }, false],
     ['a manager, an approved claim', manager, { type: 'overtime' }, true],
     ['a manager, an approved cover request', manager, { type: 'cover', shiftId: 'shift' }, false],
-  ])('judges %s', (_description, member, fields, expectedResult) => {
+  ])('returns the expected result for %s', (_description, member, fields, expectedResult) => {
     expect(canCancelRequest(member, { ...leave, ...fields }, leave.from)).toBe(expectedResult);
   });
 });

@@ -4,6 +4,7 @@ import { serverDependencies } from '../../support/emulators.js';
 import { waitForMail } from '../../support/inbox.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
+import { deleteShiftAs } from '../../support/shifts.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -106,10 +107,7 @@ describe('short-notice e-mail', () => {
       { members, startDate: '2027-03-12' },
       { members, startDate: '2027-03-13', status: 'draft' },
     ]);
-    await callAs(plant.supervisor, 'deleteShift', {
-      shiftId: shift.id,
-      expectedUpdatedAt: shift.updatedAt,
-    });
+    await deleteShiftAs(plant.supervisor, shift);
 
     await runTrigger();
 

@@ -5,6 +5,7 @@ import { serverDependencies } from '../../support/emulators.js';
 import { LATE_TIMES } from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
+import { deleteShiftAs, updateShiftAs } from '../../support/shifts.js';
 
 let plant;
 let shift;
@@ -27,12 +28,7 @@ async function listReminders({ listDocuments } = plant) {
 }
 
 async function saveShift(changes) {
-  await callAs(plant.supervisor, 'saveShift', {
-    ...shift,
-    shiftId: shift.id,
-    expectedUpdatedAt: shift.updatedAt,
-    ...changes,
-  });
+  await updateShiftAs(plant.supervisor, shift, changes);
   return plant.findShift(shift);
 }
 
@@ -93,10 +89,7 @@ describe('sendDueReminders', () => {
   });
 
   it('sends no reminder for a cancelled shift', async () => {
-    await callAs(plant.supervisor, 'deleteShift', {
-      shiftId: shift.id,
-      expectedUpdatedAt: shift.updatedAt,
-    });
+    await deleteShiftAs(plant.supervisor, shift);
 
     await runJobBefore(shift, 60);
 

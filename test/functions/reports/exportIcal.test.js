@@ -1,6 +1,7 @@
 import { parseIcalFile } from '../../support/exportFiles.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
+import { updateShiftAs } from '../../support/shifts.js';
 
 async function exportDate(plant, date) {
   const input = { scope: 'mine', format: 'ical', fromDate: date, toDate: date };
@@ -80,12 +81,7 @@ it('keeps the UID and raises SEQUENCE when the shift changes', async () => {
   const plant = await createTestPlant();
   const shift = await plant.addShift({ members: [plant.worker] });
   const eventBefore = await exportEvent(plant, shift);
-  await callAs(plant.supervisor, 'saveShift', {
-    ...shift,
-    shiftId: shift.id,
-    expectedUpdatedAt: shift.updatedAt,
-    endTime: '15:00',
-  });
+  await updateShiftAs(plant.supervisor, shift, { endTime: '15:00' });
 
   const eventAfter = await exportEvent(plant, shift);
 

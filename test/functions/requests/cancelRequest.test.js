@@ -1,12 +1,9 @@
-import { runTransaction } from '../../../functions/core/index.js';
-import { syncMemberRequests } from '../../../functions/requests/syncMemberRequests.js';
 import { LATE_TIMES } from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import {
   approveRequest,
   listNotificationTypes,
   NEXT_TUESDAY,
-  submitCover,
   submitHoliday,
 } from '../../support/requests.js';
 import { callAs } from '../../support/server.js';
@@ -52,10 +49,15 @@ describe('cancelling a pending request', () => {
 describe('cancelling approved leave', () => {
   beforeEach(() => approveRequest(plant.supervisor, requestId));
 
-  it('notifies the supervisor and leaves the shift open', async () => {
+  it('notifies the supervisor', async () => {
     await cancelAs(plant.worker);
 
     expect(await listNotificationTypes(plant, plant.supervisor)).toContain('leaveCancelled');
+  });
+
+  it('leaves the shift open', async () => {
+    await cancelAs(plant.worker);
+
     expect(await plant.findShift(shift)).toMatchObject({ memberIds: [], isOpen: true });
   });
 
@@ -80,6 +82,13 @@ describe('cancelling approved leave', () => {
       memberIds: [plant.worker.id],
       isOpen: false,
     });
+  });
+
+  it('notifies the worker of a restored shift', async () => {
+    await cancelAs(plant.worker);
+
+    await restoreShifts();
+
     expect(await listNotificationTypes(plant, plant.worker)).toContain('shiftAssigned');
   });
 
@@ -98,49 +107,5 @@ describe('cancelling approved leave', () => {
     await plant.addShift({ startDate: '2027-03-15', ...LATE_TIMES, members: [plant.worker] });
 
     await expect(restoreShifts()).rejects.toMatchObject({ code: 'rulesViolated' });
-  });
-});
-
-describe('syncMemberRequests', () => {
-  function changeMembers(members, fields) {
-    const changes = members.map((before) => ({ before, after: { ...before, ...fields } }));
-    return runTransaction(plant.context, (context) => syncMemberRequests(context, changes));
-  }
-
-  it('copies both new names to a cover request', async () => {
-    const colleague = await plant.addMember();
-    const coverRequestId = await submitCover(plant.worker, shift, { colleague });
-
-    await changeMembers([plant.worker, colleague], { name: 'Sam Rao' });
-
-    expect(await plant.findDocument('requests', coverRequestId)).toMatchObject({
-      memberName: 'Sam Rao',
-      coverMemberName: 'Sam Rao',
-    });
-  });
-
-  it('copies a new name and new departments to pending leave', async () => {
-    await changeMembers([plant.worker], { name: 'Asha Rao', departmentIds: [plant.packing.id] });
-
-    expect(await plant.listDocuments('requests')).toMatchObject([
-      { memberName: 'Asha Rao', departmentIds: [plant.packing.id] },
-    ]);
-  });
-
-  it('cancels the pending requests of a removed member', async () => {
-    await changeMembers([plant.worker], { status: 'removed' });
-
-    expect(await plant.listDocuments('requests')).toMatchObject([
-      { status: 'cancelled', closeCause: 'memberRemoved' },
-    ]);
-  });
-
-  it('notifies a requester whose named colleague is removed', async () => {
-    const colleague = await plant.addMember();
-    await submitCover(plant.worker, shift, { colleague });
-
-    await changeMembers([colleague], { status: 'removed' });
-
-    expect(await listNotificationTypes(plant, plant.worker)).toEqual(['requestCancelled']);
   });
 });

@@ -7,6 +7,7 @@ import {
   submitCover,
 } from '../../support/requests.js';
 import { callAs } from '../../support/server.js';
+import { deleteShiftAs } from '../../support/shifts.js';
 
 let plant;
 let colleague;
@@ -72,10 +73,7 @@ describe('asking for cover', () => {
   it('is cancelled with its shift', async () => {
     await submitCover(plant.worker, shift);
 
-    await callAs(plant.supervisor, 'deleteShift', {
-      shiftId: shift.id,
-      expectedUpdatedAt: shift.updatedAt,
-    });
+    await deleteShiftAs(plant.supervisor, shift);
 
     expect(await plant.listDocuments('requests')).toMatchObject([
       { status: 'cancelled', closeCause: 'shiftCancelled' },
@@ -84,10 +82,15 @@ describe('asking for cover', () => {
 });
 
 describe('answerCoverRequest', () => {
-  it('passes an accepted request to the supervisor, and leaves the shift with the requester', async () => {
+  it('passes an accepted request to the supervisor', async () => {
     await submitAcceptedCover(plant.worker, shift, { colleague });
 
     expect(await listNotificationTypes(plant, plant.supervisor)).toEqual(['requestReceived']);
+  });
+
+  it('leaves the shift with the requester', async () => {
+    await submitAcceptedCover(plant.worker, shift, { colleague });
+
     expect(await plant.findShift(shift)).toEqual(shift);
   });
 
@@ -100,6 +103,13 @@ describe('answerCoverRequest', () => {
       status: 'declined',
       decidedBy: colleague.id,
     });
+  });
+
+  it('notifies the requester when the colleague declines', async () => {
+    const requestId = await submitAcceptedCover(plant.worker, shift, { colleague });
+
+    await callAs(colleague, 'answerCoverRequest', { requestId, isAccepted: false });
+
     expect(await listNotificationTypes(plant, plant.worker)).toContain('coverDeclined');
   });
 
@@ -121,13 +131,21 @@ describe('approving cover', () => {
     });
   });
 
-  it('hands the shift to the colleague and notifies them', async () => {
+  it('assigns the colleague in place of the requester', async () => {
     await approveRequest(
       plant.supervisor,
       await submitAcceptedCover(plant.worker, shift, { colleague }),
     );
 
     expect((await plant.findShift(shift)).memberIds).toEqual([colleague.id]);
+  });
+
+  it('notifies the colleague', async () => {
+    await approveRequest(
+      plant.supervisor,
+      await submitAcceptedCover(plant.worker, shift, { colleague }),
+    );
+
     expect(await listNotificationTypes(plant, colleague)).toContain('coverApproved');
   });
 

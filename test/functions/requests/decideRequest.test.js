@@ -104,22 +104,33 @@ describe('approving leave', () => {
 });
 
 describe('declining', () => {
-  it('stores the note, notifies the worker and leaves the shift unchanged', async () => {
-    const shift = await addWorkerShift();
-    const requestId = await submitHoliday(plant.worker);
+  let shift;
+  let requestId;
+
+  beforeEach(async () => {
+    shift = await addWorkerShift();
+    requestId = await submitHoliday(plant.worker);
 
     await callAs(plant.supervisor, 'decideRequest', {
       requestId,
       decision: 'decline',
       note: 'Stocktake',
     });
+  });
 
+  it('stores the decision with its note', async () => {
     expect(await plant.findDocument('requests', requestId)).toMatchObject({
       status: 'declined',
       decisionNote: 'Stocktake',
       decidedByName: 'Nina Cole',
     });
+  });
+
+  it('notifies the worker', async () => {
     expect(await listNotificationTypes(plant, plant.worker)).toEqual(['requestDeclined']);
+  });
+
+  it('leaves the shift unchanged', async () => {
     expect(await plant.findShift(shift)).toEqual(shift);
   });
 });

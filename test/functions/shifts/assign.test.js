@@ -3,6 +3,7 @@ import { getViolationKey } from '@rotaline/domain';
 import {
   createTestLeave,
   createTestMember,
+  createUnavailableDay,
   DAY_TIMES,
   LATE_TIMES,
 } from '../../support/factories.js';
@@ -112,13 +113,7 @@ describe('assign', () => {
   });
 
   it('returns an availability mismatch as a warning', async () => {
-    await plant.addDocument('availability', {
-      memberId: plant.worker.id,
-      weekday: 2,
-      startTime: '00:00',
-      endTime: '00:00',
-      available: false,
-    });
+    await plant.addDocument('availability', createUnavailableDay(plant.worker, 2));
 
     const { warnings } = await assignWorker(await plant.addShift());
 

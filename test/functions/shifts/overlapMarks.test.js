@@ -1,6 +1,7 @@
 import { DAY_TIMES, LATE_TIMES, NIGHT_TIMES } from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
+import { deleteShiftAs, updateShiftAs } from '../../support/shifts.js';
 
 describe('overlappingMemberIds', () => {
   let plant;
@@ -50,21 +51,13 @@ describe('overlappingMemberIds', () => {
   });
 
   it('is cleared when the other shift is cancelled', async () => {
-    await callAs(plant.supervisor, 'deleteShift', {
-      shiftId: earlyShift.id,
-      expectedUpdatedAt: earlyShift.updatedAt,
-    });
+    await deleteShiftAs(plant.supervisor, earlyShift);
 
     expect(await getMarks(dayShift)).toEqual([]);
   });
 
   it('is cleared when the other shift moves to another date', async () => {
-    await callAs(plant.supervisor, 'saveShift', {
-      ...earlyShift,
-      shiftId: earlyShift.id,
-      expectedUpdatedAt: earlyShift.updatedAt,
-      startDate: '2027-03-20',
-    });
+    await updateShiftAs(plant.supervisor, earlyShift, { startDate: '2027-03-20' });
 
     expect(await getMarks(dayShift)).toEqual([]);
   });

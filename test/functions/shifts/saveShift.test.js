@@ -3,6 +3,7 @@ import { getViolationKey, HOUR_MS } from '@rotaline/domain';
 import { createTestId, EARLY_TIMES, LATE_TIMES } from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
+import { updateShiftAs } from '../../support/shifts.js';
 
 let plant;
 
@@ -23,12 +24,7 @@ function saveNewShift(fields) {
 }
 
 function updateShift(shift, fields, caller = plant.supervisor) {
-  return callAs(caller, 'saveShift', {
-    ...shift,
-    shiftId: shift.id,
-    expectedUpdatedAt: shift.updatedAt,
-    ...fields,
-  });
+  return updateShiftAs(caller, shift, fields);
 }
 
 describe('saveShift for a new shift', () => {

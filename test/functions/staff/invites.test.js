@@ -1,4 +1,4 @@
-import { millisecondsInWeek } from 'date-fns/constants';
+import { DAY_MS } from '@rotaline/domain';
 import * as logger from 'firebase-functions/logger';
 
 import { FROZEN_NOW, serverDependencies } from '../../support/emulators.js';
@@ -10,7 +10,7 @@ import { findMembership } from './findMembership.js';
 
 jest.mock('firebase-functions/logger');
 
-const EXPIRED_INVITED_AT = FROZEN_NOW - millisecondsInWeek;
+const EXPIRED_INVITED_AT = FROZEN_NOW - 7 * DAY_MS;
 let plant;
 let invite;
 
@@ -81,7 +81,7 @@ describe('sendInvite', () => {
     expect(await plant.findDocument('members', invite.memberId)).toBeNull();
   });
 
-  it('reports and logs an SMTP failure, and leaves the member uninvited', async () => {
+  it('leaves the member uninvited after an SMTP failure', async () => {
     const mailer = createRejectingMailer(invite.email);
 
     await expect(callAs(plant.manager, 'sendInvite', invite, { mailer })).rejects.toMatchObject({
@@ -89,6 +89,15 @@ describe('sendInvite', () => {
     });
 
     expect(await plant.findDocument('members', invite.memberId)).toMatchObject({ invitedAt: null });
+  });
+
+  it('logs an SMTP failure with the memberId', async () => {
+    const mailer = createRejectingMailer(invite.email);
+
+    await expect(callAs(plant.manager, 'sendInvite', invite, { mailer })).rejects.toMatchObject({
+      code: 'inviteMailFailed',
+    });
+
     expect(logger.error).toHaveBeenCalledWith(
       expect.stringContaining(invite.memberId),
       expect.any(Error),
@@ -114,6 +123,13 @@ describe('resendInvite', () => {
     await callAs(plant.manager, 'resendInvite', { memberId: id });
 
     expect(await plant.findDocument('members', id)).toMatchObject({ invitedAt: FROZEN_NOW });
+  });
+
+  it('audits a second invitation as resent', async () => {
+    const { id } = await addInvitee({ invitedAt: EXPIRED_INVITED_AT });
+
+    await callAs(plant.manager, 'resendInvite', { memberId: id });
+
     expect(await plant.listDocuments('auditEntries')).toMatchObject([
       { eventName: 'inviteResent' },
     ]);

@@ -31,10 +31,15 @@ describe('addMember', () => {
     expect((await plant.findShift(shift)).memberNames).toEqual({ [member.id]: 'Tom Reid' });
   });
 
-  it('normalises the address and grants it no access', async () => {
+  it('normalises the address', async () => {
     const member = await addMember({ email: ' Tom@Example.com ' });
 
     expect(member).toMatchObject({ email: 'tom@example.com', status: 'invited', invitedAt: null });
+  });
+
+  it('grants the address no access', async () => {
+    const member = await addMember({ email: ' Tom@Example.com ' });
+
     expect(await findMembership(plant, member.id)).toBeUndefined();
   });
 

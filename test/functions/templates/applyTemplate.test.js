@@ -45,12 +45,17 @@ describe('applyTemplate', () => {
     });
   });
 
-  it('writes an audit entry and no notification', async () => {
+  it('writes an audit entry', async () => {
     const { plant, input } = await createRotationPlant();
     await previewAndApply(plant, input);
     expect(await plant.listDocuments('auditEntries')).toMatchObject([
       { eventName: 'templateApplied', messageParams: { departmentName: 'Assembly', count: 28 } },
     ]);
+  });
+
+  it('notifies nobody', async () => {
+    const { plant, input } = await createRotationPlant();
+    await previewAndApply(plant, input);
     expect(await plant.listDocuments('notifications')).toEqual([]);
   });
 

@@ -1,4 +1,4 @@
-import { createTestLeave } from '../../support/factories.js';
+import { createTestLeave, createUnavailableDay } from '../../support/factories.js';
 import { callAs } from '../../support/server.js';
 import {
   addPreviewDigests,
@@ -81,9 +81,12 @@ describe('a team member on approved leave', () => {
 
   it('is not overridden for leave that was approved after the preview', async () => {
     const { plant, input, member } = await createPlantWithLeave();
-    const seenInput = await addPreviewDigests(plant, addOverride(input, 'approvedLeave', [member]));
+    const previewedInput = await addPreviewDigests(
+      plant,
+      addOverride(input, 'approvedLeave', [member]),
+    );
     await addLeave(plant, member, '2027-04-17');
-    const call = callAs(plant.supervisor, 'applyTemplate', seenInput);
+    const call = callAs(plant.supervisor, 'applyTemplate', previewedInput);
     await expect(call).rejects.toMatchObject({ code: 'conflictsChanged' });
     expect(await plant.listDocuments('shifts')).toEqual([]);
   });
@@ -91,8 +94,7 @@ describe('a team member on approved leave', () => {
 
 it('previews an availability mismatch as a warning that vacates no position', async () => {
   const { plant, teams, input } = await createRotationPlant();
-  const wholeDay = { weekday: 3, startTime: '00:00', endTime: '00:00', available: false };
-  await plant.addDocument('availability', { memberId: teams[0].memberIds[0], ...wholeDay });
+  await plant.addDocument('availability', createUnavailableDay(teams[0].members[0], 3));
   expect(await callAs(plant.supervisor, 'previewTemplateRun', input)).toMatchObject({
     conflictGroups: [{ ruleName: 'availability', severity: 'warning' }],
     vacancyCount: 0,

@@ -10,61 +10,6 @@ beforeEach(async () => {
   plant = await createTestPlant();
 });
 
-describe('deleteShift', () => {
-  function deleteShift(shift) {
-    return callAs(plant.supervisor, 'deleteShift', {
-      shiftId: shift.id,
-      expectedUpdatedAt: shift.updatedAt,
-    });
-  }
-
-  it.each(['shifts', 'assignments'])('removes a draft from %s', async (collectionName) => {
-    await deleteShift(await plant.addShift({ status: 'draft', members: [plant.worker] }));
-
-    expect(await plant.listDocuments(collectionName)).toEqual([]);
-  });
-
-  it('cancels a published shift', async () => {
-    await deleteShift(await plant.addShift());
-
-    expect(await plant.listDocuments('shifts')).toMatchObject([{ status: 'cancelled' }]);
-  });
-
-  it('notifies the members of a published shift', async () => {
-    await deleteShift(await plant.addShift({ members: [plant.worker] }));
-
-    expect(await plant.listDocuments('notifications')).toMatchObject([
-      { type: 'shiftCancelled', memberId: plant.worker.id },
-    ]);
-  });
-
-  it('rejects a stale expectedUpdatedAt', async () => {
-    const shift = await plant.addShift();
-
-    await expect(deleteShift({ ...shift, updatedAt: shift.updatedAt - 1 })).rejects.toMatchObject({
-      code: 'staleShift',
-    });
-  });
-});
-
-describe('setShiftOpen', () => {
-  function openShift(shift) {
-    return callAs(plant.supervisor, 'setShiftOpen', { shiftId: shift.id, isOpen: true });
-  }
-
-  it('opens an understaffed shift', async () => {
-    await openShift(await plant.addShift({ requiredCount: 2, members: [plant.worker] }));
-
-    expect(await plant.listDocuments('shifts')).toMatchObject([{ isOpen: true }]);
-  });
-
-  it('rejects a full shift', async () => {
-    await expect(
-      openShift(await plant.addShift({ requiredCount: 1, members: [plant.worker] })),
-    ).rejects.toMatchObject({ code: 'shiftFull' });
-  });
-});
-
 describe('publishing', () => {
   function callWithSelection(name, fields) {
     return callAs(plant.supervisor, name, {
