@@ -2,7 +2,7 @@ import { getWeekday } from '@rotaline/domain';
 
 import { createTestId } from '../../support/factories.js';
 import { callAs } from '../../support/server.js';
-import { createRotationPlant, listSortedShifts, previewAndApply } from './fixtures.js';
+import { createRotationPlant, listSortedShifts, previewAndApply } from '../../support/templates.js';
 
 describe('previewTemplateRun', () => {
   it('returns a row of shifts per team and writes nothing', async () => {

@@ -6,7 +6,7 @@ import {
   interceptSecondTransaction,
   listSortedShifts,
   previewAndApply,
-} from './fixtures.js';
+} from '../../support/templates.js';
 
 function addLeave(plant, member, fromDate, toDate) {
   return plant.addDocument('requests', createTestLeave({ member, fromDate, toDate }));

@@ -1,7 +1,7 @@
 import { NIGHT_TIMES } from '../../support/factories.js';
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
-import { listSortedShifts } from './fixtures.js';
+import { listSortedShifts } from '../../support/templates.js';
 
 async function createSourceWeek(shiftFields) {
   const plant = await createTestPlant();

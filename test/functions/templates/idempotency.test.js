@@ -8,7 +8,7 @@ import {
   interceptSecondTransaction,
   listSortedShifts,
   previewAndApply,
-} from './fixtures.js';
+} from '../../support/templates.js';
 
 describe('applying a template again after a published shift was cancelled', () => {
   let plant;

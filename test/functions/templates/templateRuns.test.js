@@ -1,5 +1,5 @@
 import { callAs } from '../../support/server.js';
-import { createRotationPlant, listSortedShifts, previewAndApply } from './fixtures.js';
+import { createRotationPlant, listSortedShifts, previewAndApply } from '../../support/templates.js';
 
 // The first shift has started by then.
 const now = Date.parse('2027-04-01T09:00:00Z');

@@ -1,6 +1,10 @@
 import { createTestPlant } from '../../support/plant.js';
 import { callAs } from '../../support/server.js';
-import { createRotationPlant, createTestTemplate, previewAndApply } from './fixtures.js';
+import {
+  createRotationPlant,
+  createTestTemplate,
+  previewAndApply,
+} from '../../support/templates.js';
 
 describe('saveTemplate', () => {
   it('stores one template and one audit entry when called twice', async () => {

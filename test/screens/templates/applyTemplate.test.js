@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createRotationPlant,
-  listSortedShifts,
-  previewAndApply,
-} from '../../functions/templates/fixtures';
 import { findLabel, findText, pickDate, press, renderApp, typeText } from '../../support/app';
 import { createTestId, createTestLeave } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
+import { createRotationPlant, listSortedShifts, previewAndApply } from '../../support/templates';
 
 function openPreview(plant, input) {
   return renderApp({ member: plant.supervisor, route: 'TemplatePreview', params: { input } });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRotationPlant } from '../../functions/templates/fixtures';
 import { findLabel, findText, pickTime, press, renderApp, typeText } from '../../support/app';
 import { createTestPlant } from '../../support/plant';
+import { createRotationPlant } from '../../support/templates';
 
 async function openNewTemplate({ presetId, role = 'supervisor', constraints } = {}) {
   const plant = await createTestPlant({ constraints });

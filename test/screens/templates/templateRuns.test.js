@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { findLabel, findText, press, renderApp } from '../../support/app';
 import {
   createInterruptedRun,
   createRotationPlant,
   listSortedShifts,
   previewAndApply,
-} from '../../functions/templates/fixtures';
-import { findLabel, findText, press, renderApp } from '../../support/app';
+} from '../../support/templates';
 
 async function createRun() {
   const rotation = await createRotationPlant();

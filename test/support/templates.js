@@ -1,10 +1,10 @@
 import { createPresetRotation } from '@rotaline/domain';
 import { capitalize, range, sortBy } from 'es-toolkit';
 
-import { serverDependencies } from '../../support/emulators.js';
-import { createTestId, createTestMember } from '../../support/factories.js';
-import { createTestPlant } from '../../support/plant.js';
-import { callAs } from '../../support/server.js';
+import { serverDependencies } from './emulators.js';
+import { createTestId, createTestMember } from './factories.js';
+import { createTestPlant } from './plant.js';
+import { callAs } from './server.js';
 
 export function createTestTemplate(presetId = 'fourOnFourOffDays') {
   return { id: createTestId(), name: 'Line rota', ...createPresetRotation(presetId, capitalize) };
