@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -14,6 +17,12 @@ const IMPORT_BOUNDARIES = [
   { target: './dev', from: './test' },
   { target: ['./src/screens', './src/components'], from: './src/services' },
   { target: ['./src/components', './src/hooks'], from: './src/screens' },
+  // What two features share belongs in src/components.
+  ...readdirSync(join(__dirname, 'src/screens')).map((featureName) => ({
+    target: `./src/screens/${featureName}`,
+    from: './src/screens',
+    except: [`./${featureName}`],
+  })),
   {
     target: ['./src/services', './src/utils', './src/constants'],
     from: ['./src/screens', './src/components', './src/hooks', './src/navigation'],

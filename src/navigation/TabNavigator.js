@@ -8,11 +8,11 @@ import { radii } from '../constants/theme';
 import { useSession } from '../hooks';
 import { useRequestBadgeCount } from '../hooks/requests';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { OpenShiftsScreen } from '../screens/requests/OpenShiftsScreen';
-import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { RequestsScreen } from '../screens/requests/list/RequestsScreen';
+import { OpenShiftsScreen } from '../screens/requests/openShifts/OpenShiftsScreen';
 import { RosterScreen } from '../screens/roster/RosterScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
-import { StaffListScreen } from '../screens/staff/StaffListScreen';
+import { StaffListScreen } from '../screens/staff/list/StaffListScreen';
 
 const TAB_BAR_HEIGHT = 62;
 const MAX_BADGE_COUNT = 99;

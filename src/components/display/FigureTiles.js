@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { formatNumber } from '../../utils';
 import { Card } from '../layout/Card';
-import { Columns } from '../layout/Row';
+import { Columns } from '../layout/Columns';
 import { Text } from './Text';
 
 const MAX_HEADLINE_LENGTH = 8;

@@ -60,19 +60,6 @@ export function ErrorNotice({ error, ...noticeProps }) {
   );
 }
 
-/** One line that says why the screen cannot be edited. */
-export function ReadOnlyNote({ message, style }) {
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.readOnlyNote, style]}>
-      <Icon source="lock-outline" size={16} color={colors.onSurfaceVariant} />
-      <Text variant="bodySmall" isMuted style={styles.readOnlyText}>
-        {message}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
@@ -83,13 +70,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   body: { flex: 1 },
-  readOnlyNote: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
-  readOnlyText: { flexShrink: 1 },
 });

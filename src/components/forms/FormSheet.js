@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../controls/Button';
 import { ErrorNotice } from '../display/Notice';
-import { Columns } from '../layout/Row';
+import { Columns } from '../layout/Columns';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { confirmDiscard } from './useDiscardGuard';
 

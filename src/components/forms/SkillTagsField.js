@@ -8,7 +8,7 @@ import { TextInput as PaperTextInput } from 'react-native-paper';
 import { spacing } from '../../constants/theme';
 import { createSearch } from '../../utils';
 import { Chip } from '../controls/Chip';
-import { WrapRow } from '../layout/Row';
+import { WrapRow } from '../layout/WrapRow';
 import { TextInput } from './TextInput';
 import { useField } from './useField';
 

@@ -1,6 +1,6 @@
 import { ListRow } from './ListRow';
-import { WrapRow } from './Row';
 import { useIsNarrow } from './useIsNarrow';
+import { WrapRow } from './WrapRow';
 
 /** A `ListRow` whose `actions` move under its text on a narrow screen or at a large text size. */
 export function ActionRow({ actions, ...rowProps }) {

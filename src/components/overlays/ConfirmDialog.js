@@ -6,7 +6,7 @@ import { radii, spacing } from '../../constants/theme';
 import { Button } from '../controls/Button';
 import { ErrorNotice } from '../display/Notice';
 import { Text } from '../display/Text';
-import { Columns } from '../layout/Row';
+import { Columns } from '../layout/Columns';
 import { Overlay, OverlayTitle } from './Overlay';
 import { useOverlayBounds } from './useOverlayBounds';
 

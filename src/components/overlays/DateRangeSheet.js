@@ -6,7 +6,7 @@ import { formatDateRange, joinDetails } from '../../utils';
 import { Button } from '../controls/Button';
 import { Chip } from '../controls/Chip';
 import { Notice } from '../display/Notice';
-import { WrapRow } from '../layout/Row';
+import { WrapRow } from '../layout/WrapRow';
 import { BottomSheet } from './BottomSheet';
 import { RangeCalendar } from './RangeCalendar';
 

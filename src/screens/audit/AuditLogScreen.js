@@ -13,9 +13,9 @@ import {
 import { useSession, useToday } from '../../hooks';
 import { useAuditEntries } from '../../hooks/audit/useAuditEntries';
 import { createRangePresets } from '../../utils';
-import { AuditEntryList } from './components/AuditEntryList';
-import { PersonFilter } from './components/PersonFilter';
-import { ShiftFilter } from './components/ShiftFilter';
+import { AuditEntryList } from './AuditEntryList';
+import { PersonFilter } from './PersonFilter';
+import { ShiftFilter } from './ShiftFilter';
 
 const NO_FILTERS = { memberId: null, shiftId: null };
 const PRESET_NAMES = ['today', 'last7Days', 'last30Days'];

@@ -5,15 +5,15 @@ import { Button, Columns, Notice, QueryState } from '../../components';
 import { useHasShifts, useSession, useToday } from '../../hooks';
 import { useTodaySummary } from '../../hooks/home/useTodaySummary';
 import { usePendingRequests } from '../../hooks/requests';
-import { HomeFrame } from './components/HomeFrame';
-import { HomeSkeleton } from './components/HomeSkeleton';
-import { NextShiftSection } from './components/NextShiftSection';
-import { NoShiftsCard } from './components/NoShiftsCard';
-import { OpenShiftsLink } from './components/OpenShiftsLink';
-import { RequestsSection } from './components/RequestsSection';
-import { SetupChecklist } from './components/SetupChecklist';
-import { TodayCard } from './components/TodayCard';
-import { UnderstaffedSection } from './components/UnderstaffedSection';
+import { HomeFrame } from './HomeFrame';
+import { HomeSkeleton } from './HomeSkeleton';
+import { NextShiftSection } from './NextShiftSection';
+import { NoShiftsCard } from './NoShiftsCard';
+import { OpenShiftsLink } from './OpenShiftsLink';
+import { RequestsSection } from './RequestsSection';
+import { SetupChecklist } from './SetupChecklist';
+import { TodayCard } from './TodayCard';
+import { UnderstaffedSection } from './UnderstaffedSection';
 
 function TodayOverview({ summary, onOpenRoster }) {
   const { t } = useTranslation();

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Columns, QueryState } from '../../components';
+import { PermissionPrompt } from '../../components/notifications/PermissionPrompt';
 import { useNow, useOwnShifts } from '../../hooks';
 import { useOwnRequests } from '../../hooks/requests';
-import { PermissionPrompt } from '../notifications/PermissionPrompt';
-import { ComingDaysSection } from './components/ComingDaysSection';
-import { HomeFrame } from './components/HomeFrame';
-import { HomeSkeleton } from './components/HomeSkeleton';
-import { NextShiftCard } from './components/NextShiftCard';
-import { NoShiftsCard } from './components/NoShiftsCard';
-import { OpenShiftsLink } from './components/OpenShiftsLink';
-import { RequestsSection } from './components/RequestsSection';
+import { ComingDaysSection } from './ComingDaysSection';
+import { HomeFrame } from './HomeFrame';
+import { HomeSkeleton } from './HomeSkeleton';
+import { NextShiftCard } from './NextShiftCard';
+import { NoShiftsCard } from './NoShiftsCard';
+import { OpenShiftsLink } from './OpenShiftsLink';
+import { RequestsSection } from './RequestsSection';
 
 export function WorkerHome() {
   const { t } = useTranslation();

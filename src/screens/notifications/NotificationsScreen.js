@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, GroupedList, IconButton, QueryState, Screen } from '../../components';
+import { PermissionPrompt } from '../../components/notifications/PermissionPrompt';
 import { useIsOffline, useToday } from '../../hooks';
 import {
   useHasUnreadNotifications,
@@ -11,7 +12,6 @@ import {
 } from '../../hooks/notifications';
 import { createDateSections } from '../../utils';
 import { NotificationRow } from './NotificationRow';
-import { PermissionPrompt } from './PermissionPrompt';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();

@@ -13,10 +13,10 @@ import {
   Text,
   useSchemaForm,
 } from '../../components';
+import { CalendarSyncButton } from '../../components/calendar/CalendarSyncButton';
 import { useCallable, useSession, useShareFile, useToday } from '../../hooks';
 import { createRangePresets } from '../../utils';
-import { CalendarSyncButton } from './components/CalendarSyncButton';
-import { ExportFields } from './components/ExportFields';
+import { ExportFields } from './ExportFields';
 
 const PRESET_NAMES = ['next90Days', 'thisWeek', 'nextWeek', 'lastMonth', 'thisMonth', 'nextMonth'];
 const EXPORT_TIMEOUT_MS = 300_000;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { CardList, EmptyState, FigureTiles, QueryState, Screen } from '../../components';
 import { useCallableQuery } from '../../hooks';
 import { formatDateRange } from '../../utils';
-import { MemberWeek } from './components/MemberWeek';
-import { ReportSkeleton } from './components/ReportSkeleton';
 import { createHoursFigure } from './hourFormats';
+import { MemberWeek } from './MemberWeek';
+import { ReportSkeleton } from './ReportSkeleton';
 
 const FIGURE_FIELD_NAMES = ['rosteredHours', 'overtimeHours', 'holidayHours', 'absenceHours'];
 

@@ -17,8 +17,8 @@ import {
 import { useSession, useShareFile, useToday } from '../../hooks';
 import { useReport } from '../../hooks/reports/useReport';
 import { createRangePresets, matchesDepartmentFilter } from '../../utils';
-import { ReportList } from './components/ReportList';
-import { ReportSkeleton } from './components/ReportSkeleton';
+import { ReportList } from './ReportList';
+import { ReportSkeleton } from './ReportSkeleton';
 
 const PRESET_NAMES = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'];
 

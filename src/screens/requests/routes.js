@@ -1,8 +1,8 @@
-import { FindCoverScreen } from './FindCoverScreen';
-import { OpenShiftsScreen } from './OpenShiftsScreen';
-import { RecordAbsenceScreen } from './RecordAbsenceScreen';
-import { RequestDetailScreen } from './RequestDetailScreen';
-import { RequestFormScreen } from './RequestFormScreen';
+import { RecordAbsenceScreen } from './absence/RecordAbsenceScreen';
+import { FindCoverScreen } from './cover/FindCoverScreen';
+import { RequestDetailScreen } from './detail/RequestDetailScreen';
+import { RequestFormScreen } from './forms/RequestFormScreen';
+import { OpenShiftsScreen } from './openShifts/OpenShiftsScreen';
 
 export const requestRoutes = [
   { name: 'RequestForm', component: RequestFormScreen, minimumRole: 'worker' },

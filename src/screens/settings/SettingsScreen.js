@@ -5,9 +5,9 @@ import { ListRow, RowGroup, Screen, SectionHeader } from '../../components';
 import { useSession } from '../../hooks';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { joinDetails } from '../../utils';
-import { ReminderSettings } from '../notifications/ReminderSettings';
 import { AppearanceSettings } from './AppearanceSettings';
 import { DeleteOrganisationSheet } from './DeleteOrganisationSheet';
+import { ReminderSettings } from './ReminderSettings';
 
 function SettingsRow({ title, subtitle, ...rowProps }) {
   return (

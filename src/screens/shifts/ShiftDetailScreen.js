@@ -6,11 +6,12 @@ import { ShiftStaffingPill, useAssignmentMoves } from '../../components/shifts';
 import { useSession, useShift } from '../../hooks';
 import { useOverrideReasons } from '../../hooks/shifts/useOverrideReasons';
 import { getDistinctNames, sortByName } from '../../utils';
-import { EditorActions, StaffingActions } from './ShiftActions';
+import { EditorActions } from './EditorActions';
 import { ShiftFallbackScreen } from './ShiftFallbackScreen';
 import { ShiftMemberRow } from './ShiftMemberRow';
 import { ShiftMenu } from './ShiftMenu';
 import { ShiftSummary } from './ShiftSummary';
+import { StaffingActions } from './StaffingActions';
 import { ViewerActions } from './ViewerActions';
 
 const MAX_ROW_COUNT_ABOVE_ACTIONS = 4;

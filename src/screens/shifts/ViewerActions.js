@@ -3,9 +3,9 @@ import { canEditDepartment, canRequestCover } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ReadOnlyNote } from '../../components';
+import { OpenShiftOffer } from '../../components/requests/OpenShiftOffer';
 import { useNow, useSession } from '../../hooks';
-import { AddToCalendarButton } from '../reports/components/AddToCalendarButton';
-import { OpenShiftOffer } from '../requests/components/OpenShiftOffer';
+import { AddToCalendarButton } from './AddToCalendarButton';
 
 /** What members can do about their own part in a shift, whatever their role. */
 export function ViewerActions({ shift }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Notice } from '../../../components';
 import { ShiftStaffingPill } from '../../../components/shifts';
-import { ShiftHeading } from '../components/ShiftHeading';
+import { ShiftHeading } from '../ShiftHeading';
 
 /** The shift that needs cover, and why. */
 export function CoverShiftCard({ shift, displacingLeave, coverRequest }) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useAssignmentMoves } from '../../../components/shifts';
 import { usePendingRequests } from '../../../hooks/requests';
-import { useRequestDecision } from '../useRequestDecision';
+import { useRequestDecision } from '../decision/useRequestDecision';
 
 /**
  * `assignCandidate(candidate)` puts someone on `shift`: by approving `coverRequest` when there is

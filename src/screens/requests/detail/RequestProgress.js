@@ -2,9 +2,9 @@ import { isAwaitingColleague } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, RowGroup, SectionHeader, Text } from '../../../components';
+import { STATUS_APPEARANCES } from '../../../components/requests/RequestStatusPill';
 import { useSession } from '../../../hooks';
 import { formatInstant } from '../../../utils';
-import { STATUS_APPEARANCES } from '../components/RequestStatusPill';
 
 function ProgressRow({ icon, tone = 'neutral', title, instant, children }) {
   const { timeZone } = useSession();

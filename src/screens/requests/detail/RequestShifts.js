@@ -6,8 +6,8 @@ import { Avatar, ListRow, ListSkeleton, QueryState, SectionHeader } from '../../
 import { ShiftRow, VacantShiftRow } from '../../../components/shifts';
 import { useSession, useShift } from '../../../hooks';
 import { useDisplacedShifts, useLeaveShifts } from '../../../hooks/requests';
-import { ExpandableRowGroup } from '../components/ExpandableRowGroup';
-import { LeaveShifts } from '../components/LeaveShifts';
+import { ExpandableRowGroup } from '../ExpandableRowGroup';
+import { LeaveShifts } from '../LeaveShifts';
 import { RestorableShifts } from './RestorableShifts';
 
 function RowSection({ title, items, renderRow }) {

@@ -1,10 +1,13 @@
 import { Card, CardHeading, IconTile, Text } from '../../../components';
+import { describeHandover } from '../../../components/requests/describeEffect';
+import {
+  describeRequestKind,
+  formatRequestSummary,
+} from '../../../components/requests/describeRequest';
+import { RequestStatusPill } from '../../../components/requests/RequestStatusPill';
 import { useSession } from '../../../hooks';
 import { joinDetails } from '../../../utils';
-import { RequestReason } from '../components/RequestReason';
-import { RequestStatusPill } from '../components/RequestStatusPill';
-import { describeHandover } from '../describeEffect';
-import { describeRequestKind, formatRequestSummary } from '../describeRequest';
+import { RequestReason } from '../RequestReason';
 
 export function RequestSummaryCard({ request, children }) {
   const { member, departmentsById } = useSession();

@@ -9,7 +9,7 @@ import { useCallable, useSession } from '../../../hooks';
 import { useDisplacedShifts } from '../../../hooks/requests';
 import { showErrorSnackbar, showSnackbar } from '../../../stores/snackbarStore';
 import { formatDate, formatTimeRange, joinDetails } from '../../../utils';
-import { ExpandableRowGroup } from '../components/ExpandableRowGroup';
+import { ExpandableRowGroup } from '../ExpandableRowGroup';
 
 /** Offers the shifts that cancelled leave had vacated. Those still understaffed start selected. */
 export function RestorableShifts({ request }) {

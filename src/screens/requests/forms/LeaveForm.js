@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, SegmentedField, TextField } from '../../../components';
 import { useSession, useToday } from '../../../hooks';
 import { useLeaveShifts } from '../../../hooks/requests';
-import { LeaveShifts } from '../components/LeaveShifts';
+import { LeaveShifts } from '../LeaveShifts';
 import { AbsenceKindField, LeavePeriodFields } from './leaveFields';
 import { RequestFormFrame } from './RequestFormFrame';
 import { useFormPeriod } from './useFormPeriod';

@@ -5,7 +5,7 @@ import { Button, GroupedList, Notice, Screen } from '../../../components';
 import { useServices, useSession } from '../../../hooks';
 import { ArchiveDialog } from './ArchiveDialog';
 import { NameSheet } from './NameSheet';
-import { ActiveRow, AddDepartmentRow, ArchivedRow } from './rows';
+import { ActiveRow, AddDepartmentRow, ArchivedRow } from './siteRows';
 import { createDepartmentTarget, createSiteTarget } from './targets';
 
 function listSiteRows(site, activeDepartments) {

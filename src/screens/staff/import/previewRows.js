@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow, Notice, OptionRow, Pill } from '../../../components';
+import { ChangeList } from '../../../components/audit/ChangeList';
+import { describeAuditChanges } from '../../../components/audit/describeAuditChanges';
 import { useSession } from '../../../hooks';
 import { formatList, joinDetails } from '../../../utils';
-import { ChangeList } from '../../audit/components/ChangeList';
-import { describeAuditChanges } from '../../audit/describeAuditChanges';
-import { RolePill } from '../MemberPills';
+import { RolePill } from '../memberPills';
 
 export function ErrorRow({ item: { code, ...details } }) {
   const { t } = useTranslation();

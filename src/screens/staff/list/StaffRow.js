@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { Avatar, ListRow } from '../../../components';
 import { useSession } from '../../../hooks';
 import { formatList, joinDetails } from '../../../utils';
-import { InviteStatusPill, RolePill } from '../MemberPills';
+import { InviteStatusPill, RolePill } from '../memberPills';
 
 const MAX_LISTED_DEPARTMENT_COUNT = 2;
 

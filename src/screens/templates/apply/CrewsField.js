@@ -3,31 +3,10 @@ import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldFrame, ListRow, RowGroup, SectionHeader, useField } from '../../../components';
-import { joinDetails } from '../../../utils';
+import { FieldFrame, RowGroup, SectionHeader, useField } from '../../../components';
+import { CrewRow } from '../CrewRow';
 import { CrewSheet } from './CrewSheet';
 import { SplitTeamsButton } from './SplitTeamsButton';
-
-/** Shows who works `offset`. `crew` has `teamName` and `memberIds`, and is undefined for nobody. */
-export function CrewRow({ offset, crew, ...rowProps }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      icon={crew ? 'account-group-outline' : 'plus'}
-      tone={crew ? 'info' : 'neutral'}
-      title={
-        crew
-          ? (crew.teamName ?? t('templates.runs.individualStaff'))
-          : t('templates.apply.chooseCrew')
-      }
-      subtitle={joinDetails(
-        t('templates.apply.startDay', { number: offset + 1 }),
-        crew && t('units.people', { count: crew.memberIds.length }),
-      )}
-      {...rowProps}
-    />
-  );
-}
 
 /** Binds each of the template's offsets to a team or to individual staff. */
 export function CrewsField({ control, teamOffsets, teams, departmentId }) {

@@ -6,10 +6,10 @@ import { useWatch } from 'react-hook-form';
 
 import { Card, SectionHeader, Text, useField } from '../../../components';
 import { formatHours } from '../../../utils';
-import { formatTeamName, getEntrySymbol } from '../labels';
 import { AveragingNotice } from '../AveragingNotice';
+import { formatTeamName, getEntrySymbol } from '../labels';
 import { ShiftChart, useChartColumnCount } from '../ShiftChart';
-import { CoverageNotice, PatternViolationNotices } from './PatternNotices';
+import { CoverageNotice, PatternViolationNotices } from './patternNotices';
 import { TeamOffsetsSheet } from './TeamOffsetsSheet';
 
 // A cycle of this length fits on one line at any width.

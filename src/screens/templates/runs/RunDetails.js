@@ -14,10 +14,10 @@ import {
   SectionHeader,
 } from '../../../components';
 import { useSession } from '../../../hooks';
-import { CrewRow } from '../apply/CrewsField';
+import { CrewRow } from '../CrewRow';
 import { DeleteRunDialog } from './DeleteRunDialog';
-import { RunRow } from './RunList';
 import { RunProgress } from './RunProgress';
+import { RunRow } from './RunRow';
 
 function RunFigures({ draftCount, publishedCount, understaffedCount }) {
   const { t } = useTranslation();

@@ -1,32 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, GroupedList, ListRow, Pill, QueryState } from '../../../components';
-import { useSession } from '../../../hooks';
+import { Button, EmptyState, GroupedList, QueryState } from '../../../components';
 import { useTemplateRuns } from '../../../hooks/templates/useTemplateRuns';
-import { formatDateRange, joinDetails } from '../../../utils';
-
-export function RunRow({ run, ...rowProps }) {
-  const { t } = useTranslation();
-  const { departmentsById } = useSession();
-  const isUnfinished = run.resumeDate !== null;
-  return (
-    <ListRow
-      icon="calendar-sync-outline"
-      tone={isUnfinished ? 'warning' : 'info'}
-      title={run.template.name}
-      titleAccessory={
-        isUnfinished && <Pill tone="warning" label={t('templates.runs.unfinished')} />
-      }
-      subtitle={joinDetails(
-        departmentsById[run.departmentId].name,
-        formatDateRange(run.fromDate, run.toDate),
-        t('units.shifts', { count: run.committedShiftCount }),
-      )}
-      {...rowProps}
-    />
-  );
-}
+import { RunRow } from './RunRow';
 
 export function RunList({ onChooseTemplate }) {
   const { t } = useTranslation();
