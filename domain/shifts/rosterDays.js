@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import { listDates } from '../time/index.js';
+import { isDateInRange, listDates } from '../time/index.js';
 import { findClosure, summariseStaffing } from './staffing.js';
 
 /**
@@ -16,10 +16,6 @@ import { findClosure, summariseStaffing } from './staffing.js';
  * @property {boolean} hasOverlap
  * @property {boolean} hasOnlyDrafts
  */
-
-function includesDate({ fromDate, toDate }, date) {
-  return fromDate <= date && date <= toDate;
-}
 
 /** Returns a RosterDay for each date in [fromDate, toDate], as the member `viewerId` sees it. */
 export function buildRosterDays({
@@ -38,8 +34,8 @@ export function buildRosterDays({
 
   return listDates(fromDate, toDate).map((date) => {
     const dayShifts = shiftsByDate[date] ?? [];
-    const dayClosures = departmentClosures.filter((closure) => includesDate(closure, date));
-    const dayLeave = leave.filter((request) => includesDate(request, date));
+    const dayClosures = departmentClosures.filter((closure) => isDateInRange(date, closure));
+    const dayLeave = leave.filter((request) => isDateInRange(date, request));
     return {
       date,
       shifts: dayShifts,

@@ -1,7 +1,6 @@
-import { keyBy, sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 
-import { addShiftToSchedule, createSchedule, findScheduleViolations } from '../rules/index.js';
-import { HOUR_MS, getWallClockMinutes } from '../time/index.js';
+import { addShiftToSchedule, findScheduleViolations, selectErrors } from '../rules/index.js';
 
 /**
  * @typedef {object} Position One person proposed for one shift.
@@ -14,16 +13,15 @@ import { HOUR_MS, getWallClockMinutes } from '../time/index.js';
  * @typedef {Draft & { positions: Position[] }} CheckedDraft
  */
 
-const CUMULATIVE_RULE_NAMES = ['maxHoursWeek', 'maxConsecutiveDays'];
-
-function getConflictGroupKey(ruleName, memberId) {
+/** Returns the `key` of a ConflictGroup, by which an override names it. */
+export function getConflictGroupKey(ruleName, memberId) {
   return `${ruleName}:${memberId}`;
 }
 
 function checkPosition(schedule, shift, reasonsByGroupKey) {
   const { member } = schedule;
   const violations = findScheduleViolations(schedule, shift);
-  const errors = violations.filter(({ severity }) => severity === 'error');
+  const errors = selectErrors(violations);
   if (errors.length === 0) return { member, violations, isVacant: false, override: null };
 
   const reasons = errors.map(({ ruleName }) =>
@@ -56,105 +54,4 @@ export function checkDrafts({ drafts, schedulesByMemberId, overrides }) {
     });
     return { ...draft, positions };
   });
-}
-
-function addViolationToGroup(groupsByKey, { startDate }, member, violation) {
-  const { ruleName, severity, actualValue, limitValue } = violation;
-  const key = getConflictGroupKey(ruleName, member.id);
-  const group = groupsByKey.get(key) ?? {
-    key,
-    ruleName,
-    severity,
-    memberId: member.id,
-    memberName: member.name,
-    shiftCount: 0,
-    fromDate: startDate,
-    actualValue,
-    limitValue,
-  };
-  group.shiftCount += 1;
-  group.toDate = startDate;
-  if (Math.abs(actualValue - limitValue) > Math.abs(group.actualValue - limitValue)) {
-    group.actualValue = actualValue;
-  }
-  groupsByKey.set(key, group);
-}
-
-function getClockChangeHours(shift) {
-  return (shift.end - shift.start) / HOUR_MS - getWallClockMinutes(shift) / 60;
-}
-
-// Returns the startDate of a shift whose extra time at a clock change alone exceeds `maxHoursWeek`.
-function findClockChangeDate(checkedDrafts) {
-  const longShift = checkedDrafts.find(({ shift }) => getClockChangeHours(shift) > 0)?.shift;
-  if (!longShift) return null;
-  const { startDate } = longShift;
-  const extraHours = getClockChangeHours(longShift);
-  const isCausedByClockChange = (violation) =>
-    violation.ruleName === 'maxHoursWeek' &&
-    violation.fromDate <= startDate &&
-    startDate <= violation.toDate &&
-    violation.actualValue <= violation.limitValue + extraHours / violation.averagingWeeks;
-  const hasViolation = checkedDrafts.some(({ positions }) =>
-    positions.some(({ violations }) => violations.some(isCausedByClockChange)),
-  );
-  return hasViolation ? startDate : null;
-}
-
-/**
- * Groups the violations of `checkedDrafts` by rule and person, and counts their effect. An emptied
- * shift is one whose proposed people are all left off it.
- * @param {CheckedDraft[]} checkedDrafts
- */
-export function summariseConflicts(checkedDrafts) {
-  const groupsByKey = new Map();
-  for (const { shift, positions } of checkedDrafts) {
-    for (const { member, violations } of positions) {
-      for (const violation of uniqBy(violations, ({ ruleName }) => ruleName)) {
-        addViolationToGroup(groupsByKey, shift, member, violation);
-      }
-    }
-  }
-  const countPositions = (predicate) =>
-    sumBy(checkedDrafts, ({ positions }) => positions.filter(predicate).length);
-  return {
-    conflictGroups: [...groupsByKey.values()],
-    vacancyCount: countPositions(({ isVacant }) => isVacant),
-    overrideCount: countPositions(({ override }) => override !== null),
-    emptiedShiftCount: checkedDrafts.filter(
-      ({ positions }) => positions.length > 0 && positions.every(({ isVacant }) => isVacant),
-    ).length,
-    clockChangeDate: findClockChangeDate(checkedDrafts),
-  };
-}
-
-/**
- * Returns `conflictGroups` with the `actualValue` that overriding each would give. Of six 12-hour
- * days, the fifth and the sixth reach 60 hours while vacant, but 72 once both are filled.
- * @param {object[]} conflictGroups From `summariseConflicts`.
- * @param {{ checkedDrafts: CheckedDraft[], schedules: Map<string, object> }} plan `schedules` holds
- *   each member's parameters of `createSchedule`.
- * @param {{ reason: string, groupKeys: string[] }[]} overrides
- */
-export function projectOverriddenValues(conflictGroups, { checkedDrafts, schedules }, overrides) {
-  const groups = conflictGroups.filter(({ ruleName }) => CUMULATIVE_RULE_NAMES.includes(ruleName));
-  const schedulesByMemberId = new Map(
-    groups.map(({ memberId }) => [memberId, createSchedule(schedules.get(memberId))]),
-  );
-  const projectedDrafts = checkDrafts({
-    drafts: checkedDrafts.map(({ shift, memberIds }) => ({
-      shift,
-      memberIds: memberIds.filter((memberId) => schedulesByMemberId.has(memberId)),
-    })),
-    schedulesByMemberId,
-    overrides: [...overrides, { reason: '', groupKeys: groups.map(({ key }) => key) }],
-  });
-  const projectedGroups = keyBy(
-    summariseConflicts(projectedDrafts).conflictGroups,
-    ({ key }) => key,
-  );
-  return conflictGroups.map((group) => ({
-    ...group,
-    actualValue: (projectedGroups[group.key] ?? group).actualValue,
-  }));
 }

@@ -1,3 +1,4 @@
+export * from './conflictGroups.js';
 export * from './draftPlan.js';
 export * from './expandTemplate.js';
 export * from './pattern.js';

@@ -1,29 +1,33 @@
-import { assertCanEditDepartment, discardShift, getLocalDate } from '@rotaline/domain';
+import {
+  assertCanEditDepartments,
+  discardShift,
+  getLaterDate,
+  getLocalDate,
+  isDateInRange,
+} from '@rotaline/domain';
 import { partition } from 'es-toolkit';
 
 import { runTransaction } from '../core/index.js';
 import { changeShiftsInChunks, listDepartmentShifts } from '../roster/index.js';
 
-/** @typedef {{ departmentIds: string[], fromDate?: string, toDate?: string }} ShiftSelection */
+/**
+ * @typedef {{ departmentIds: string[], fromDate?: string, toDate?: string }} ShiftSelection
+ *   Has both dates, or neither to select every date.
+ */
 
-function isSelected(
-  shift,
-  { departmentIds, fromDate = shift.startDate, toDate = shift.startDate },
-  now,
-) {
+function isSelected(shift, selection, now) {
   return (
     shift.start > now &&
     shift.status !== 'cancelled' &&
-    departmentIds.includes(shift.departmentId) &&
-    shift.startDate >= fromDate &&
-    shift.startDate <= toDate
+    selection.departmentIds.includes(shift.departmentId) &&
+    (!selection.fromDate || isDateInRange(shift.startDate, selection))
   );
 }
 
 async function listFutureShifts(context, selection) {
   const { timeZone } = await context.store.getOrganisation();
   const today = getLocalDate(context.now, timeZone);
-  const fromDate = selection.fromDate > today ? selection.fromDate : today;
+  const fromDate = getLaterDate(selection.fromDate ?? today, today);
   const shifts = await listDepartmentShifts(context, { ...selection, fromDate });
   return shifts.filter((shift) => isSelected(shift, selection, context.now));
 }
@@ -50,8 +54,7 @@ async function discardFutureShifts(context, selection, auditEntry) {
  * @returns {Promise<{ publishedCount: number, draftCount: number, memberCount: number }>}
  */
 export async function countFutureShifts(context, selection) {
-  for (const departmentId of selection.departmentIds)
-    assertCanEditDepartment(context.caller, departmentId);
+  assertCanEditDepartments(context.caller, selection.departmentIds);
   const [drafts, publishedShifts] = partition(
     await listFutureShifts(context, selection),
     (shift) => shift.status === 'draft',

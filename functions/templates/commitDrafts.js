@@ -7,12 +7,12 @@ import { createMemberLoader } from './memberLoader.js';
 import { listConflictDigests, planDrafts } from './planDrafts.js';
 import { writeDrafts } from './writeDrafts.js';
 
-function assertConflictsSeen(checkedDrafts, { conflictDigests }) {
-  const unseenCount = difference(listConflictDigests(checkedDrafts), conflictDigests).length;
-  if (unseenCount > 0) {
+function assertConflictsPreviewed(checkedDrafts, { conflictDigests }) {
+  const missingDigestCount = difference(listConflictDigests(checkedDrafts), conflictDigests).length;
+  if (missingDigestCount > 0) {
     throw new DomainError(
       'conflictsChanged',
-      `${unseenCount} shifts have conflicts that conflictDigests does not include`,
+      `${missingDigestCount} shifts have conflicts that conflictDigests does not include`,
     );
   }
 }
@@ -53,12 +53,12 @@ export async function commitDrafts(context, { draftSet, decisions, auditEntry, r
   const { overrides } = decisions;
   const options = { loadMembers: createMemberLoader(draftSet.drafts) };
   const { checkedDrafts } = await planDrafts(context, draftSet, overrides, options);
-  assertConflictsSeen(checkedDrafts, decisions);
+  assertConflictsPreviewed(checkedDrafts, decisions);
   assertEmptiedShiftsAccepted(checkedDrafts, decisions);
 
   async function commitChunk(transactionContext, drafts, progress) {
     const plan = await planDrafts(transactionContext, { ...draftSet, drafts }, overrides, options);
-    assertConflictsSeen(plan.checkedDrafts, decisions);
+    assertConflictsPreviewed(plan.checkedDrafts, decisions);
     const createdCount = plan.checkedDrafts.length;
     await Promise.all([
       assertDepartmentsEditable(transactionContext, drafts),

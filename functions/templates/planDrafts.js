@@ -4,6 +4,7 @@ import {
   findClosure,
   getShiftDateRange,
   getViolationKey,
+  selectErrors,
 } from '@rotaline/domain';
 import { keyBy, partition, uniq } from 'es-toolkit';
 
@@ -119,17 +120,15 @@ export async function planDrafts(
 
 function listErrorKeys({ shift, positions }) {
   return positions.flatMap(({ member, violations }) =>
-    violations
-      .filter(({ severity }) => severity === 'error')
-      .map((violation) =>
-        getViolationKey({
-          ...violation,
-          shiftId: shift.id,
-          memberId: member.id,
-          // The length of a long overridden run depends on how many earlier days were loaded.
-          ...(violation.ruleName === 'maxConsecutiveDays' && { actualValue: null }),
-        }),
-      ),
+    selectErrors(violations).map((violation) =>
+      getViolationKey({
+        ...violation,
+        shiftId: shift.id,
+        memberId: member.id,
+        // The length of a long overridden run depends on how many earlier days were loaded.
+        ...(violation.ruleName === 'maxConsecutiveDays' && { actualValue: null }),
+      }),
+    ),
   );
 }
 
