@@ -1,4 +1,4 @@
-import { findText, press, renderApp } from '../support/app';
+import { findText, pickDateRange, press, renderApp } from '../support/app';
 import { createTestPlant } from '../support/plant';
 import { NEXT_TUESDAY } from '../support/requests';
 
@@ -8,9 +8,7 @@ it('unassigns and notifies a worker, and opens the shift, when their holiday is 
 
   await renderApp({ member: plant.worker });
   await press('Ask for time off');
-  await press('Dates');
-  await press('Tuesday 16 March');
-  await press('Done');
+  await pickDateRange('Tuesday 16 March');
   await press('Send request');
   await findText('Request sent');
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { waitForScreen } from './screenQueries';
+import { findText, waitForScreen } from './screenQueries';
 
 function findControl(element) {
   if (!element) return null;
@@ -66,4 +66,18 @@ export function pickDate(label, date) {
 /** Opens the time field with the label and picks `time`, an `HH:mm` string. */
 export function pickTime(label, time) {
   return pickValue(label, new Date(`2000-01-01T${time}:00Z`));
+}
+
+/** Opens the date range field, and presses the calendar days with the labels. */
+export async function pickDateRange(...dayLabels) {
+  await press('Dates');
+  for (const dayLabel of dayLabels) await press(dayLabel);
+  await press('Done');
+}
+
+/** Presses Sign out on the Settings screen, and confirms. */
+export async function signOutFromSettings() {
+  await press('Sign out');
+  await findText('Sign out?');
+  await press('Sign out');
 }

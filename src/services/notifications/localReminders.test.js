@@ -1,9 +1,8 @@
-import '../../i18n';
-
 import { getReminderId, getShiftMessageParams, MINUTE_MS } from '@rotaline/domain';
 
-import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
+import '../../i18n';
 import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
+import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { createTestShift, LATE_TIMES } from '../../../test/support/factories';
 import { clearReminders, displayPushMessage, reconcileReminders } from './localReminders';
 
@@ -15,7 +14,7 @@ const reminderMessage = {
   messageParams: getShiftMessageParams(shift),
 };
 
-function createPhone() {
+function createDevice() {
   let now = shift.start - 180 * MINUTE_MS;
   const services = {
     storage: createMemoryStorage(),
@@ -35,16 +34,16 @@ function createPhone() {
   };
 }
 
-let phone;
+let device;
 
 beforeEach(async () => {
-  phone = createPhone();
-  await phone.syncShifts([shift]);
+  device = createDevice();
+  await device.syncShifts([shift]);
 });
 
 describe('reconcileReminders', () => {
   it('schedules a reminder that names and opens the shift', () => {
-    expect(phone.notifier.listScheduled()).toEqual([
+    expect(device.notifier.listScheduled()).toEqual([
       {
         id: getReminderId(shift),
         channelId: 'reminders',
@@ -57,93 +56,93 @@ describe('reconcileReminders', () => {
   });
 
   it('moves the reminder with its shift', async () => {
-    await phone.syncShifts([createTestShift({ id: shift.id, ...LATE_TIMES })]);
+    await device.syncShifts([createTestShift({ id: shift.id, ...LATE_TIMES })]);
 
-    expect(phone.listScheduledTimes()).toEqual([Date.parse('2027-03-10T13:00:00Z')]);
+    expect(device.listScheduledTimes()).toEqual([Date.parse('2027-03-10T13:00:00Z')]);
   });
 
   it('moves the reminder with the lead time', async () => {
-    await phone.syncShifts([shift], 15);
+    await device.syncShifts([shift], 15);
 
-    expect(phone.listScheduledTimes()).toEqual([Date.parse('2027-03-10T05:45:00Z')]);
+    expect(device.listScheduledTimes()).toEqual([Date.parse('2027-03-10T05:45:00Z')]);
   });
 
   it('keeps the old time when the new lead time has already passed', async () => {
-    await phone.syncShifts([shift], 240);
+    await device.syncShifts([shift], 240);
 
-    expect(phone.listScheduledTimes()).toEqual([Date.parse('2027-03-10T05:00:00Z')]);
+    expect(device.listScheduledTimes()).toEqual([Date.parse('2027-03-10T05:00:00Z')]);
   });
 
   it('cancels the reminder of a shift that the member no longer has', async () => {
-    await phone.syncShifts([]);
+    await device.syncShifts([]);
 
-    expect(phone.listScheduledTimes()).toEqual([]);
+    expect(device.listScheduledTimes()).toEqual([]);
   });
 
   it('does not schedule a displayed reminder again for a shorter lead time', async () => {
-    phone.setMinutesBeforeShift(60);
-    phone.fireAlarms();
+    device.setMinutesBeforeShift(60);
+    device.fireAlarms();
 
-    await phone.syncShifts([shift], 15);
+    await device.syncShifts([shift], 15);
 
-    expect(phone.listScheduledTimes()).toEqual([]);
+    expect(device.listScheduledTimes()).toEqual([]);
   });
 
   it('applies concurrent calls in order', async () => {
-    await Promise.all([phone.syncShifts([shift], 15), clearReminders(phone)]);
+    await Promise.all([device.syncShifts([shift], 15), clearReminders(device)]);
 
-    expect(phone.listScheduledTimes()).toEqual([]);
+    expect(device.listScheduledTimes()).toEqual([]);
   });
 
   it('schedules reminders when the stored times are damaged', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-    await phone.storage.setItem('reminderTimes', '{"reminder');
+    await device.storage.setItem('reminderTimes', '{"reminder');
 
-    await phone.syncShifts([shift], 15);
+    await device.syncShifts([shift], 15);
 
-    expect(phone.listScheduledTimes()).toEqual([Date.parse('2027-03-10T05:45:00Z')]);
+    expect(device.listScheduledTimes()).toEqual([Date.parse('2027-03-10T05:45:00Z')]);
   });
 });
 
 describe('displayPushMessage', () => {
-  beforeEach(() => phone.setMinutesBeforeShift(60));
+  beforeEach(() => device.setMinutesBeforeShift(60));
 
   it('displays a reminder once when the alarm fires first', async () => {
-    phone.fireAlarms();
+    device.fireAlarms();
 
-    await phone.receiveReminder();
+    await device.receiveReminder();
 
-    expect(phone.notifier.displayedNotifications).toHaveLength(1);
+    expect(device.notifier.displayedNotifications).toHaveLength(1);
   });
 
   it('displays a reminder once when the push message arrives first', async () => {
-    await phone.receiveReminder();
+    await device.receiveReminder();
 
-    expect(phone.notifier.displayedNotifications).toHaveLength(1);
-    expect(phone.listScheduledTimes()).toEqual([]);
+    expect(device.notifier.displayedNotifications).toHaveLength(1);
+    expect(device.listScheduledTimes()).toEqual([]);
   });
 
   it('displays a reminder once when its shift is missing from one sync', async () => {
-    phone.fireAlarms();
-    await phone.syncShifts([]);
+    device.fireAlarms();
+    await device.syncShifts([]);
 
-    await phone.receiveReminder();
+    await device.receiveReminder();
 
-    expect(phone.notifier.displayedNotifications).toHaveLength(1);
+    expect(device.notifier.displayedNotifications).toHaveLength(1);
   });
 
   it('displays a reminder that was too late to schedule', async () => {
-    await phone.syncShifts([]);
-    await phone.syncShifts([shift]);
+    await device.syncShifts([]);
+    await device.syncShifts([shift]);
 
-    await phone.receiveReminder();
+    await device.receiveReminder();
 
-    expect(phone.notifier.displayedNotifications).toHaveLength(1);
+    expect(device.notifier.displayedNotifications).toHaveLength(1);
   });
 
   it('ignores a reminder whose shift has moved', async () => {
-    await phone.receiveReminder([createTestShift({ id: shift.id, ...LATE_TIMES })]);
+    await device.receiveReminder([createTestShift({ id: shift.id, ...LATE_TIMES })]);
 
-    expect(phone.notifier.displayedNotifications).toEqual([]);
+    expect(device.notifier.displayedNotifications).toEqual([]);
   });
 });

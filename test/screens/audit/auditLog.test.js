@@ -6,6 +6,7 @@ import {
   findLabel,
   findText,
   listVisibleTexts,
+  pickDateRange,
   press,
   renderApp,
   waitForScreen,
@@ -159,9 +160,7 @@ describe.each(['supervisor', 'manager'])('the filters of a %s', (appRole) => {
   });
 
   it('select by date', async () => {
-    await press('Dates');
-    await press('Tuesday 2 March');
-    await press('Done');
+    await pickDateRange('Tuesday 2 March');
 
     await expectMemberNames(['Old']);
   });

@@ -80,12 +80,12 @@ describe('requesting a sign-in link', () => {
 describe('signing in', () => {
   it('opens Home with the mailed code', async () => {
     const { worker } = await createTestPlant();
-    const app = await device.startApp();
+    await device.startApp();
     await submitEmail(worker.email);
 
     await typeText('Code', parseSignInMail(await waitForMail(worker.email)).code);
 
-    expect(await app.waitForRoute('Home')).toBeTruthy();
+    expect(await findText('No shifts yet')).toBeOnTheScreen();
   });
 
   it('explains a wrong code', async () => {
@@ -100,9 +100,9 @@ describe('signing in', () => {
   it('opens Home from a link that starts the app', async () => {
     const { worker } = await createTestPlant();
 
-    const app = await startAppFromLink(await createSignInUrl(worker.email));
+    await startAppFromLink(await createSignInUrl(worker.email));
 
-    expect(await app.waitForRoute('Home')).toBeTruthy();
+    expect(await findText('No shifts yet')).toBeOnTheScreen();
   });
 
   it('says "Link expired" and leads back to the form', async () => {
@@ -180,7 +180,7 @@ describe('a user outside any organisation', () => {
   it('starts from the time zone of the device, also when it is an alias', async () => {
     await startAppFromLink(await createSignInUrl(), { getDeviceTimeZone: () => 'Asia/Calcutta' });
 
-    expect(await findInput('Calcutta')).toBeTruthy();
+    expect(await findLabel('Time zone')).toHaveAccessibilityValue({ text: 'Calcutta' });
   });
 
   it('finds a time zone by one of its cities', async () => {
@@ -190,6 +190,6 @@ describe('a user outside any organisation', () => {
     await typeText('Search', 'graz');
     await press(/^Vienna, Austria/);
 
-    expect(await findInput('Vienna, Austria')).toBeTruthy();
+    expect(await findLabel('Time zone')).toHaveAccessibilityValue({ text: 'Vienna, Austria' });
   });
 });

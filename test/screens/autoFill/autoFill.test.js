@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { findLabel, findText, press, renderApp } from '../../support/app';
 import { createTestLeave } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
+import { submitOffer } from '../../support/requests';
 import { callAs } from '../../support/server';
 
 let plant;
@@ -74,11 +75,7 @@ describe('the preview', () => {
 
   it('warns that filling an open shift closes its offer', async () => {
     const shift = await plant.addShift({ isOpen: true });
-    await callAs(plant.worker, 'submitRequest', {
-      requestId: 'offer',
-      type: 'offer',
-      shiftId: shift.id,
-    });
+    await submitOffer(plant.worker, shift);
 
     await openAutoFill();
 

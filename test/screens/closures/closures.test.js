@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findText, press, renderApp, typeText } from '../../support/app';
+import { findText, pickDateRange, press, renderApp, typeText } from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 
 let plant;
@@ -23,9 +23,7 @@ async function fillForm(member, dayLabels = ['Wednesday 10 March', 'Friday 12 Ma
   await renderApp({ member, route: 'Closures' });
   await press('Add a closure');
   await typeText('Name', 'Shutdown');
-  await press('Dates');
-  for (const dayLabel of dayLabels) await press(dayLabel);
-  await press('Done');
+  await pickDateRange(...dayLabels);
 }
 
 async function submitForm() {

@@ -7,9 +7,9 @@ import {
   renderApp,
   waitForTextRemoval,
 } from '../../support/app';
-import { createTestId, LATE_TIMES, NIGHT_TIMES } from '../../support/factories';
+import { LATE_TIMES, NIGHT_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
-import { callAs } from '../../support/server';
+import { submitHoliday } from '../../support/requests';
 
 const TODAY = '2027-03-09';
 let plant;
@@ -100,12 +100,7 @@ it('shows the supervisor’s own next shift', async () => {
 });
 
 it('lists the requests that wait for a decision', async () => {
-  await callAs(plant.worker, 'submitRequest', {
-    requestId: createTestId(),
-    type: 'holiday',
-    fromDate: '2027-03-16',
-    toDate: '2027-03-18',
-  });
+  await submitHoliday(plant.worker);
 
   await renderApp({ member: plant.supervisor });
 
@@ -137,14 +132,23 @@ describe('a new organisation', () => {
     expect((await app.waitForRoute('ShiftEdit')).params).toEqual({});
   });
 
-  it('advances the checklist, and removes it after the last step', async () => {
+  it('advances the checklist when a department is added', async () => {
     await renderApp({ member: plant.manager });
     await findText('1 of 3 done');
 
     await plant.addDocument('departments', plant.assembly);
+
     expect(await findText('2 of 3 done')).toBeOnTheScreen();
+  });
+
+  it('removes the checklist after the last step', async () => {
+    await plant.addDocument('departments', plant.assembly);
+    await renderApp({ member: plant.manager });
+    await findText('2 of 3 done');
 
     await plant.addMember();
-    await waitForTextRemoval('Set up your plant');
+
+    await waitForTextRemoval('2 of 3 done');
+    expect(screen.queryByText('Set up your plant')).toBeNull();
   });
 });

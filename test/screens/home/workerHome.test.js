@@ -13,6 +13,7 @@ import {
 import { countClientReads } from '../../support/clientReads';
 import { createTestId, createTestLeave, LATE_TIMES, NIGHT_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
+import { submitHoliday } from '../../support/requests';
 import { callAs } from '../../support/server';
 
 const TODAY = '2027-03-09';
@@ -28,12 +29,7 @@ const addOwnShift = (fields) => plant.addShift({ members: [plant.worker], ...fie
 const renderHome = () => renderApp({ member: plant.worker });
 
 function requestHoliday(date) {
-  return callAs(plant.worker, 'submitRequest', {
-    requestId: createTestId(),
-    type: 'holiday',
-    fromDate: date,
-    toDate: date,
-  });
+  return submitHoliday(plant.worker, { fromDate: date, toDate: date });
 }
 
 it('shows the next published shift with its countdown and colleagues', async () => {

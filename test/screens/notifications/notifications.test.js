@@ -4,7 +4,14 @@ import { range } from 'es-toolkit';
 import { AppState } from 'react-native';
 
 import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
-import { findLabel, findText, listVisibleTexts, press, renderApp } from '../../support/app';
+import {
+  findLabel,
+  findText,
+  listVisibleTexts,
+  press,
+  renderApp,
+  signOutFromSettings,
+} from '../../support/app';
 import { createTestDevice } from '../../support/device';
 import { FROZEN_NOW } from '../../support/emulators';
 import { createTestId } from '../../support/factories';
@@ -177,9 +184,7 @@ describe('reminders', () => {
       async () => notifier.listScheduled()[0] && (await plant.listDocuments('deviceTokens'))[0],
     );
 
-    await press('Sign out');
-    await screen.findByTestId('confirm-dialog');
-    await press('Sign out');
+    await signOutFromSettings();
     await findText('Send sign-in link');
 
     expect(notifier.listScheduled()).toEqual([]);

@@ -6,6 +6,7 @@ import {
   findLabel,
   findText,
   press,
+  signOutFromSettings,
   waitForScreen,
   waitForTextRemoval,
 } from '../../support/app';
@@ -73,8 +74,8 @@ describe('when the connection to the backend is cut', () => {
 
     device.reconnect();
 
+    await waitForTextRemoval(OFFLINE_BAR_TEXT);
     expect(await findLabel(LATE_CARD_LABEL)).toBeOnTheScreen();
-    expect(await waitForTextRemoval(OFFLINE_BAR_TEXT)).toBe(true);
   });
 
   it('still signs out and erases the cache', async () => {
@@ -84,9 +85,7 @@ describe('when the connection to the backend is cut', () => {
     await findText(OFFLINE_BAR_TEXT);
     await app.navigate('Settings');
 
-    await press('Sign out');
-    await findText('Sign out?');
-    await press('Sign out');
+    await signOutFromSettings();
 
     await app.waitForRoute('SignIn');
     expect(await waitUntil(async () => !(await device.readStoredText()).includes(shift.id))).toBe(

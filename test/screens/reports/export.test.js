@@ -178,15 +178,23 @@ describe('calendar sync', () => {
     expect(app.services.calendar.getEvents()).toMatchObject([{ start: shifts[1].start }]);
   });
 
-  it('explains a denied permission, and syncs once it is granted in the settings', async () => {
-    const calendar = createFakeCalendar({ isGranted: false });
-    await renderExport({ services: { calendar } });
+  it('explains a denied permission', async () => {
+    await renderExport({ services: { calendar: createFakeCalendar({ isGranted: false }) } });
 
     await press('Add my shifts to calendar');
-    expect(await findText('Rotaline can’t use your calendar')).toBeOnTheScreen();
 
+    expect(await findText('Rotaline can’t use your calendar')).toBeOnTheScreen();
+  });
+
+  it('syncs once a denied permission is granted in the settings', async () => {
+    const calendar = createFakeCalendar({ isGranted: false });
+    await renderExport({ services: { calendar } });
+    await press('Add my shifts to calendar');
     await press('Open phone settings');
+
     await syncAllShifts('Calendar: 2 shifts added');
+
+    expect(calendar.getEvents()).toHaveLength(2);
   });
 
   it('explains that the phone has no writable calendar', async () => {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { findText, press, renderApp, typeText, waitForTextRemoval } from '../../support/app';
+import {
+  findText,
+  pickDateRange,
+  press,
+  renderApp,
+  typeText,
+  waitForTextRemoval,
+} from '../../support/app';
 import { LATE_TIMES, NIGHT_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { submitOffer } from '../../support/requests';
@@ -50,10 +57,7 @@ describe('Record absence', () => {
     );
     const app = await renderApp({ member: plant.supervisor, route: 'RecordAbsence' });
     await press('Asha Patel');
-    await press('Dates');
-    await press('Tuesday 9 March');
-    await press('Wednesday 10 March');
-    await press('Done');
+    await pickDateRange('Tuesday 9 March', 'Wednesday 10 March');
     await press('Record and find cover');
 
     await press('Assign Dev Nair');

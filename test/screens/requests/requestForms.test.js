@@ -4,6 +4,7 @@ import {
   findLabel,
   findText,
   pickDate,
+  pickDateRange,
   pickTime,
   press,
   renderApp,
@@ -23,12 +24,6 @@ function renderForm(type, params) {
   return renderApp({ member: plant.worker, route: 'RequestForm', params: { type, ...params } });
 }
 
-async function pickNextTuesday() {
-  await press('Dates');
-  await press('Tuesday 16 March');
-  await press('Done');
-}
-
 async function sendRequest() {
   await press('Send request');
   await findText('Request sent');
@@ -43,7 +38,7 @@ describe('the leave form', () => {
     ]);
     await renderForm('holiday');
 
-    await pickNextTuesday();
+    await pickDateRange('Tuesday 16 March');
 
     expect(await findText('Tue 16 March · 06:00–14:00')).toBeOnTheScreen();
     expect(screen.queryByText('Night · Assembly')).toBeNull();
@@ -53,7 +48,7 @@ describe('the leave form', () => {
     await plant.addShift({ startDate: '2027-03-15', members: [plant.worker], ...NIGHT_TIMES });
     await renderForm('holiday');
 
-    await pickNextTuesday();
+    await pickDateRange('Tuesday 16 March');
 
     expect(
       await findText(/Night on Mon 15 March runs until 06:00 on the first day/),
@@ -90,7 +85,7 @@ describe('the leave form', () => {
   it('shows a refusal and keeps the typed note', async () => {
     await submitHoliday(plant.worker);
     await renderForm('holiday');
-    await pickNextTuesday();
+    await pickDateRange('Tuesday 16 March');
     await typeText('Note (optional)', 'Wedding');
 
     await press('Send request');

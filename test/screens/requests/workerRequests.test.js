@@ -132,11 +132,11 @@ describe('Open shifts', () => {
   });
 
   it('leads to the roster when it is empty', async () => {
-    const app = await renderTab('OpenShiftsTab');
+    await renderTab('OpenShiftsTab');
 
     await press('Open roster');
 
-    expect(await app.waitForRoute('Roster')).toMatchObject({ name: 'Roster' });
+    expect(await findText('No shifts this week')).toBeOnTheScreen();
   });
 
   it('opens from a supervisor’s Home, with the number of offers', async () => {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeLinks } from '../../../dev/standIns/fakeLinks';
-import { closeApp, findLabel, findText, press, waitForScreen } from '../../support/app';
+import {
+  closeApp,
+  findLabel,
+  findText,
+  press,
+  signOutFromSettings,
+  waitForScreen,
+} from '../../support/app';
 import { signInAs } from '../../support/clientBackend';
 import { createTestDevice } from '../../support/device';
 import { createTestPlant } from '../../support/plant';
@@ -137,9 +144,7 @@ describe('the end of a session', () => {
     const { app, shift } = await startWithCachedShift(plant.worker);
     await app.navigate('Settings');
 
-    await press('Sign out');
-    await findText('Sign out?');
-    await press('Sign out');
+    await signOutFromSettings();
 
     await app.waitForRoute('SignIn');
     expect(await waitForErasure(shift)).toBe(true);

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { findLabel, findText, press, renderApp, typeText } from '../../support/app';
+import {
+  findLabel,
+  findText,
+  press,
+  renderApp,
+  signOutFromSettings,
+  typeText,
+} from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -53,9 +60,7 @@ describe('Settings', () => {
   it('signs out after a confirmation', async () => {
     await renderApp({ member: plant.worker, route: 'Settings' });
 
-    await press('Sign out');
-    await findText('Sign out?');
-    await press('Sign out');
+    await signOutFromSettings();
 
     expect(await findText('Send sign-in link')).toBeOnTheScreen();
   });

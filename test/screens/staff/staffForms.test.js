@@ -5,7 +5,7 @@ import { FROZEN_NOW } from '../../support/emulators';
 import { createTestEmail } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { callAs } from '../../support/server';
-import { stubCallableOnce } from './stubCallableOnce';
+import { stubCallableOnce } from '../../support/stubCallableOnce';
 
 let plant;
 

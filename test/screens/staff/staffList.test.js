@@ -6,7 +6,7 @@ import { createTestId, createTestMember } from '../../support/factories';
 import { listMail, waitForMail } from '../../support/inbox';
 import { createTestPlant } from '../../support/plant';
 import { callAs } from '../../support/server';
-import { stubCallableOnce } from './stubCallableOnce';
+import { stubCallableOnce } from '../../support/stubCallableOnce';
 
 let plant;
 

@@ -39,9 +39,9 @@ describe('the template editor', () => {
   });
 
   it('links a manager to Constraints', async () => {
-    const { app } = await openNewTemplate({ presetId: 'duPont', role: 'manager' });
+    await openNewTemplate({ presetId: 'duPont', role: 'manager' });
     await press('Open Constraints');
-    expect(await app.waitForRoute('Constraints')).toMatchObject({ name: 'Constraints' });
+    expect(await findLabel('Maximum hours a week')).toHaveDisplayValue('48');
   });
 
   it('saves an added shift type with its break and a name suggested from its times', async () => {

@@ -2,9 +2,9 @@ import { addDays } from '@rotaline/domain';
 import { range } from 'es-toolkit';
 
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
-import { createDepartmentWeekAccessors } from '../../../src/services/offline/cacheAccessors';
-import { createOfflineCache, eraseOtherCaches } from '../../../src/services/offline/offlineCache';
-import { createTestMember, createTestShift } from '../../support/factories';
+import { createTestMember, createTestShift } from '../../../test/support/factories';
+import { createDepartmentWeekAccessors } from './cacheAccessors';
+import { createOfflineCache, eraseOtherCaches } from './offlineCache';
 
 const IDENTITY = { orgId: 'org', memberId: 'member', appRole: 'manager' };
 const WEEK_START_DATE = '2027-03-08';
