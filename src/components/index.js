@@ -5,6 +5,7 @@ export * from './controls/filterChips';
 export * from './controls/IconButton';
 export * from './controls/OverflowMenu';
 export * from './controls/PeriodPager';
+export * from './controls/PickerChip';
 export * from './controls/SearchField';
 export * from './controls/SearchToggle';
 export * from './controls/SegmentedControl';

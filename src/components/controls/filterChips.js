@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/useSession';
@@ -6,7 +5,7 @@ import { formatDateRange } from '../../utils';
 import { DateRangeSheet } from '../overlays/DateRangeSheet';
 import { useDepartmentOptions } from '../overlays/options';
 import { PickerSheet } from '../overlays/PickerSheet';
-import { Chip } from './Chip';
+import { PickerChip } from './PickerChip';
 
 /** A chip that shows the selected option, or `label` when there is none. `allLabel` adds a null option. */
 export function FilterChip({
@@ -18,28 +17,22 @@ export function FilterChip({
   onChange,
   ...chipProps
 }) {
-  const [isOpen, setIsOpen] = useState(false);
   const text = options.find((option) => option.value === value)?.label ?? placeholder;
   return (
-    <>
-      <Chip
-        label={text}
-        accessibilityLabel={label}
-        aria-valuetext={text}
-        trailingIcon="menu-down"
-        onPress={() => setIsOpen(true)}
-        {...chipProps}
-      />
-      {isOpen && (
+    <PickerChip
+      label={label}
+      text={text}
+      renderSheet={(closeSheet) => (
         <PickerSheet
           title={label}
           options={allLabel ? [{ value: null, label: allLabel }, ...options] : options}
           value={value ?? null}
           onSelect={onChange}
-          onDismiss={() => setIsOpen(false)}
+          onDismiss={closeSheet}
         />
       )}
-    </>
+      {...chipProps}
+    />
   );
 }
 
@@ -80,28 +73,18 @@ export function SiteDepartmentFilter({ siteId, departmentId, departments, onChan
 /** `value` is `{ fromDate, toDate }`. `text` replaces the formatted range on the chip. */
 export function DateRangeChip({ value, text, onChange, ...sheetProps }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const hasRange = Boolean(value?.fromDate);
-  const label =
-    text ?? (hasRange ? formatDateRange(value.fromDate, value.toDate) : t('pickers.dates'));
+  const rangeText = hasRange ? formatDateRange(value.fromDate, value.toDate) : undefined;
   return (
-    <>
-      <Chip
-        label={label}
-        accessibilityLabel={t('pickers.dates')}
-        aria-valuetext={label}
-        icon="calendar-range"
-        isSelected={hasRange}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DateRangeSheet
-          value={value}
-          onSelect={onChange}
-          onDismiss={() => setIsOpen(false)}
-          {...sheetProps}
-        />
+    <PickerChip
+      label={t('pickers.dates')}
+      text={text ?? rangeText}
+      icon="calendar-range"
+      trailingIcon={null}
+      isSelected={hasRange}
+      renderSheet={(closeSheet) => (
+        <DateRangeSheet value={value} onSelect={onChange} onDismiss={closeSheet} {...sheetProps} />
       )}
-    </>
+    />
   );
 }

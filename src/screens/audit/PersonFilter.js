@@ -1,10 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   BottomSheet,
-  Chip,
   IconTile,
+  PickerChip,
   PickerSheet,
   QueryState,
   useMemberOptions,
@@ -44,22 +44,16 @@ function PersonSheet({ onDismiss, ...pickerProps }) {
 
 export function PersonFilter({ memberId, onChange }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const memberName = useMember(memberId).data?.name;
 
   return (
-    <>
-      <Chip
-        label={memberName ?? t('audit.person')}
-        accessibilityLabel={t('audit.person')}
-        aria-valuetext={memberName}
-        trailingIcon="menu-down"
-        isSelected={memberId !== null}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <PersonSheet value={memberId} onSelect={onChange} onDismiss={() => setIsOpen(false)} />
+    <PickerChip
+      label={t('audit.person')}
+      text={memberName}
+      isSelected={memberId !== null}
+      renderSheet={(closeSheet) => (
+        <PersonSheet value={memberId} onSelect={onChange} onDismiss={closeSheet} />
       )}
-    </>
+    />
   );
 }

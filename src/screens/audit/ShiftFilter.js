@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   BottomSheet,
-  Chip,
   DateInput,
   EmptyState,
   IconButton,
   OptionRow,
+  PickerChip,
   QueryState,
   ShiftIcon,
   TextLink,
@@ -43,12 +43,17 @@ function ShiftSheet({ shiftId, initialDate, onSelect, onDismiss }) {
   const [date, setDate] = useState(initialDate);
   const shiftsQuery = useAuditableShifts(date);
 
+  function selectShift(selectedShiftId) {
+    onDismiss();
+    onSelect(selectedShiftId);
+  }
+
   return (
     <BottomSheet
       title={t('audit.shift')}
       isScrollable={false}
       headerRight={
-        shiftId && <TextLink label={t('audit.allShifts')} onPress={() => onSelect(null)} />
+        shiftId && <TextLink label={t('audit.allShifts')} onPress={() => selectShift(null)} />
       }
       onDismiss={onDismiss}
     >
@@ -85,7 +90,7 @@ function ShiftSheet({ shiftId, initialDate, onSelect, onDismiss }) {
             <ShiftOption
               shift={item}
               isChecked={item.id === shiftId}
-              onPress={() => onSelect(item.id)}
+              onPress={() => selectShift(item.id)}
             />
           )}
         />
@@ -97,34 +102,23 @@ function ShiftSheet({ shiftId, initialDate, onSelect, onDismiss }) {
 export function ShiftFilter({ shiftId, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
   const shift = useShift(shiftId).data;
   const shiftLabel = shift ? `${shift.name}, ${formatDayMonth(shift.startDate)}` : undefined;
 
-  function selectShift(selectedShiftId) {
-    setIsOpen(false);
-    onChange(selectedShiftId);
-  }
-
   return (
-    <>
-      <Chip
-        label={shiftLabel ?? t('audit.shift')}
-        accessibilityLabel={t('audit.shift')}
-        aria-valuetext={shiftLabel}
-        trailingIcon="menu-down"
-        isSelected={shiftId !== null}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <PickerChip
+      label={t('audit.shift')}
+      text={shiftLabel}
+      isSelected={shiftId !== null}
+      renderSheet={(closeSheet) => (
         <ShiftSheet
           shiftId={shiftId}
           initialDate={shift?.startDate ?? today}
-          onSelect={selectShift}
-          onDismiss={() => setIsOpen(false)}
+          onSelect={onChange}
+          onDismiss={closeSheet}
         />
       )}
-    </>
+    />
   );
 }
 

@@ -1,11 +1,10 @@
 import { AUTO_FILL_MAX_DAY_COUNT } from '@rotaline/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Chip,
   DateRangeChip,
   MultiPickerSheet,
+  PickerChip,
   SwitchRow,
   useDepartmentOptions,
   WrapRow,
@@ -19,29 +18,22 @@ function DepartmentsChip({ departmentIds, onChange }) {
   const { t } = useTranslation();
   const { editableDepartments, departmentsById } = useSession();
   const options = useDepartmentOptions(editableDepartments);
-  const [isOpen, setIsOpen] = useState(false);
   const title = t('fields.departmentIds');
   const names = departmentIds.map((id) => departmentsById[id].name);
-  const label = formatList(names, 1) || title;
   return (
-    <>
-      <Chip
-        label={label}
-        accessibilityLabel={title}
-        aria-valuetext={label}
-        trailingIcon="menu-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <PickerChip
+      label={title}
+      text={formatList(names, 1) || undefined}
+      renderSheet={(closeSheet) => (
         <MultiPickerSheet
           title={title}
           options={options}
           value={departmentIds}
           onSelect={onChange}
-          onDismiss={() => setIsOpen(false)}
+          onDismiss={closeSheet}
         />
       )}
-    </>
+    />
   );
 }
 

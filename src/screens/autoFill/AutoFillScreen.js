@@ -35,9 +35,7 @@ export function AutoFillScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  const { applyAssignments, applyMutation } = useApplyAutoFill({
-    onApplied: closeScreen,
-  });
+  const { applyAssignments, applyMutation } = useApplyAutoFill({ onApplied: closeScreen });
   const lastRunNotice = applyMutation.isIdle && <LastRunNotice />;
   const hasDepartments = selection.departmentIds.length > 0;
 
@@ -59,7 +57,6 @@ export function AutoFillScreen({ navigation, route }) {
             icon="auto-fix"
             label={t('autoFill.submit', { count: preview.assignments.length })}
             disabled={preview.assignments.length === 0 || proposalQuery.isRefreshing}
-
             onPress={() =>
               applyAssignments({
                 assignments: preview.assignments,

@@ -40,7 +40,6 @@ export function CreateOrganisationScreen({ children }) {
         <SubmitFooter
           mutation={createOrganisation}
           label={t('organisation.create')}
-
           onPress={handleSubmit((input) => createOrganisation.mutate(input))}
         />
       }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, RowGroup, Screen, SectionHeader } from '../../components';
 import { useSession } from '../../hooks';
 import { joinDetails } from '../../utils';
+import { SettingsRow } from './SettingsRow';
 
 const ROUTE_ICONS = {
   Templates: 'repeat',
@@ -27,17 +28,13 @@ export function MoreScreen({ navigation }) {
   const { member, isSupervisor } = useSession();
 
   function renderLink(routeName, tone) {
-    const title = t(`more.links.${routeName}.title`);
-    const subtitle = t(`more.links.${routeName}.subtitle`, { context: member.appRole });
     return (
-      <ListRow
+      <SettingsRow
         key={routeName}
         icon={ROUTE_ICONS[routeName]}
         tone={tone}
-        title={title}
-        subtitle={subtitle}
-        accessibilityLabel={title}
-        accessibilityHint={subtitle}
+        title={t(`more.links.${routeName}.title`)}
+        subtitle={t(`more.links.${routeName}.subtitle`, { context: member.appRole })}
         onPress={() => navigation.navigate(routeName)}
       />
     );

@@ -1,25 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup, Screen, SectionHeader } from '../../components';
+import { RowGroup, Screen, SectionHeader } from '../../components';
 import { useSession } from '../../hooks';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { joinDetails } from '../../utils';
 import { AppearanceSettings } from './AppearanceSettings';
 import { DeleteOrganisationSheet } from './DeleteOrganisationSheet';
 import { ReminderSettings } from './ReminderSettings';
-
-function SettingsRow({ title, subtitle, ...rowProps }) {
-  return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      accessibilityLabel={title}
-      accessibilityHint={subtitle}
-      {...rowProps}
-    />
-  );
-}
+import { SettingsRow } from './SettingsRow';
 
 function OrganisationSection({ navigation }) {
   const { t } = useTranslation();

@@ -99,7 +99,6 @@ export function PublishShiftsScreen({ navigation, route }) {
             mutation={publication}
             icon="send"
             label={t('shifts.publication.submit', { count: draftCount })}
-
             onPress={() => publication.mutate(selection, { onSuccess: finishPublication })}
           />
         )

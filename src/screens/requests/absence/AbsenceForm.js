@@ -63,9 +63,7 @@ export function AbsenceForm({ person }) {
   const footer = (
     <SubmitFooter
       mutation={recording}
-
       label={t(needsCover ? 'recordAbsence.submitAndCover' : 'recordAbsence.submit')}
-
       onPress={handleSubmit((values) => recording.mutate(values, { onSuccess: leaveForm }))}
     />
   );

@@ -10,9 +10,7 @@ export function RequestFormFrame({ title, form, canSubmit = true, children }) {
   const footer = canSubmit && (
     <SubmitFooter
       mutation={submission}
-
       label={t('requests.form.send')}
-
       onPress={form.handleSubmit(submission.mutate)}
     />
   );
