@@ -14,8 +14,9 @@ const rulesByProjectId = new Map();
 async function sendRequest(method, path, body) {
   const response = await fetch(`${PROJECTS_URL}/${path}`, { method, body: JSON.stringify(body) });
   const responseText = await response.text();
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`${method} ${path} returned ${response.status}: ${responseText}`);
+  }
 }
 
 export function createProjectId() {

@@ -10,13 +10,14 @@ import { createDependencies } from '../backend/createDependencies.js';
 import { DEVELOPMENT_ENVIRONMENT, TEST_ENVIRONMENT } from '../backend/environments.js';
 
 function createEmulatorDependencies() {
-  const { ENVIRONMENT_NAME, PUBLIC_HOST } = process.env;
   const environment =
-    ENVIRONMENT_NAME === TEST_ENVIRONMENT.name ? TEST_ENVIRONMENT : DEVELOPMENT_ENVIRONMENT;
+    process.env.ENVIRONMENT_NAME === TEST_ENVIRONMENT.name
+      ? TEST_ENVIRONMENT
+      : DEVELOPMENT_ENVIRONMENT;
   return createDependencies(
     environment,
     { auth: getAuth(), firestore: getFirestore() },
-    PUBLIC_HOST,
+    process.env.PUBLIC_HOST,
   );
 }
 

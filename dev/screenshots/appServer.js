@@ -24,10 +24,11 @@ const PAGE_HTML = `<!doctype html>
 
 async function fetchFromMetro(path) {
   const response = await fetch(METRO_URL + path);
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(
       `Metro returned ${response.status} for ${path}: ${(await response.text()).slice(0, 1_500)}`,
     );
+  }
   return Buffer.from(await response.arrayBuffer());
 }
 

@@ -50,8 +50,9 @@ export function suggestAbsencePeriods({ shift, now, timeZone }) {
     fromTime: null,
     toTime: null,
   };
-  if (!shift || now <= shift.start || now >= shift.end)
+  if (!shift || now <= shift.start || now >= shift.end) {
     return { wholeDay, wentHome: null, initial: wholeDay };
+  }
 
   const wentHome = {
     isAllDay: false,

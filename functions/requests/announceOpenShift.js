@@ -22,8 +22,9 @@ const NOTIFICATIONS_PER_TRANSACTION = 1_000;
 async function getAnnounceableShift(context, shiftId) {
   const shift = await getEditableShift(context, shiftId);
   assertShiftNotEnded(shift, context.now);
-  if (shift.status === 'draft')
+  if (shift.status === 'draft') {
     throw new DomainError('shiftNotPublished', `shiftId ${shiftId} has status draft`);
+  }
   assertShiftUnderstaffed(shift);
   return shift;
 }

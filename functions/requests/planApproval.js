@@ -47,8 +47,9 @@ async function planOffer({ store }, request) {
  */
 export async function planApproval(context, request, pickedMemberId) {
   if (isLeaveRequest(request)) return planLeave(context, request);
-  if (request.type === 'cover')
+  if (request.type === 'cover') {
     return planCover(context, request, request.coverMemberId ?? pickedMemberId);
+  }
   if (request.type === 'offer') return planOffer(context, request);
   return { changes: [] };
 }

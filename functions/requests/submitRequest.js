@@ -28,8 +28,8 @@ export function submitRequest(callContext, input) {
       { before: null, after: request },
       { action: 'create', eventName: 'requestSubmitted' },
     );
-    if (request.coverMemberId)
+    if (request.coverMemberId) {
       notifyAboutRequest(context, request, 'coverAsked', [request.coverMemberId]);
-    else await notifyApprovers(context, request, 'requestReceived');
+    } else await notifyApprovers(context, request, 'requestReceived');
   });
 }

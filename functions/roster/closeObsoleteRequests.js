@@ -77,7 +77,8 @@ export async function closeObsoleteRequests(context, changes, ignoredRequestIds)
     const closingChange = [request.shiftId, request.swapShiftId]
       .map((shiftId) => changesByShiftId.get(shiftId))
       .find((change) => change && findCloseCause(request, change));
-    if (closingChange)
+    if (closingChange) {
       closeRequest(context, request, closingChange.after, findCloseCause(request, closingChange));
+    }
   }
 }

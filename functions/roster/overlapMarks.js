@@ -63,8 +63,9 @@ export async function findOverlapUpdates(context, changes, nearbyShifts) {
     ]),
   );
   for (const [memberId, memberShifts] of groupShiftsByMember(shifts, memberIds)) {
-    for (const shiftId of findOverlappingShiftIds(memberShifts))
+    for (const shiftId of findOverlappingShiftIds(memberShifts)) {
       marksByShiftId.get(shiftId).push(memberId);
+    }
   }
 
   const checkedRange = { fromDate: addDays(fromDate, -1), toDate: addDays(toDate, 1) };

@@ -47,10 +47,12 @@ function recordAssignmentEntry(context, { before, after, overrides = {} }, membe
 export function recordAssignmentChanges(context, changes) {
   for (const change of changes) {
     const { before, after } = change;
-    for (const memberId of difference(before.memberIds, after.memberIds))
+    for (const memberId of difference(before.memberIds, after.memberIds)) {
       recordAssignmentEntry(context, change, memberId, 'unassign');
-    for (const memberId of difference(after.memberIds, before.memberIds))
+    }
+    for (const memberId of difference(after.memberIds, before.memberIds)) {
       recordAssignmentEntry(context, change, memberId, 'assign');
+    }
   }
 }
 

@@ -14,8 +14,9 @@ export function assertShiftNotCancelled(shift) {
 
 /** Throws `shiftEnded` when `shift` ended at or before `now`. */
 export function assertShiftNotEnded(shift, now) {
-  if (shift.end <= now)
+  if (shift.end <= now) {
     throw new DomainError('shiftEnded', `shiftId ${shift.id} ended at ${shift.end}`);
+  }
 }
 
 /** Throws `shiftFull` when `shift` has no vacancy. */

@@ -39,11 +39,12 @@ async function setSiteArchived(context, siteId, archived) {
   store.updateDocument('sites', siteId, { archived });
   for (const department of await listSiteDepartments(store, siteId)) {
     const followsSite = !department.archived || department.isArchivedWithSite;
-    if (followsSite)
+    if (followsSite) {
       store.updateDocument('departments', department.id, {
         archived,
         isArchivedWithSite: archived,
       });
+    }
   }
   recordAuditEntry(context, {
     entity: 'site',

@@ -65,8 +65,9 @@ async function purgeOrganisation(firestore, orgId) {
   await deleteRecursively(firestore, reference);
   // A call or trigger that was already running may have written since; the next run deletes that.
   const remainingCollections = await reference.listCollections();
-  if (remainingCollections.length === 0)
+  if (remainingCollections.length === 0) {
     await firestore.collection(MARKER_COLLECTION_NAME).doc(orgId).delete();
+  }
 }
 
 /**

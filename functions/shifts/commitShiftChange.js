@@ -57,8 +57,9 @@ export async function commitShiftChange(context, change, auditEvent) {
     ...(await getAuditValues(context.store, storedChange)),
     ...getOverrideAuditFields(Object.values(change.overrides ?? {})),
   };
-  for (const departmentId of listDepartmentIds(change))
+  for (const departmentId of listDepartmentIds(change)) {
     recordAuditEntry(context, { ...entry, departmentId });
+  }
   notifyShiftChanges(context, [storedChange]);
   return storedChange.after;
 }

@@ -83,8 +83,9 @@ function getConfirmedFields({ updates, roleChanges }, roleChangeMemberIds) {
   const fieldsById = new Map(updates.map(({ member, changes }) => [member.id, changes]));
   const confirmedIds = new Set(roleChangeMemberIds);
   for (const { member, appRole } of roleChanges) {
-    if (confirmedIds.has(member.id))
+    if (confirmedIds.has(member.id)) {
       fieldsById.set(member.id, { ...fieldsById.get(member.id), appRole });
+    }
   }
   return fieldsById;
 }

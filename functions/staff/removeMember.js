@@ -28,8 +28,9 @@ async function removeFromTeams({ store }, memberId) {
   const teams = await store.listDocuments(
     store.getCollection('teams').where('memberIds', 'array-contains', memberId),
   );
-  for (const team of teams)
+  for (const team of teams) {
     store.updateDocument('teams', team.id, { memberIds: without(team.memberIds, memberId) });
+  }
 }
 
 async function deletePersonalDocuments({ store }, memberId) {

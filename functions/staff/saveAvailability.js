@@ -43,8 +43,9 @@ export function saveAvailability(callContext, { memberId, days }) {
     if (isEqual(before, after)) return;
 
     for (const row of rows) store.setDocument('availability', row);
-    for (const { id } of differenceBy(storedRows, rows, (row) => row.id))
+    for (const { id } of differenceBy(storedRows, rows, (row) => row.id)) {
       store.deleteDocument('availability', id);
+    }
     recordMemberEvent(context, member, {
       action: 'update',
       eventName: 'availabilityChanged',

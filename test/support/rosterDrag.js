@@ -43,10 +43,11 @@ export async function locateShiftCard(shift) {
 
 /** Touches the member's chip on `fromShift`, or their row in the staff list, and returns its gesture. */
 export async function touchMember({ member, fromShift }) {
-  if (!fromShift)
+  if (!fromShift) {
     return waitForScreen(`the staff row of ${member.name}`, () =>
       getByGestureTestId(`drag-staff-${member.id}`),
     );
+  }
   const card = await findShiftCard(fromShift);
   await fireEventAsync(card.getByLabelText(member.name), 'pressIn');
   return getByGestureTestId(`drag-from-${fromShift.id}`);

@@ -77,8 +77,9 @@ export function parseCell(fieldName, cell) {
   if (fieldName !== 'name' && BLANK_PATTERN.test(cell)) {
     return { value: convert === splitList ? [] : null };
   }
-  if (DIGIT_FIELD_NAMES.includes(fieldName) && SCIENTIFIC_NOTATION_PATTERN.test(cell))
+  if (DIGIT_FIELD_NAMES.includes(fieldName) && SCIENTIFIC_NOTATION_PATTERN.test(cell)) {
     return { errorCode: 'scientificNotation' };
+  }
 
   const result = schema.safeParse(convert(cell));
   return result.success ? { value: result.data } : { errorCode };

@@ -41,8 +41,9 @@ const FOOTNOTE_PATTERN =
  * @returns {{ rows: StaffRow[], errors: StaffImportError[], ignoredColumnNames: string[] }}
  */
 export function parseStaffCsv(text) {
-  if (exceedsImportByteLimit(text))
+  if (exceedsImportByteLimit(text)) {
     return rejectFile('tooLarge', { limit: LIMITS.importByteCount });
+  }
   const table = readTable(text);
   if (!table) return rejectFile('missingHeader');
 

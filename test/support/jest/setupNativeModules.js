@@ -24,6 +24,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // React Navigation's stack reads this deprecated export, which would warn in every test file.
 const printWarning = console.warn;
 console.warn = (message, ...args) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated'))
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
     printWarning(message, ...args);
+  }
 };
