@@ -49,6 +49,14 @@ export function createDriver(page, { projectId, getImagePath, textScale }) {
     await waitUntilIdle();
   }
 
+  async function navigateToRoute(name, params) {
+    await page.evaluate(
+      (route) => window.rotaline.navigationRef.navigate(route.name, route.params, { pop: true }),
+      { name, params },
+    );
+    await waitForRender();
+  }
+
   async function stallRequests(urlPart) {
     await waitUntilIdle();
     isLoadingExpected = true;
@@ -63,13 +71,8 @@ export function createDriver(page, { projectId, getImagePath, textScale }) {
     locateElement,
     waitUntilIdle,
     waitForText: (text) => selectAccessible(page.getByText(text)).waitFor(),
-    async navigate(name, params) {
-      await page.evaluate(
-        (route) => window.rotaline.navigationRef.navigate(route.name, route.params, { pop: true }),
-        { name, params },
-      );
-      await waitForRender();
-    },
+    navigate: navigateToRoute,
+    openTab: (screen, params) => navigateToRoute('Tabs', { screen, params }),
     async goBack() {
       await page.evaluate(() => window.rotaline.navigationRef.goBack());
       await waitForRender();

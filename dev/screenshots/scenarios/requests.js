@@ -1,7 +1,3 @@
-function openTab(app, screen) {
-  return app.navigate('Tabs', { screen });
-}
-
 async function captureRoute(app, name, route, params) {
   await app.navigate(route, params);
   await app.capture(name);
@@ -13,7 +9,7 @@ export const scenarios = [
     name: 'queue',
     member: 'supervisor',
     async run(app) {
-      await openTab(app, 'Requests');
+      await app.openTab('Requests');
       await app.capture('queue');
       await app.press('Add a note', { index: 0 });
       await app.capture('queue-note');
@@ -76,9 +72,9 @@ export const scenarios = [
     name: 'worker',
     member: 'worker',
     async run(app) {
-      await openTab(app, 'OpenShiftsTab');
+      await app.openTab('OpenShiftsTab');
       await app.capture('open-shifts-blocked');
-      await openTab(app, 'Requests');
+      await app.openTab('Requests');
       await app.capture('own');
       await captureRoute(app, 'detail-swap', 'RequestDetail', { requestId: 'ola-swap' });
       await captureRoute(app, 'form-absence', 'RequestForm', { type: 'absence' });
@@ -116,7 +112,7 @@ export const scenarios = [
     name: 'openShifts',
     member: 'Dev Nair',
     async run(app) {
-      await openTab(app, 'OpenShiftsTab');
+      await app.openTab('OpenShiftsTab');
       await app.capture('open-shifts');
     },
   },
@@ -128,7 +124,7 @@ export const scenarios = [
       await app.failCallable('listCoverCandidates', { code: 'unexpected' });
       await captureRoute(app, 'find-cover-error', 'FindCover', { shiftId });
       await app.stallCallable('previewRequest');
-      await openTab(app, 'Requests');
+      await app.openTab('Requests');
       await app.waitForText('Add a note');
       await app.capture('queue-loading');
       await app.goOffline();
@@ -140,7 +136,7 @@ export const scenarios = [
     member: 'manager',
     plant: 'empty',
     async run(app) {
-      await openTab(app, 'Requests');
+      await app.openTab('Requests');
       await app.capture('queue-empty');
       await app.press('Mine');
       await app.capture('own-empty');

@@ -1,9 +1,5 @@
 import { liftElement, movePointerTo } from '../dragPointer.js';
 
-function openRoster(app, params) {
-  return app.navigate('Tabs', { screen: 'Roster', params });
-}
-
 function locateCard(app, demo, date, shiftName) {
   return app.page.getByTestId(`shift-card-${demo.getShiftId('assembly', date, shiftName)}`);
 }
@@ -13,7 +9,7 @@ export const scenarios = [
     name: 'browse',
     member: 'supervisor',
     async run(app) {
-      await openRoster(app);
+      await app.openTab('Roster');
       await app.capture('week');
       await app.press('Ben Okafor', { index: 1 });
       await app.capture('person-actions');
@@ -24,14 +20,14 @@ export const scenarios = [
       await app.press('Month');
       await app.capture('month');
       await app.press('Week');
-      await openRoster(app, { date: '2027-03-30' });
+      await app.openTab('Roster', { date: '2027-03-30' });
       await app.capture('drafts');
       await app.press('Publish');
       await app.capture('publish');
       await app.goBack();
-      await openRoster(app, { date: '2027-09-06' });
+      await app.openTab('Roster', { date: '2027-09-06' });
       await app.capture('empty');
-      await openRoster(app, { date: '2027-03-09', departmentId: 'dispatch' });
+      await app.openTab('Roster', { date: '2027-03-09', departmentId: 'dispatch' });
       await app.capture('read-only');
       await app.press('More options');
       await app.capture('menu');
@@ -43,7 +39,7 @@ export const scenarios = [
     plant: 'own',
     async run(app, demo) {
       const { page } = app;
-      await openRoster(app, { date: '2027-03-10' });
+      await app.openTab('Roster', { date: '2027-03-10' });
       const earlyCard = locateCard(app, demo, '2027-03-10', 'Early');
       await earlyCard.waitFor();
       if (await page.getByLabel('Show staff list').isVisible()) await app.press('Show staff list');
@@ -69,7 +65,7 @@ export const scenarios = [
     member: 'manager',
     async run(app, demo) {
       const { page } = app;
-      await openRoster(app, { date: '2027-03-08' });
+      await app.openTab('Roster', { date: '2027-03-08' });
       await liftElement(
         page,
         locateCard(app, demo, '2027-03-08', 'Early').getByLabel('Asha Patel'),
@@ -84,7 +80,7 @@ export const scenarios = [
     name: 'worker',
     member: 'worker',
     async run(app) {
-      await openRoster(app);
+      await app.openTab('Roster');
       await app.capture('worker');
     },
   },
@@ -92,14 +88,14 @@ export const scenarios = [
     name: 'states',
     member: 'supervisor',
     async run(app) {
-      await openRoster(app);
+      await app.openTab('Roster');
       await app.waitForText('Asha P');
       await app.stallQueries();
-      await openRoster(app, { date: '2027-05-03' });
+      await app.openTab('Roster', { date: '2027-05-03' });
       await app.capture('loading');
       await app.goOffline();
       await app.capture('never-loaded');
-      await openRoster(app, { date: '2027-03-09' });
+      await app.openTab('Roster', { date: '2027-03-09' });
       await app.capture('offline');
     },
   },

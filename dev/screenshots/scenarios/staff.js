@@ -14,16 +14,12 @@ async function pickFile(app, buffer) {
   await fileChooser.setFiles({ name: 'staff-march.csv', mimeType: 'text/csv', buffer });
 }
 
-function openStaffList(app) {
-  return app.navigate('Tabs', { screen: 'Staff' });
-}
-
 export const scenarios = [
   {
     name: 'list',
     member: 'manager',
     async run(app) {
-      await openStaffList(app);
+      await app.openTab('Staff');
       await app.capture('list');
       await app.press('Invite all');
       await app.capture('list-invite-all');
@@ -43,7 +39,7 @@ export const scenarios = [
     member: 'manager',
     plant: 'empty',
     async run(app) {
-      await openStaffList(app);
+      await app.openTab('Staff');
       await app.capture('list-empty');
       await app.goOffline();
       await app.capture('list-offline');
@@ -54,7 +50,7 @@ export const scenarios = [
     member: 'supervisor',
     async run(app) {
       await app.stallQueries();
-      await openStaffList(app);
+      await app.openTab('Staff');
       await app.capture('list-loading');
     },
   },
