@@ -15,7 +15,7 @@ const PAGE_HTML = `<!doctype html>
 <style>
   html, body, #root { height: 100%; margin: 0; overflow: hidden }
   #root { display: flex }
-  * { outline: none !important }
+  * { outline: none !important; transition: none !important }
   [style*="system-ui"] { font-family: Roboto, system-ui !important }
 </style>
 <div id="root"></div>

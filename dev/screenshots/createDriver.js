@@ -57,6 +57,24 @@ export function createDriver(page, { projectId, getImagePath, textScale }) {
     await waitForRender();
   }
 
+  async function goBack() {
+    await page.evaluate(() => window.rotaline.navigationRef.goBack());
+    await waitForRender();
+  }
+
+  /** Saves the screen in light and in dark. */
+  async function captureScreen(name, { isPointerKept = false } = {}) {
+    if (!isPointerKept) await page.mouse.move(0, 0);
+    await waitUntilIdle();
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      if (textScale !== 1) await page.evaluate(scaleText, textScale);
+      await waitForRender(120);
+      await page.screenshot({ path: getImagePath(`${name}-${colorScheme}`) });
+    }
+    await page.emulateMedia({ colorScheme: 'light' });
+  }
+
   async function stallRequests(urlPart) {
     await waitUntilIdle();
     isLoadingExpected = true;
@@ -73,10 +91,7 @@ export function createDriver(page, { projectId, getImagePath, textScale }) {
     waitForText: (text) => selectAccessible(page.getByText(text)).waitFor(),
     navigate: navigateToRoute,
     openTab: (screen, params) => navigateToRoute('Tabs', { screen, params }),
-    async goBack() {
-      await page.evaluate(() => window.rotaline.navigationRef.goBack());
-      await waitForRender();
-    },
+    goBack,
     press: (name, options) => locateElement(name, options).click(),
     typeText: (label, text) =>
       selectAccessible(
@@ -111,17 +126,12 @@ export function createDriver(page, { projectId, getImagePath, textScale }) {
           json: { error: { status: 'FAILED_PRECONDITION', message: name, details } },
         }),
       ),
-    /** Saves the screen in light and in dark. */
-    async capture(name, { isPointerKept = false } = {}) {
-      if (!isPointerKept) await page.mouse.move(0, 0);
-      await waitUntilIdle();
-      for (const colorScheme of ['light', 'dark']) {
-        await page.emulateMedia({ colorScheme });
-        if (textScale !== 1) await page.evaluate(scaleText, textScale);
-        await waitForRender(120);
-        await page.screenshot({ path: getImagePath(`${name}-${colorScheme}`) });
-      }
-      await page.emulateMedia({ colorScheme: 'light' });
+    capture: captureScreen,
+    /** Opens the route, captures it and returns to the current screen. */
+    async captureRoute(name, routeName, params) {
+      await navigateToRoute(routeName, params);
+      await captureScreen(name);
+      await goBack();
     },
   };
 }

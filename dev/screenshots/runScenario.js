@@ -7,7 +7,7 @@ import { createDriver } from './createDriver.js';
  * @typedef {object} Scenario One visit to the app.
  * @property {string} name
  * @property {?string} [member] A role, the name of a demo member, or nothing to stay signed out.
- * @property {'shared' | 'own' | 'empty'} [plant] By default, the run's shared demo plant.
+ * @property {'shared' | 'own' | 'empty' | 'longNames'} [plant] By default, the shared demo plant.
  * @property {string} [permissionStatus] The notification permission.
  * @property {(demo: object) => Promise<void>} [prepare] Runs before the app opens.
  * @property {(app: ReturnType<createDriver>, demo: object) => Promise<void>} run

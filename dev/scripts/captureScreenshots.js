@@ -15,6 +15,7 @@ import { importModules } from '../importModules.js';
 import { startAppServer } from '../screenshots/appServer.js';
 import { launchBrowser, VIEWPORTS } from '../screenshots/launchBrowser.js';
 import { runScenario } from '../screenshots/runScenario.js';
+import { seedLongNamePlant } from '../screenshots/seedLongNamePlant.js';
 
 const SCENARIOS_URL = new URL('../screenshots/scenarios/', import.meta.url);
 
@@ -57,6 +58,7 @@ const plantFactories = {
   shared: once(() => createPlant(seedDemoPlant)),
   own: () => createPlant(seedDemoPlant),
   empty: () => createPlant(seedEmptyPlant),
+  longNames: once(() => createPlant(seedLongNamePlant)),
 };
 
 await runScript(async () => {

@@ -3,6 +3,7 @@ import { getLocalDate, getWeekStartDate } from '@rotaline/domain';
 import { seedOrganisation } from '../../backend/seedOrganisation.js';
 import { importModules } from '../../importModules.js';
 import { buildEntities } from './buildEntities.js';
+import { getDemoId } from './identities.js';
 import { getRotationShiftId } from './rotations.js';
 
 const FEATURES_URL = new URL('../', import.meta.url);
@@ -14,7 +15,7 @@ async function seedEntities(dependencies, entities) {
   );
 
   function getMember(name) {
-    const member = plant.members.find((candidate) => candidate.name === name);
+    const member = plant.members.find((candidate) => candidate.id === getDemoId(name));
     if (!member) throw new Error(`The demo plant has no member with name "${name}"`);
     return member;
   }
@@ -34,8 +35,11 @@ async function seedEntities(dependencies, entities) {
  * Stores the demo plant, dated from the clock's today. Each module in dev/demo/ then adds its
  * feature's data with `addDemoData(demo)`.
  */
-export async function seedDemoPlant(dependencies) {
-  const plant = await seedEntities(dependencies, buildEntities(dependencies.clock.now()));
+export async function seedDemoPlant(
+  dependencies,
+  entities = buildEntities(dependencies.clock.now()),
+) {
+  const plant = await seedEntities(dependencies, entities);
   const demo = {
     ...plant,
     supervisor: plant.getMember('Nina Cole'),

@@ -25,5 +25,15 @@ export const scenarios = [
       await app.capture('manager-own-shift');
     },
   },
+  {
+    name: 'error',
+    member: 'supervisor',
+    async run(app) {
+      await app.failQueries('shifts');
+      await app.page.reload();
+      await app.waitForText('Retry');
+      await app.capture('error');
+    },
+  },
   { name: 'empty', member: 'manager', plant: 'empty', run: (app) => app.capture('empty') },
 ];

@@ -1,9 +1,3 @@
-async function captureRoute(app, name, route, params) {
-  await app.navigate(route, params);
-  await app.capture(name);
-  await app.goBack();
-}
-
 export const scenarios = [
   {
     name: 'queue',
@@ -19,9 +13,9 @@ export const scenarios = [
       await app.press('Decided');
       await app.press('Filter');
       await app.capture('decided');
-      await captureRoute(app, 'detail-holiday', 'RequestDetail', { requestId: 'mei-holiday' });
-      await captureRoute(app, 'detail-approved', 'RequestDetail', { requestId: 'asha-holiday' });
-      await captureRoute(app, 'open-shifts-supervisor', 'OpenShifts');
+      await app.captureRoute('detail-holiday', 'RequestDetail', { requestId: 'mei-holiday' });
+      await app.captureRoute('detail-approved', 'RequestDetail', { requestId: 'asha-holiday' });
+      await app.captureRoute('open-shifts-supervisor', 'OpenShifts');
       await app.navigate('RequestDetail', { requestId: 'asha-cover' });
       await app.press('Approve');
       await app.capture('cover-choice');
@@ -76,8 +70,8 @@ export const scenarios = [
       await app.capture('open-shifts-blocked');
       await app.openTab('Requests');
       await app.capture('own');
-      await captureRoute(app, 'detail-swap', 'RequestDetail', { requestId: 'ola-swap' });
-      await captureRoute(app, 'form-absence', 'RequestForm', { type: 'absence' });
+      await app.captureRoute('detail-swap', 'RequestDetail', { requestId: 'ola-swap' });
+      await app.captureRoute('form-absence', 'RequestForm', { type: 'absence' });
       await app.press('New request');
       await app.capture('new-request');
       await app.press('Overtime');
@@ -122,7 +116,7 @@ export const scenarios = [
     async run(app, demo) {
       const shiftId = demo.getShiftId('assembly', demo.today, 'Early');
       await app.failCallable('listCoverCandidates', { code: 'unexpected' });
-      await captureRoute(app, 'find-cover-error', 'FindCover', { shiftId });
+      await app.captureRoute('find-cover-error', 'FindCover', { shiftId });
       await app.stallCallable('previewRequest');
       await app.openTab('Requests');
       await app.waitForText('Add a note');
@@ -140,7 +134,7 @@ export const scenarios = [
       await app.capture('queue-empty');
       await app.press('Mine');
       await app.capture('own-empty');
-      await captureRoute(app, 'open-shifts-empty', 'OpenShifts');
+      await app.captureRoute('open-shifts-empty', 'OpenShifts');
     },
   },
 ];

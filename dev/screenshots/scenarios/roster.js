@@ -90,6 +90,9 @@ export const scenarios = [
     async run(app) {
       await app.openTab('Roster');
       await app.waitForText('Asha P');
+      await app.failQueries('shifts');
+      await app.openTab('Roster', { date: '2027-06-07' });
+      await app.capture('error');
       await app.stallQueries();
       await app.openTab('Roster', { date: '2027-05-03' });
       await app.capture('loading');

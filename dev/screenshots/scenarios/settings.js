@@ -76,6 +76,7 @@ export const scenarios = [
       await app.capture('more-worker');
       await app.press('Settings');
       await app.capture('settings-worker');
+      await app.captureRoute('switch-organisation', 'SwitchOrganisation');
     },
   },
 ];

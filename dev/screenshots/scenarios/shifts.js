@@ -40,6 +40,9 @@ export const scenarios = [
         shiftId: demo.getShiftId('assembly', '2027-03-10', 'Early'),
       });
       await app.capture('worker');
+      await app.goBack();
+      await app.stallQueries();
+      await app.captureRoute('loading', 'ShiftDetail', { shiftId: 'stalled' });
     },
   },
   {
