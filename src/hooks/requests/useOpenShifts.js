@@ -2,7 +2,7 @@ import { hasRequiredSkills, MAX_CHECKED_SHIFT_COUNT } from '@rotaline/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import { keyBy, sortBy } from 'es-toolkit';
 
-import { createOpenShiftQueries } from '../../services/queries/requests';
+import { createOpenShiftQueries } from '../../services/queries/shifts';
 import { useCallableQuery } from '../useCallableQuery';
 import { useLiveQuery } from '../useLiveQuery';
 import { useNow } from '../useNow';
