@@ -6,8 +6,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { OverlayHost } from '../components';
 import { getNavigationTheme } from '../constants/theme';
+import { resolveConfirmation } from '../stores/confirmationStore';
 
 const Stack = createStackNavigator();
+
+// A confirmation renders outside the stack, so it would otherwise stay above the next screen.
+function cancelConfirmation() {
+  resolveConfirmation(false);
+}
 
 /** A stack of `routes` that opens on the first. `children` render beside it and can navigate. */
 export function StackNavigator({ routes, navigationRef, linking, children }) {
@@ -20,7 +26,12 @@ export function StackNavigator({ routes, navigationRef, linking, children }) {
   };
 
   return (
-    <NavigationContainer ref={navigationRef} theme={getNavigationTheme(theme)} linking={linking}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={getNavigationTheme(theme)}
+      linking={linking}
+      onStateChange={cancelConfirmation}
+    >
       <OverlayHost>
         <Stack.Navigator screenOptions={screenOptions}>
           {routes.map(({ name, component, options }) => (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -24,17 +25,24 @@ export function AccessibilityLayer({ overlayId, children }) {
   );
 }
 
-/** Renders a sheet or a dialog at the `OverlayHost`. */
+/**
+ * Renders a sheet or a dialog at the `OverlayHost` while its screen is focused. If a link or a
+ * notification opens another screen, the overlay is hidden but not dismissed, so its form keeps
+ * its values.
+ */
 export function Overlay({ children }) {
   const overlayId = useId();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    if (!isFocused) return;
     // The keyboard and the snackbar would both cover the overlay.
     if (Keyboard.isVisible()) Keyboard.dismiss();
     hideSnackbar();
     return registerOverlay(overlayId);
-  }, [overlayId]);
+  }, [overlayId, isFocused]);
 
+  if (!isFocused) return null;
   return (
     <Portal>
       <AccessibilityLayer overlayId={overlayId}>{children}</AccessibilityLayer>
