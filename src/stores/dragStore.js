@@ -1,11 +1,8 @@
 import { create } from 'zustand';
 
-const NO_DRAG = { item: null, sourceId: null, targetShiftId: null };
+const NO_DRAG = { item: null, targetShiftId: null };
 
-/**
- * `item` is the dragged `{ member, fromShift }`, `sourceId` identifies the DragSource that lifted
- * it, and `targetShiftId` is the card under the finger.
- */
+/** `item` is the dragged `{ member, fromShift }`; `targetShiftId` is the card under the finger. */
 export const useDragStore = create(() => NO_DRAG);
 
 export function clearDrag() {

@@ -29,6 +29,7 @@ async function holdWorkerOverEarlyShift(fromShift) {
   const { handlers } = await touchMember({ member: plant.worker, fromShift });
   handlers.onStart(point);
   handlers.onUpdate(point);
+  return { dropWorker: () => handlers.onEnd(point, true) };
 }
 
 describe('before the drop', () => {
@@ -66,6 +67,21 @@ it('cancels a drag whose source unmounts when the app goes offline', async () =>
 
   await waitForTextRemoval('Asha Patel');
   expect(draggedChip).not.toBeOnTheScreen();
+});
+
+it('ignores a second gesture while a drag is in progress', async () => {
+  await press('Show staff list');
+  const { handlers } = await touchMember({ member: plant.supervisor });
+  const { dropWorker } = await holdWorkerOverEarlyShift(lateShift);
+  const secondPoint = await locateShiftCard(lateShift);
+
+  handlers.onStart(secondPoint);
+  handlers.onUpdate(secondPoint);
+  handlers.onEnd(secondPoint, true);
+  dropWorker();
+
+  await findText('Asha Patel is on Early, Wed 10 March.');
+  expect(await plant.listDocuments('assignments')).toMatchObject([{ shiftId: earlyShift.id }]);
 });
 
 describe('a drop', () => {

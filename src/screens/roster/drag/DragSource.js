@@ -3,26 +3,32 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clearDrag, useDragStore } from '../../../stores/dragStore';
+import { clearDrag } from '../../../stores/dragStore';
 import { DragContext } from './DragContext';
 import { LONG_PRESS_MS } from './longPress';
 
-/** A view in which a long press lifts `getItem()`: a `{ member, fromShift }`, or null for nothing. */
+/**
+ * A view in which a long press lifts `getItem()`: a `{ member, fromShift }`, or null for nothing.
+ * `activeSourceId` is a lock: while one source holds it, the gestures of the others are ignored.
+ */
 export function DragSource({ getItem, onTouchFinish, gestureTestId, ...viewProps }) {
-  const { pointer, startDrag, reportPointer, releasePointer } = useContext(DragContext);
+  const { pointer, activeSourceId, startDrag, reportPointer, releasePointer } =
+    useContext(DragContext);
   const sourceId = useId();
 
   // A gesture emits no end event if its view unmounts, as it does when the app goes offline.
   useEffect(
     () => () => {
-      if (useDragStore.getState().sourceId === sourceId) clearDrag();
+      if (activeSourceId.get() !== sourceId) return;
+      activeSourceId.set(null);
+      clearDrag();
     },
-    [sourceId],
+    [activeSourceId, sourceId],
   );
 
   function liftItem() {
     const item = getItem();
-    if (item) startDrag(item, sourceId);
+    if (item) startDrag(item);
   }
 
   const gesture = Gesture.Pan()
@@ -30,14 +36,19 @@ export function DragSource({ getItem, onTouchFinish, gestureTestId, ...viewProps
     .activateAfterLongPress(LONG_PRESS_MS)
     .maxPointers(1)
     .onStart((event) => {
+      if (activeSourceId.get() !== null) return;
+      activeSourceId.set(sourceId);
       pointer.set({ x: event.absoluteX, y: event.absoluteY });
       scheduleOnRN(liftItem);
     })
     .onUpdate((event) => {
+      if (activeSourceId.get() !== sourceId) return;
       pointer.set({ x: event.absoluteX, y: event.absoluteY });
       reportPointer();
     })
     .onEnd((event, isDropped) => {
+      if (activeSourceId.get() !== sourceId) return;
+      activeSourceId.set(null);
       releasePointer(isDropped);
     })
     .onFinalize(() => {

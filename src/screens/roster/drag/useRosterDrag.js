@@ -18,6 +18,7 @@ import { useEdgeScroll } from './useEdgeScroll';
 export function useRosterDrag({ scroll, viewportRef, findShift, onDrop }) {
   const { width, height } = useWindowDimensions();
   const pointer = useSharedValue({ x: 0, y: 0 });
+  const activeSourceId = useSharedValue(null);
   const viewport = useSharedValue({ x: 0, y: 0, width, height });
   const { offsetX, offsetY } = scroll;
 
@@ -33,11 +34,11 @@ export function useRosterDrag({ scroll, viewportRef, findShift, onDrop }) {
       return shift && shift.id !== item.fromShift?.id ? shift : null;
     }
 
-    function startDrag(item, sourceId) {
+    function startDrag(item) {
       viewportRef.current.measure((left, top, viewWidth, viewHeight, x, y) =>
         viewport.set({ x, y, width: viewWidth, height: viewHeight }),
       );
-      useDragStore.setState({ item, sourceId });
+      useDragStore.setState({ item });
       selectionAsync();
       // After a search in the staff list, the keyboard covers the grid.
       Keyboard.dismiss();
@@ -75,8 +76,8 @@ export function useRosterDrag({ scroll, viewportRef, findShift, onDrop }) {
       scheduleOnRN(finishDrag, isDropped ? getContentPoint() : null);
     }
 
-    return { pointer, startDrag, reportPointer, releasePointer };
-  }, [pointer, viewport, viewportRef, offsetX, offsetY]);
+    return { pointer, activeSourceId, startDrag, reportPointer, releasePointer };
+  }, [pointer, activeSourceId, viewport, viewportRef, offsetX, offsetY]);
 
   useEdgeScroll({ pointer, viewport, scroll, reportPointer: drag.reportPointer });
   return drag;
