@@ -12,6 +12,8 @@ export async function liftElement(page, locator) {
   await page.waitForTimeout(LONG_PRESS_MS);
 }
 
+/** Moves the pointer in one step, because resting near an edge on the way would scroll the grid. */
 export async function movePointerTo(page, locator) {
-  await page.mouse.move(...(await getCentre(locator)), { steps: 8 });
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+  await page.mouse.move(...(await getCentre(locator)));
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import { formatDateRange } from '../../utils';
@@ -58,6 +59,7 @@ export function SiteDepartmentFilter({ siteId, departmentId, departments, onChan
         options={siteOptions}
         value={hasOneSite ? siteOptions[0].value : siteId}
         onChange={(value) => onChange({ siteId: value, departmentId: null })}
+        style={styles.siteChip}
       />
       <FilterChip
         label={t('pickers.department')}
@@ -88,3 +90,8 @@ export function DateRangeChip({ value, text, onChange, ...sheetProps }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A long site name must leave room for the department chip.
+  siteChip: { flexShrink: 0, maxWidth: '45%' },
+});

@@ -1,16 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
+  Chip,
   PeriodPager,
   ReadOnlyNote,
   SegmentedControl,
   SiteDepartmentFilter,
+  useIsNarrow,
 } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useSession } from '../../hooks';
 import { formatDateRange, formatMonth } from '../../utils';
 import { WeekStrip } from './week/WeekStrip';
+
+const VIEW_ICONS = { week: 'view-week-outline', month: 'calendar-month-outline' };
+
+/** On a narrow screen it is a single toggle, which leaves room for the filters. */
+function ViewSwitch({ view, onChange }) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const options = ['week', 'month'].map((value) => ({ value, label: t(`roster.views.${value}`) }));
+  if (!isNarrow) {
+    return <SegmentedControl isCompact options={options} value={view} onChange={onChange} />;
+  }
+
+  const { value, label } = options.find((option) => option.value !== view);
+  return (
+    <Chip icon={VIEW_ICONS[value]} accessibilityLabel={label} onPress={() => onChange(value)} />
+  );
+}
 
 export function RosterToolbar({ period, filter, days, departments, isReadOnly, onChangeFilter }) {
   const { t } = useTranslation();
@@ -26,20 +45,10 @@ export function RosterToolbar({ period, filter, days, departments, isReadOnly, o
   return (
     <View style={view === 'week' && !isReadOnly && styles.aboveGrid}>
       <View style={styles.filterLine}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.filterScrollView}
-          contentContainerStyle={styles.filters}
-        >
+        <View style={styles.filters}>
           <SiteDepartmentFilter {...filter} onChange={onChangeFilter} />
-        </ScrollView>
-        <SegmentedControl
-          isCompact
-          options={['week', 'month'].map((value) => ({ value, label: t(`roster.views.${value}`) }))}
-          value={view}
-          onChange={period.setView}
-        />
+        </View>
+        <ViewSwitch view={view} onChange={period.setView} />
       </View>
       <PeriodPager
         title={
@@ -64,9 +73,7 @@ export function RosterToolbar({ period, filter, days, departments, isReadOnly, o
 const styles = StyleSheet.create({
   aboveGrid: { marginBottom: -spacing.xs },
   filterLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  // A scroll view clips hit slop, so it extends over that of its chips.
-  filterScrollView: { marginVertical: -spacing.xs },
-  filters: { alignItems: 'center', gap: 6, paddingVertical: spacing.xs },
+  filters: { flex: 1, flexDirection: 'row', gap: 6 },
   pager: { marginHorizontal: -spacing.md, marginBottom: -spacing.xs },
   note: { marginTop: spacing.sm },
 });

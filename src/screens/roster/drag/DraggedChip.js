@@ -31,7 +31,12 @@ function FloatingChip({ member, date, pointer }) {
       ]}
     >
       <Icon source="drag-vertical" size={16} color={colors.onPrimary} />
-      <Text variant="labelLarge" isBold numberOfLines={1} style={{ color: colors.onPrimary }}>
+      <Text
+        variant="labelLarge"
+        isBold
+        numberOfLines={1}
+        style={[styles.name, { color: colors.onPrimary }]}
+      >
         {member.name}
       </Text>
     </Animated.View>
@@ -61,4 +66,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     pointerEvents: 'none',
   },
+  name: { maxWidth: 140 },
 });

@@ -3,7 +3,8 @@ import { scrollTo, useFrameCallback, useSharedValue } from 'react-native-reanima
 
 import { useDragStore } from '../../../stores/dragStore';
 
-const EDGE_SIZE = 48;
+const MAX_EDGE_SIZE = 48;
+const MAX_EDGE_RATIO = 0.2;
 const MAX_SPEED_PER_MS = 0.7;
 // A finger that only crosses an edge, as on its way from the staff list, must not scroll the grid.
 const SCROLL_DELAY_MS = 250;
@@ -11,8 +12,9 @@ const SCROLL_DELAY_MS = 250;
 /** Returns -1 to 1: how far `position` is into the leading or trailing edge of a span. */
 function getEdgeDepth(position, spanStart, spanSize) {
   'worklet';
-  const leadingDepth = (spanStart + EDGE_SIZE - position) / EDGE_SIZE;
-  const trailingDepth = (position - (spanStart + spanSize - EDGE_SIZE)) / EDGE_SIZE;
+  const edgeSize = Math.min(MAX_EDGE_SIZE, spanSize * MAX_EDGE_RATIO);
+  const leadingDepth = (spanStart + edgeSize - position) / edgeSize;
+  const trailingDepth = (position - (spanStart + spanSize - edgeSize)) / edgeSize;
   return leadingDepth > 0 ? -Math.min(1, leadingDepth) : Math.min(1, Math.max(0, trailingDepth));
 }
 

@@ -64,7 +64,7 @@ export function WeekGrid({
           onScroll={handleVerticalScroll}
           contentContainerStyle={styles.content}
         >
-          <DayGutter days={days} rowHeights={rowHeights} />
+          <DayGutter days={days} rowHeights={rowHeights} offsetY={scroll.offsetY} />
           <Animated.ScrollView
             ref={horizontalRef}
             horizontal

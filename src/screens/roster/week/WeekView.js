@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DragContext } from '../drag/DragContext';
 import { DraggedChip } from '../drag/DraggedChip';
+import { useColumnSnap } from '../drag/useColumnSnap';
 import { useRosterDrag } from '../drag/useRosterDrag';
 import { findShiftAt, getColumnLayout } from './gridLayout';
 import { PersonSheets } from './PersonSheets';
@@ -54,6 +55,7 @@ export function WeekView({
     findShift: (point) => findShiftAt(layout, point),
     onDrop: (move) => isEditable(move.toShift) && onMove(move),
   });
+  useColumnSnap(scroll, layout.columnWidth);
   const actions = useMemo(
     () => ({
       openShift: (shift) => navigation.navigate('ShiftDetail', { shiftId: shift.id }),
