@@ -20,10 +20,11 @@ service cloud.firestore {
 /**
  * Returns the `app` argument of a scenario.
  * @param {import('playwright-core').Page} page
- * @param {{ projectId: string, getImagePath: Function, textScale: number }} options
+ * @param {{ projectId: string, getImagePath: Function, textScale: number, colorSchemes: string[] }} options
  */
-export function createDriver(page, { projectId, getImagePath, textScale }) {
+export function createDriver(page, { projectId, getImagePath, textScale, colorSchemes }) {
   const pendingCalls = [];
+  const orderedSchemes = [...colorSchemes];
   let isLoadingExpected = false;
   page.on('request', (request) => {
     if (request.url().includes(CALLABLE_PATH)) pendingCalls.push(request);
@@ -62,17 +63,18 @@ export function createDriver(page, { projectId, getImagePath, textScale }) {
     await waitForRender();
   }
 
-  /** Saves the screen in light and in dark. */
+  /** Saves the screen in each of `colorSchemes`. */
   async function captureScreen(name, { isPointerKept = false } = {}) {
     if (!isPointerKept) await page.mouse.move(0, 0);
     await waitUntilIdle();
-    for (const colorScheme of ['light', 'dark']) {
+    for (const colorScheme of orderedSchemes) {
       await page.emulateMedia({ colorScheme });
       if (textScale !== 1) await page.evaluate(scaleText, textScale);
       await waitForRender(120);
       await page.screenshot({ path: getImagePath(`${name}-${colorScheme}`) });
     }
-    await page.emulateMedia({ colorScheme: 'light' });
+    // The next capture starts with the current scheme, which saves a render of the whole app.
+    orderedSchemes.reverse();
   }
 
   async function stallRequests(urlPart) {

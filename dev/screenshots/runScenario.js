@@ -53,14 +53,14 @@ async function openApp(page, scenario, { demo, appUrl, functionsPort }) {
  */
 export async function runScenario(
   scenario,
-  { browserContext, demo, appUrl, functionsPort, getImagePath, textScale },
+  { browserContext, demo, appUrl, functionsPort, getImagePath, ...driverOptions },
 ) {
   const page = await browserContext.newPage();
   const errorMessages = collectErrors(page);
   try {
     await loadRules(demo.projectId);
     await scenario.prepare?.(demo);
-    const app = createDriver(page, { projectId: demo.projectId, getImagePath, textScale });
+    const app = createDriver(page, { projectId: demo.projectId, getImagePath, ...driverOptions });
     await openApp(page, scenario, { demo, appUrl, functionsPort });
     await scenario.run(app, demo);
   } catch (error) {

@@ -1,5 +1,5 @@
 // Usage: npm run screenshots -- [feature or feature/scenario]... [--width 320|390|tablet]
-//   [--text-scale 2] [--pixel-ratio 2]
+//   [--text-scale 2] [--pixel-ratio 2] [--color-scheme light|dark]
 
 import { parseArgs } from 'node:util';
 
@@ -25,6 +25,7 @@ const { values: options, positionals: filters } = parseArgs({
     width: { type: 'string', default: '390' },
     'text-scale': { type: 'string', default: '1' },
     'pixel-ratio': { type: 'string', default: '1' },
+    'color-scheme': { type: 'string', multiple: true, default: ['light', 'dark'] },
   },
 });
 const textScale = Number(options['text-scale']);
@@ -85,6 +86,7 @@ await runScript(async () => {
       functionsPort,
       getImagePath,
       textScale,
+      colorSchemes: options['color-scheme'],
     });
     console.log(
       `${errorMessages.length === 0 ? '✓' : '✗'} ${scenario.featureName}/${scenario.name}`,

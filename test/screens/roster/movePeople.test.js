@@ -71,7 +71,7 @@ it('cancels a drag whose source unmounts when the app goes offline', async () =>
 
 it('ignores a second gesture while a drag is in progress', async () => {
   await press('Show staff list');
-  const { handlers } = await touchMember({ member: plant.supervisor });
+  const { handlers } = await touchMember({ member: plant.worker });
   const { dropWorker } = await holdWorkerOverEarlyShift(lateShift);
   const secondPoint = await locateShiftCard(lateShift);
 
