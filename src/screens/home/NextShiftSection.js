@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, SectionHeader, ShiftIcon } from '../../components';
-import { PermissionPrompt } from '../../components/notifications/PermissionPrompt';
 import { useNow, useOwnShifts, useSession, useToday } from '../../hooks';
 import { formatRelativeDate, formatTimeRange, joinDetails } from '../../utils';
 
@@ -31,7 +30,6 @@ export function NextShiftSection() {
           onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
         />
       </RowGroup>
-      <PermissionPrompt />
     </>
   );
 }

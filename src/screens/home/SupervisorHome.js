@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Columns, Notice, QueryState } from '../../components';
+import { PermissionPrompt } from '../../components/notifications/PermissionPrompt';
 import { useHasShifts, useSession, useToday } from '../../hooks';
 import { useTodaySummary } from '../../hooks/home/useTodaySummary';
 import { usePendingRequests } from '../../hooks/requests';
@@ -73,6 +74,7 @@ export function SupervisorHome() {
             )}
             <OpenShiftsLink />
             <NextShiftSection />
+            {hasShifts && <PermissionPrompt />}
             {isManager && <SetupChecklist />}
           </>
         )}

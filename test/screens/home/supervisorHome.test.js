@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
 import {
   findText,
   listVisibleTexts,
@@ -22,6 +23,15 @@ function deleteDocuments(collectionName, entities) {
   const collection = plant.store.getCollection(collectionName);
   return Promise.all(entities.map(({ id }) => collection.doc(id).delete()));
 }
+
+it('offers notifications to a supervisor who works no shifts', async () => {
+  await plant.addShift();
+  const notifier = createFakeNotifier({ permissionStatus: 'undetermined' });
+
+  await renderApp({ member: plant.supervisor, services: { notifier } });
+
+  expect(await findText('Never miss a request')).toBeOnTheScreen();
+});
 
 describe('today’s staffing', () => {
   let runningShift;
