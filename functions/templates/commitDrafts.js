@@ -51,7 +51,7 @@ function getStaffedShift({ shift, memberIds }) {
  */
 export async function commitDrafts(context, { draftSet, decisions, auditEntry, recordProgress }) {
   const { overrides } = decisions;
-  const options = { loadMembers: createMemberLoader(draftSet.drafts) };
+  const options = { memberLoader: createMemberLoader(draftSet.drafts) };
   const { checkedDrafts } = await planDrafts(context, draftSet, overrides, options);
   assertConflictsPreviewed(checkedDrafts, decisions);
   assertEmptiedShiftsAccepted(checkedDrafts, decisions);

@@ -6,7 +6,7 @@ import {
   getViolationKey,
   selectErrors,
 } from '@rotaline/domain';
-import { keyBy, partition, uniq } from 'es-toolkit';
+import { keyBy, partition } from 'es-toolkit';
 
 import { loadSchedules } from '../roster/index.js';
 import { createDigest } from './digest.js';
@@ -29,17 +29,12 @@ const EMPTY_PLAN = {
 };
 
 // `loadSchedules` reads by id only, so the member documents load concurrently with it.
-async function loadCurrentSchedules(context, drafts, loadMembers, selection) {
-  const memberIds = uniq(drafts.flatMap((draft) => draft.memberIds));
+async function loadCurrentSchedules(context, { memberIds, loadMembers }, selection) {
   const [members, schedules] = await Promise.all([
     loadMembers(context),
     loadSchedules(context, { members: memberIds.map((id) => ({ id })), ...selection }),
   ]);
-  return new Map(
-    members
-      .filter(({ id }) => schedules.has(id))
-      .map((member) => [member.id, { ...schedules.get(member.id), member }]),
-  );
+  return new Map(members.map((member) => [member.id, { ...schedules.get(member.id), member }]));
 }
 
 // Sets `isStored` on each draft. One whose shift a closure cancelled takes a derived id, so that the
@@ -79,19 +74,19 @@ function isEveryMemberRostered({ shift, memberIds }, schedules) {
  * @param {{ reason: string, groupKeys: string[] }[]} overrides
  * @param {object} [options]
  * @param {boolean} [options.includesAvailability] Availability only warns, so a commit omits it.
- * @param {Function} [options.loadMembers] A `createMemberLoader` result that several plans share.
+ * @param {object} [options.memberLoader] A `createMemberLoader` result that several plans share.
  */
 export async function planDrafts(
   context,
   { drafts, constraints },
   overrides,
-  { includesAvailability = false, loadMembers = createMemberLoader(drafts) } = {},
+  { includesAvailability = false, memberLoader = createMemberLoader(drafts) } = {},
 ) {
   if (drafts.length === 0) return EMPTY_PLAN;
   const { store } = context;
   const { fromDate, toDate } = getShiftDateRange(drafts.map(({ shift }) => shift));
   const [schedules, resolvedDrafts, closures] = await Promise.all([
-    loadCurrentSchedules(context, drafts, loadMembers, {
+    loadCurrentSchedules(context, memberLoader, {
       fromDate,
       toDate,
       constraints,
