@@ -197,6 +197,17 @@ describe('planStaffImport departments', () => {
     ]);
   });
 
+  it('rejects an import that exceeds memberCount', () => {
+    const members = range(LIMITS.memberCount - 1).map((index) => ({
+      id: `member${index}`,
+      name: `Person ${index}`,
+    }));
+
+    expect(() => planImport('Name\nMei Lin', { members })).toThrow(
+      'memberCount must be at most 10000',
+    );
+  });
+
   it('rejects an import that exceeds departmentCount', () => {
     const lines = range(LIMITS.departmentCount).map((index) => `Person ${index},Line ${index}`);
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { CardList } from '../../../src/components';
 import { findLabel, findText, press, renderApp } from '../../support/app';
 import { LATE_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
@@ -128,7 +129,9 @@ describe('Open shifts', () => {
     await renderTab('OpenShiftsTab');
 
     await findLabel('Offer to take it');
-    expect(screen.getAllByText(/· Assembly$/)[0]).toHaveTextContent('Late · Assembly');
+    // FlashList positions its cells absolutely, so their tree order is not the displayed order.
+    const { data } = screen.UNSAFE_getByType(CardList).props;
+    expect(data.map(({ name }) => name)).toEqual(['Late', 'Early']);
   });
 
   it('leads to the roster when it is empty', async () => {
