@@ -23,8 +23,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
   },
   text: { flexShrink: 1 },
 });

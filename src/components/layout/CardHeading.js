@@ -45,7 +45,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: 2,
+    marginBottom: 2,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, lineHeight: 21 },
   pressed: { opacity: opacities.pressed },
 });

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: 2,
   },
   title: { flexShrink: 1, lineHeight: 21 },
   actions: {

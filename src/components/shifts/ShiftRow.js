@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { useSession } from '../../hooks/useSession';
 import { formatDate, formatTimeRange, joinDetails } from '../../utils';
 import { ShiftIcon } from '../display/IconTile';
@@ -32,12 +34,16 @@ export function ShiftRow({ shift, ...rowProps }) {
       title={joinDetails(shift.name, departmentsById[shift.departmentId]?.name)}
       subtitle={joinDetails(formatDate(shift.startDate), formatTimeRange(shift))}
       right={
-        <>
-          <OverlapPill shift={shift} />
+        <View style={styles.pills}>
           <ShiftStaffingPill shift={shift} />
-        </>
+          <OverlapPill shift={shift} />
+        </View>
       }
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pills: { alignItems: 'flex-end', gap: spacing.xs },
+});

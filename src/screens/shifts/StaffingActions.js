@@ -20,7 +20,7 @@ export function StaffingActions({ shift, onAssign }) {
 
   return (
     <>
-      <Columns>
+      <Columns minColumnWidth={156}>
         <Button
           variant="outlined"
           icon="account-plus-outline"
