@@ -1,4 +1,5 @@
 import { DomainError } from '../errors.js';
+import { isShiftWorker } from '../rules/eligibility.js';
 import { getWeekMinutes } from '../rules/schedule.js';
 import { isUnderstaffed, summariseStaffing } from '../shifts/index.js';
 import { explainVacancies } from './explainVacancies.js';
@@ -27,12 +28,6 @@ import { createSearch } from './search.js';
 // The share of timeoutMs at which each search stops. The remainder builds the result.
 const VACANCY_DEADLINE_RATIO = 0.82;
 const COST_DEADLINE_RATIO = 0.97;
-
-// A supervisor's departmentIds say where they supervise, so only existing shifts show that they also
-// work there.
-function isShiftWorker({ member, assignedShifts = [] }) {
-  return member.status !== 'removed' && (member.appRole === 'worker' || assignedShifts.length > 0);
-}
 
 /** Throws `tooManyVacancies` when `shifts` have more vacancies than one run may fill. */
 export function assertVacanciesWithinLimit(shifts) {

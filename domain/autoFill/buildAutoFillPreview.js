@@ -1,8 +1,8 @@
 import { groupBy, keyBy, partition, sumBy } from 'es-toolkit';
 
+import { getAddedOvertimeMinutes } from '../rules/overtime.js';
 import { createScheduleEntry } from '../rules/schedule.js';
 import { compareShiftsByStart } from '../shifts/index.js';
-import { getAddedOvertimeMinutes } from './overtime.js';
 
 /**
  * @typedef {object} Suggestion
@@ -63,7 +63,7 @@ function compareByShiftStart(first, second) {
 }
 
 /**
- * Works out what applying `proposal` would do without the suggestions in `droppedIds`.
+ * Computes the result of applying `proposal` without the suggestions in `droppedIds`.
  * @param {object} parameters
  * @param {object} parameters.proposal The result of `autoFillShifts`, with its `shifts`.
  * @param {Set<string>} parameters.droppedIds Suggestion ids.

@@ -1,8 +1,8 @@
 // Each weight exceeds the largest change that one move can make to the terms below it, so the order
 // is strict: vacancies, then availability, then overtime, then fairness.
 
+import { getAddedOvertimeMinutes } from '../rules/overtime.js';
 import { getWeekMinutes } from '../rules/schedule.js';
-import { getAddedOvertimeMinutes } from './overtime.js';
 
 const VACANCY_COST = 1e10;
 const UNAVAILABILITY_COST = 1e9;

@@ -1,12 +1,7 @@
+import { getAddedOvertimeMinutes } from '../rules/overtime.js';
 import { NO_VIOLATIONS, createError } from '../rules/rules.js';
 import { createScheduleEntry, getWeekMinutes } from '../rules/schedule.js';
 import { getEpochWeekStartDay } from '../time/index.js';
-
-/** Returns the overtime that `paidMinutes` add to a week that already holds `weekMinutes`. */
-export function getAddedOvertimeMinutes(weekMinutes, paidMinutes, { overtimeAfterHoursWeek }) {
-  const excessMinutes = weekMinutes + paidMinutes - overtimeAfterHoursWeek * 60;
-  return Math.max(0, Math.min(paidMinutes, excessMinutes));
-}
 
 /** The extra rule of a run with `allowOvertime: false`. Its signature is that of rules/rules.js. */
 export function checkOvertime(schedule, entry) {

@@ -79,9 +79,11 @@ function runStage(search, { maxEjectionCount, stallLimitPerPosition, hasTimedOut
     if (vacantPositions.length === 0) return false;
     if (iteration % ITERATIONS_PER_VACANCY === 0) index += 1;
     if (index >= vacantPositions.length) index = 0;
-    if (search.getRandomIndex(100) < SWAP_PERCENT)
+    if (search.getRandomIndex(100) < SWAP_PERCENT) {
       swapNearbyPositions(search, vacantPositions[index]);
-    else moveVacancy(search, vacantPositions, index, maxEjectionCount);
+    } else {
+      moveVacancy(search, vacantPositions, index, maxEjectionCount);
+    }
     if (vacantPositions.length >= lowestVacancyCount) return false;
     lowestVacancyCount = vacantPositions.length;
     onImprovement?.();

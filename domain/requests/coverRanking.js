@@ -1,6 +1,7 @@
 import { compact, pick, sortBy } from 'es-toolkit';
 
 import { indexTimeEntries, sumTimeEntries } from '../reports/timeEntries.js';
+import { isShiftWorker } from '../rules/eligibility.js';
 import { findViolations, selectErrors } from '../rules/index.js';
 import { getNamesakeLabels } from '../staff/index.js';
 import { addDays, getWeekStartDate } from '../time/index.js';
@@ -43,12 +44,6 @@ export function assessShift(shift, schedule) {
   };
 }
 
-// A supervisor or manager who works no shifts has no hours, and would otherwise always rank first.
-function isCandidate(shift, { member, assignedShifts }) {
-  if (member.status === 'removed' || shift.memberIds.includes(member.id)) return false;
-  return member.appRole === 'worker' || assignedShifts.length > 0;
-}
-
 /**
  * Returns the members of `schedules` who could be asked to work `shift`, unranked.
  * @returns {CoverCandidate[]}
@@ -56,7 +51,7 @@ function isCandidate(shift, { member, assignedShifts }) {
 export function buildCoverCandidates(shift, schedules) {
   const namesakeLabels = getNamesakeLabels(schedules.map(({ member }) => member));
   return schedules
-    .filter((schedule) => isCandidate(shift, schedule))
+    .filter((schedule) => isShiftWorker(schedule) && !shift.memberIds.includes(schedule.member.id))
     .map((schedule) => {
       const { member } = schedule;
       const { violations, ...workload } = assessShift(shift, schedule);

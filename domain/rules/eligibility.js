@@ -1,6 +1,14 @@
 import { getSkillKey } from '../text.js';
 import { doIntervalsOverlap } from '../time/index.js';
 
+/**
+ * Returns true when `member` may be proposed for a shift. A supervisor's `departmentIds` say where
+ * they supervise, so only `assignedShifts` show that they also work shifts.
+ */
+export function isShiftWorker({ member, assignedShifts = [] }) {
+  return member.status !== 'removed' && (member.appRole === 'worker' || assignedShifts.length > 0);
+}
+
 /** Returns the `requiredSkills` of `shift` that `member` does not hold. */
 export function findMissingSkills(member, shift) {
   const { requiredSkills = [] } = shift;
