@@ -10,6 +10,9 @@ export async function liftElement(page, locator) {
   await locator.hover();
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);
+  // In a browser, the gesture captures the pointer on its first move inside the element.
+  const [x, y] = await getCentre(locator);
+  await page.mouse.move(x - 2, y, { steps: 2 });
 }
 
 /** Moves the pointer in one step, because resting near an edge on the way would scroll the grid. */

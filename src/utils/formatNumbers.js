@@ -17,7 +17,7 @@ export function formatDecimal(value) {
   return decimalFormat.format(value);
 }
 
-/** "8 h" or "1.5 h" */
+/** "8 h" or "1.5 h", with a no-break space. */
 export function formatHours(hours) {
   return t('units.hours', { value: formatNumber(hours) });
 }

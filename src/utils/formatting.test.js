@@ -44,7 +44,7 @@ it.each([
 it.each([
   [1, '1 min'],
   [28 * MINUTE_MS, '28 min'],
-  [HOUR_MS - 1, '1 h'],
+  [HOUR_MS - 1, '1\u00a0h'],
   [185 * MINUTE_MS, '3 h 5 min'],
   [24 * HOUR_MS, '1 day'],
   [47 * HOUR_MS, '2 days'],
