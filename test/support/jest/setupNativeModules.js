@@ -21,10 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
-// React Navigation's stack reads this deprecated export, which would warn in every test file.
+const IGNORED_WARNINGS = [
+  // React Navigation's stack reads this export when it loads.
+  'InteractionManager has been deprecated',
+  // A drag near the edge of the roster scrolls it on every frame.
+  '[Reanimated] scrollTo() is not supported with Jest',
+];
+
 const printWarning = console.warn;
 console.warn = (message, ...args) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated')) {
-    printWarning(message, ...args);
-  }
+  const isIgnored = IGNORED_WARNINGS.some((prefix) => String(message).startsWith(prefix));
+  if (!isIgnored) printWarning(message, ...args);
 };
