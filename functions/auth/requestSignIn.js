@@ -1,9 +1,9 @@
 import { DomainError, SIGN_IN_EXPIRY_MINUTES } from '@rotaline/domain';
 import * as logger from 'firebase-functions/logger';
 
+import { enforceRateLimit } from '../core/index.js';
 import { renderMail } from '../mail/renderMail.js';
 import { issueCredential } from './credentials.js';
-import { enforceRateLimit } from './rateLimits.js';
 
 function renderSignInMail(signInPageUrl, { token, code }) {
   return renderMail({

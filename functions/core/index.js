@@ -5,6 +5,7 @@ export * from './hashText.js';
 export * from './memberships.js';
 export * from './notifications.js';
 export * from './queries.js';
+export * from './rateLimits.js';
 export * from './runCallable.js';
 export * from './runtimeOptions.js';
 export * from './store.js';

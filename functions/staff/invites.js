@@ -6,7 +6,7 @@ import {
   needsInvite,
 } from '@rotaline/domain';
 
-import { runTransaction } from '../core/index.js';
+import { enforceRateLimit, runTransaction } from '../core/index.js';
 import { deliverInvites } from './deliverInvites.js';
 import { recordMemberEvent } from './memberAudit.js';
 import { findCurrentMember, getCurrentMember } from './memberGuards.js';
@@ -23,6 +23,7 @@ function assertNotActive(member) {
 }
 
 async function deliverInvite(context, member) {
+  await enforceRateLimit(context, 'invitePerEmail', `${context.orgId}:${member.email}`);
   const { failedCount } = await deliverInvites(context, [member]);
   if (failedCount > 0) {
     throw new DomainError('inviteMailFailed', `sendMail failed for memberId ${member.id}`, {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@rotaline/domain';
 import { range } from 'es-toolkit';
 
-import { RATE_LIMITS } from '../../../functions/auth/rateLimits.js';
+import { RATE_LIMITS } from '../../../functions/core/rateLimits.js';
 import { FROZEN_NOW, serverDependencies } from '../../support/emulators.js';
 import { createTestEmail, createTestId } from '../../support/factories.js';
 import { waitForMail } from '../../support/inbox.js';

@@ -39,6 +39,16 @@ function createRejectingMailer(rejectedAddress) {
 }
 
 describe('sendInvite', () => {
+  it('rejects the sixth invitation to one address in a window', async () => {
+    for (let sentCount = 0; sentCount < 5; sentCount += 1) {
+      await callAs(plant.manager, 'sendInvite', invite);
+    }
+
+    await expect(callAs(plant.manager, 'sendInvite', invite)).rejects.toMatchObject({
+      code: 'rateLimited',
+    });
+  });
+
   it('creates an invited member with a sign-in lookup entry', async () => {
     const { memberId, ...fields } = invite;
 

@@ -1,16 +1,17 @@
 import { DomainError, MINUTE_MS } from '@rotaline/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { hashText, toTimestamp } from '../core/index.js';
+import { toTimestamp } from './converter.js';
+import { hashText } from './hashText.js';
 
 const WINDOW_MS = 15 * MINUTE_MS;
 
 /** Requests per window. A whole crew shares the IP address of the plant's Wi-Fi. */
-export const RATE_LIMITS = { signInPerEmail: 5, signInPerIpAddress: 1_000 };
+export const RATE_LIMITS = { signInPerEmail: 5, signInPerIpAddress: 1_000, invitePerEmail: 5 };
 
 /**
  * Counts one request for `key`, and throws `rateLimited` when the window's limit is exceeded.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('./runCallable.js').Context} context
  * @param {keyof RATE_LIMITS} limitName
  * @param {string} key
  */
@@ -30,7 +31,7 @@ export async function enforceRateLimit({ firestore, now }, limitName, key) {
     throw new DomainError(
       'rateLimited',
       `${limitName} allows ${RATE_LIMITS[limitName]} requests per window, received ${requestCount}`,
-      { count: Math.ceil((windowEnd - now) / MINUTE_MS) },
+      { context: limitName, count: Math.ceil((windowEnd - now) / MINUTE_MS) },
     );
   }
 }
