@@ -65,5 +65,5 @@ export function resizeTeamOffsets({ teamOffsets, cycleDays }, newCycleDays) {
  */
 export function getTeamPatternEntry({ pattern, cycleDays, teamOffsets }, teamIndex, dayIndex) {
   const day = getModulo(dayIndex - teamOffsets[teamIndex], cycleDays);
-  return pattern.find((entry) => entry.day === day);
+  return pattern.find((entry) => entry.day === day) ?? createPatternEntry(day, null);
 }
