@@ -1,4 +1,7 @@
-import { Card, CardHeading, IconTile, Text } from '../../../components';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CardHeading, IconTile, Text, TextLink } from '../../../components';
 import { describeHandover } from '../../../components/requests/describeEffect';
 import {
   describeRequestKind,
@@ -10,7 +13,9 @@ import { joinDetails } from '../../../utils';
 import { RequestReason } from '../RequestReason';
 
 export function RequestSummaryCard({ request, children }) {
-  const { member, departmentsById } = useSession();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member, isSupervisor, departmentsById } = useSession();
   const { icon, tone } = describeRequestKind(request);
   const claimDepartment =
     request.type === 'overtime' ? departmentsById[request.departmentIds[0]] : null;
@@ -26,6 +31,12 @@ export function RequestSummaryCard({ request, children }) {
       {isLive && request.coverMemberName ? <Text>{describeHandover(request, member)}</Text> : null}
       <RequestReason request={request} />
       {children}
+      {isSupervisor && (
+        <TextLink
+          label={t('roster.person.profile')}
+          onPress={() => navigation.navigate('StaffProfile', { memberId: request.memberId })}
+        />
+      )}
     </Card>
   );
 }

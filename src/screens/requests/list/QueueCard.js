@@ -12,7 +12,7 @@ import { DecisionControls } from '../decision/DecisionControls';
 import { RequestEffect } from '../decision/RequestEffect';
 import { RequestReason } from '../RequestReason';
 
-export function QueueCard({ request, note, onChangeNote }) {
+export function QueueCard({ request, displayName, note, onChangeNote }) {
   const navigation = useNavigation();
   const { member } = useSession();
   const previewQuery = useRequestPreview(request.id, { enabled: useIsFocused() });
@@ -21,7 +21,7 @@ export function QueueCard({ request, note, onChangeNote }) {
     <Card testID={`request-${request.id}`}>
       <PressableCardHeading
         left={<Avatar name={request.memberName} />}
-        title={request.memberName}
+        title={displayName}
         subtitle={formatRequestSummary(request)}
         pill={<Pill {...describeRequestKind(request)} />}
         onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -8,12 +9,18 @@ import {
   QueryState,
 } from '../../../components';
 import { useRefreshPreviews } from '../../../hooks/requests';
+import { getDistinctNames } from '../../../utils';
 import { QueueCard } from './QueueCard';
 import { matchesFilters } from './RequestFilters';
 
 export function RequestQueue({ query, filters, notesByRequestId, onChangeNote }) {
   const { t } = useTranslation();
   useRefreshPreviews(query.data);
+  const requesters = (query.data ?? []).map(({ memberId, memberName }) => ({
+    id: memberId,
+    name: memberName,
+  }));
+  const displayNames = getDistinctNames(uniqBy(requesters, ({ id }) => id));
 
   function renderCard({ item: request }) {
     // The key stops a recycled card from showing another request's open sheet or busy button.
@@ -21,6 +28,7 @@ export function RequestQueue({ query, filters, notesByRequestId, onChangeNote })
       <QueueCard
         key={request.id}
         request={request}
+        displayName={displayNames[request.memberId]}
         note={notesByRequestId[request.id]}
         onChangeNote={(note) => onChangeNote(request.id, note)}
       />
