@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CardSkeleton, CreateFab, IconButton, QueryState, Screen } from '../../components';
+import { sizes } from '../../constants/theme';
 import { useBackButton, useIsOffline, useSession } from '../../hooks';
 import { useRosterFilter } from '../../hooks/roster/useRosterFilter';
 import { DraftBar } from './DraftBar';
@@ -55,7 +56,7 @@ export function RosterScreen({ navigation, route }) {
     <Screen
       title={t('roster.title')}
       isScrollable={false}
-      isFullWidth={isWeek && !isEmptyWeek}
+      isFullWidth
       isRefreshing={query.isRefreshing}
       lastUpdatedAt={query.lastUpdatedAt}
       headerLeft={
@@ -83,39 +84,41 @@ export function RosterScreen({ navigation, route }) {
       }
     >
       <View style={styles.body}>
-        <QueryState
-          query={query}
-          skeleton={<CardSkeleton cardCount={4} />}
-          isEmpty={isEmptyWeek}
-          empty={
-            <EmptyWeek
-              weekStartDate={period.range.fromDate}
-              editableDepartmentIds={editableDepartmentIds}
-              onCreateShift={canEdit ? createShift : undefined}
-            />
-          }
-        >
-          {isWeek ? (
-            <WeekView
-              key={[period.range.fromDate, filter.siteId, filter.departmentId].join()}
-              days={days}
-              departments={departments}
-              editableDepartmentIds={isOffline ? [] : editableDepartmentIds}
-              selection={period.selection}
-              isStaffVisible={isStaffVisible}
-              onCloseStaff={isTablet ? undefined : closeStaff}
-              onMove={roster.moveMember}
-            />
-          ) : (
-            <MonthView
-              days={days}
-              selectedDate={period.selection.date}
-              unavailableWeekStartDates={query.unavailableWeekStartDates}
-              onSelectDate={period.selectDate}
-              onOpenWeek={() => period.setView('week')}
-            />
-          )}
-        </QueryState>
+        <View style={[styles.body, (!isWeek || isEmptyWeek) && styles.centredColumn]}>
+          <QueryState
+            query={query}
+            skeleton={<CardSkeleton cardCount={4} />}
+            isEmpty={isEmptyWeek}
+            empty={
+              <EmptyWeek
+                weekStartDate={period.range.fromDate}
+                editableDepartmentIds={editableDepartmentIds}
+                onCreateShift={canEdit ? createShift : undefined}
+              />
+            }
+          >
+            {isWeek ? (
+              <WeekView
+                key={[period.range.fromDate, filter.siteId, filter.departmentId].join()}
+                days={days}
+                departments={departments}
+                editableDepartmentIds={isOffline ? [] : editableDepartmentIds}
+                selection={period.selection}
+                isStaffVisible={isStaffVisible}
+                onCloseStaff={isTablet ? undefined : closeStaff}
+                onMove={roster.moveMember}
+              />
+            ) : (
+              <MonthView
+                days={days}
+                selectedDate={period.selection.date}
+                unavailableWeekStartDates={query.unavailableWeekStartDates}
+                onSelectDate={period.selectDate}
+                onOpenWeek={() => period.setView('week')}
+              />
+            )}
+          </QueryState>
+        </View>
         {canEdit && !isEmptyWeek && (isTablet || !isStaffVisible) && (
           <CreateFab label={t('roster.createShift')} onPress={createShift} />
         )}
@@ -137,4 +140,5 @@ export function RosterScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  centredColumn: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
 });

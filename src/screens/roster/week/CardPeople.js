@@ -21,6 +21,8 @@ export function CardPeople({ shift, ownMemberId, isEditable, onPressPerson }) {
     (id) => !shift.overlappingMemberIds.includes(id),
     (id) => id !== ownMemberId,
   ]);
+  // A draft card has no fill, and a chip's fill is almost the colour of the screen.
+  const isOutlined = shift.status === 'draft';
   const hiddenCount = memberIds.length - COLLAPSED_MEMBER_COUNT;
 
   function setPressedItem(item = null) {
@@ -47,6 +49,7 @@ export function CardPeople({ shift, ownMemberId, isEditable, onPressPerson }) {
       <PersonChip
         key={id}
         label={id === ownMemberId ? t('roster.card.you') : shortNames[id]}
+        isOutlined={isOutlined}
         {...appearance}
         {...editProps}
       />
@@ -64,6 +67,7 @@ export function CardPeople({ shift, ownMemberId, isEditable, onPressPerson }) {
           accessibilityLabel={
             isExpanded ? undefined : t('roster.card.showAll', { count: memberIds.length })
           }
+          isOutlined={isOutlined}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

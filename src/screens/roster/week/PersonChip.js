@@ -8,13 +8,22 @@ import { opacities, radii } from '../../../constants/theme';
 const HIT_SLOP = { top: 4, bottom: 12, left: 2, right: 2 };
 
 /** A name on a shift card. Without `onPress`, a tap reaches the card. */
-export function PersonChip({ label, tone, icon, hasHandle, onPress, ...pressableProps }) {
+export function PersonChip({
+  label,
+  tone,
+  icon,
+  hasHandle,
+  isOutlined,
+  onPress,
+  ...pressableProps
+}) {
   const { colors, tones } = useTheme();
   const { fill, text, accent } = tones[tone ?? 'neutral'];
+  const outlineColor = isOutlined ? colors.outlineVariant : colors.transparent;
   const chipStyle = [
     styles.chip,
     hasHandle && styles.withHandle,
-    { backgroundColor: fill, borderColor: tone === 'warning' ? accent : colors.transparent },
+    { backgroundColor: fill, borderColor: tone === 'warning' ? accent : outlineColor },
   ];
   const content = (
     <>
