@@ -10,13 +10,13 @@ export async function liftElement(page, locator) {
   await locator.hover();
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);
-  // In a browser, the gesture captures the pointer on its first move inside the element.
-  const [x, y] = await getCentre(locator);
-  await page.mouse.move(x - 2, y, { steps: 2 });
 }
 
-/** Moves the pointer in one step, because resting near an edge on the way would scroll the grid. */
+/** Moves the pointer directly, because resting near an edge on the way would scroll the grid. */
 export async function movePointerTo(page, locator) {
   await locator.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
-  await page.mouse.move(...(await getCentre(locator)));
+  const [x, y] = await getCentre(locator);
+  // In a browser, the move that leaves the source element emits no gesture update.
+  await page.mouse.move(x + 2, y);
+  await page.mouse.move(x, y, { steps: 2 });
 }

@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { CARD_GAP } from '../../src/screens/roster/week/gridLayout';
-import { waitForScreen } from './screenQueries';
+import { findLabel, waitForScreen } from './screenQueries';
 
 const ROW_HEIGHT = 180;
 const CARD_HEIGHT = 50;
@@ -44,9 +44,8 @@ export async function locateShiftCard(shift) {
 /** Touches the member's chip on `fromShift`, or their row in the staff list, and returns its gesture. */
 export async function touchMember({ member, fromShift }) {
   if (!fromShift) {
-    return waitForScreen(`the staff row of ${member.name}`, () =>
-      getByGestureTestId(`drag-staff-${member.id}`),
-    );
+    await findLabel(new RegExp(`^${member.name}, \\d`));
+    return getByGestureTestId(`drag-staff-${member.id}`);
   }
   const card = await findShiftCard(fromShift);
   await fireEventAsync(card.getByLabelText(member.name), 'pressIn');
