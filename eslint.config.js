@@ -100,11 +100,14 @@ module.exports = defineConfig([
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { 'import/ignore': ['node_modules/(?!@rotaline/)'] },
     rules: {
       'max-lines': ['error', 250],
       'no-console': 'error',
       'no-empty': 'error',
       'prefer-const': 'error',
+      // Expo's preset leaves this check to a type checker.
+      'import/named': 'error',
       // These parse every imported package, which makes ESLint several times slower.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
