@@ -30,7 +30,7 @@ export const scenarios = [
     member: 'supervisor',
     async run(app) {
       await app.failQueries('shifts');
-      await app.page.reload();
+      await app.page.goto(new URL(app.page.url()).origin);
       await app.waitForText('Retry');
       await app.capture('error');
     },
