@@ -46,7 +46,8 @@ export const darkTheme = {
   fonts,
   colors: darkColors,
   tones: darkTones,
-  shadows: { card: '0 1px 3px rgba(0, 0, 0, 0.4)', raised: '0 4px 16px rgba(0, 0, 0, 0.6)' },
+  // A shadow is invisible on the dark background, so a card has an outline.
+  shadows: { card: '0 0 0 1px rgba(255, 255, 255, 0.08)', raised: '0 4px 16px rgba(0, 0, 0, 0.6)' },
 };
 
 /** Returns the React Navigation theme that matches the Paper `theme`. */

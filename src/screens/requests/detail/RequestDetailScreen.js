@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSkeleton, EmptyState, QueryState, Screen } from '../../../components';
+import { CardSkeleton, EmptyState, IconButton, QueryState, Screen } from '../../../components';
 import { describeRequestKind } from '../../../components/requests/describeRequest';
 import { useNow, useSession } from '../../../hooks';
 import { useRequest, useRequestPreview } from '../../../hooks/requests';
@@ -51,9 +51,9 @@ function RequestDetail({ request }) {
   );
 }
 
-export function RequestDetailScreen({ route }) {
+export function RequestDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { member } = useSession();
+  const { member, isSupervisor } = useSession();
   const requestQuery = useRequest(route.params.requestId);
   const { data: request } = requestQuery;
   const isNamedColleague = request?.status === 'pending' && request.coverMemberId === member.id;
@@ -62,6 +62,16 @@ export function RequestDetailScreen({ route }) {
     <Screen
       title={request ? describeRequestKind(request).label : t('requests.detail.title')}
       isRefreshing={requestQuery.isRefreshing}
+      headerRight={
+        isSupervisor &&
+        request && (
+          <IconButton
+            icon="account-circle-outline"
+            label={t('roster.person.profile')}
+            onPress={() => navigation.navigate('StaffProfile', { memberId: request.memberId })}
+          />
+        )
+      }
       footer={isNamedColleague && <CoverAnswerButtons request={request} />}
     >
       <QueryState

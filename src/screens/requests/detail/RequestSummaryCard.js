@@ -1,7 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-
-import { Card, CardHeading, IconTile, Text, TextLink } from '../../../components';
+import { Card, CardHeading, IconTile, Text } from '../../../components';
 import { describeHandover } from '../../../components/requests/describeEffect';
 import {
   describeRequestKind,
@@ -13,9 +10,7 @@ import { joinDetails } from '../../../utils';
 import { RequestReason } from '../RequestReason';
 
 export function RequestSummaryCard({ request, children }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { member, isSupervisor, departmentsById } = useSession();
+  const { member, departmentsById } = useSession();
   const { icon, tone } = describeRequestKind(request);
   const claimDepartment =
     request.type === 'overtime' ? departmentsById[request.departmentIds[0]] : null;
@@ -31,12 +26,6 @@ export function RequestSummaryCard({ request, children }) {
       {isLive && request.coverMemberName ? <Text>{describeHandover(request, member)}</Text> : null}
       <RequestReason request={request} />
       {children}
-      {isSupervisor && (
-        <TextLink
-          label={t('roster.person.profile')}
-          onPress={() => navigation.navigate('StaffProfile', { memberId: request.memberId })}
-        />
-      )}
     </Card>
   );
 }
