@@ -90,7 +90,7 @@ describe('the staff list', () => {
 
     await renderStaffList(plant.supervisor);
 
-    expect(await findText('Only managers can add or change staff')).toBeOnTheScreen();
+    expect(await findText('Only managers can add or change staff.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Add staff')).not.toBeOnTheScreen();
     expect(screen.queryByText('Invite all')).not.toBeOnTheScreen();
   });
