@@ -24,6 +24,7 @@ service cloud.firestore {
  */
 export function createDriver(page, { projectId, getImagePath, textScale, colorSchemes }) {
   const pendingCalls = [];
+  const stalledRoutes = [];
   const orderedSchemes = [...colorSchemes];
   let isLoadingExpected = false;
   page.on('request', (request) => {
@@ -82,7 +83,7 @@ export function createDriver(page, { projectId, getImagePath, textScale, colorSc
     isLoadingExpected = true;
     await page.route(
       (url) => url.href.includes(urlPart),
-      () => {},
+      (route) => stalledRoutes.push(route),
     );
   }
 
@@ -120,6 +121,8 @@ export function createDriver(page, { projectId, getImagePath, textScale, colorSc
     stallQueries: () => stallRequests(`:${TEST_ENVIRONMENT.ports.firestore}/`),
     /** Leaves the callable unanswered, for a loading or saving state. */
     stallCallable: (name) => stallRequests(CALLABLE_PATH + name),
+    /** Closing the page would otherwise send these requests, and change the shared plant. */
+    abortStalledRequests: () => Promise.all(stalledRoutes.map((route) => route.abort())),
     failQueries: (collectionName) => loadRules(projectId, createRulesDenying(collectionName)),
     failCallable: (name, details = { code: 'unexpected' }) =>
       page.route(`**${CALLABLE_PATH}${name}`, (route) =>

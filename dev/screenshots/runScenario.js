@@ -63,6 +63,7 @@ export async function runScenario(
     const app = createDriver(page, { projectId: demo.projectId, getImagePath, ...driverOptions });
     await openApp(page, scenario, { demo, appUrl, functionsPort });
     await scenario.run(app, demo);
+    await app.abortStalledRequests();
   } catch (error) {
     errorMessages.push(error.stack);
     await page.screenshot({ path: getImagePath(`${scenario.name}-failure`) });
