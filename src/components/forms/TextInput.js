@@ -43,7 +43,10 @@ export function TextInput({
         keyboardAppearance={dark ? 'dark' : 'light'}
         left={renderDecorativeIcon(icon)}
         right={suffix ? <PaperTextInput.Affix text={suffix} /> : renderDecorativeIcon(trailingIcon)}
-        outlineStyle={styles.outline}
+        outlineStyle={[
+          styles.outline,
+          inputProps.disabled && { borderColor: colors.outlineVariant },
+        ]}
         style={[{ backgroundColor: colors.surface }, inputProps.multiline && styles.multiline]}
         {...inputProps}
       />

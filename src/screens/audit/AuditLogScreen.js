@@ -61,7 +61,7 @@ export function AuditLogScreen({ route: { params } }) {
           fromDate || memberId || shiftId ? (
             <NoMatchesState message={t('audit.noMatchesMessage')}>
               <Button
-                variant="tonal"
+                variant="outlined"
                 label={t('audit.clearFilters')}
                 onPress={() => setFilters(NO_FILTERS)}
               />

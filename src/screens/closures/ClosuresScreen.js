@@ -40,7 +40,7 @@ function DeleteClosureDialog({ closure, onDismiss }) {
 
 export function ClosuresScreen({ navigation }) {
   const { t } = useTranslation();
-  const { editableDepartments } = useSession();
+  const { editableDepartments, isManager } = useSession();
   const today = useToday();
   const closuresQuery = useClosures({ fromDate: addDays(today, -HISTORY_DAY_COUNT) });
   const [closureToDelete, setClosureToDelete] = useState(null);
@@ -70,6 +70,13 @@ export function ClosuresScreen({ navigation }) {
           >
             {canCreate && (
               <Button icon="plus" label={t('closures.add')} requiresNetwork onPress={openForm} />
+            )}
+            {!canCreate && isManager && (
+              <Button
+                label={t('templates.noDepartment.add')}
+                requiresNetwork
+                onPress={() => navigation.navigate('Sites')}
+              />
             )}
           </EmptyState>
         }

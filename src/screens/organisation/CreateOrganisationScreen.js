@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Card,
   HeroCard,
   Screen,
   SubmitFooter,
@@ -50,31 +51,33 @@ export function CreateOrganisationScreen({ children }) {
         </Text>
         <Text tone="hero">{t('organisation.createIntroduction')}</Text>
       </HeroCard>
-      <TextField
-        control={control}
-        name="managerName"
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('organisationName')}
-      />
-      <TextField
-        control={control}
-        name="organisationName"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('firstSiteName')}
-      />
-      <TextField
-        control={control}
-        name="firstSiteName"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        helperText={t('organisation.siteHint')}
-      />
-      <TimeZoneField control={control} helperText={t('organisation.timeZoneHint')} />
+      <Card>
+        <TextField
+          control={control}
+          name="managerName"
+          autoComplete="name"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('organisationName')}
+        />
+        <TextField
+          control={control}
+          name="organisationName"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('firstSiteName')}
+        />
+        <TextField
+          control={control}
+          name="firstSiteName"
+          autoCapitalize="words"
+          enterKeyHint="done"
+          helperText={t('organisation.siteHint')}
+        />
+        <TimeZoneField control={control} helperText={t('organisation.timeZoneHint')} />
+      </Card>
       {children}
     </Screen>
   );

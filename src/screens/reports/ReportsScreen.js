@@ -53,7 +53,7 @@ export function ReportsScreen({ navigation }) {
       }
     >
       <Button
-        variant="tonal"
+        variant="outlined"
         label={t('home.openRoster')}
         onPress={() =>
           navigation.popTo('Tabs', { screen: 'Roster', params: { date: range.fromDate } })
