@@ -5,6 +5,7 @@ import { spacing } from '../../constants/theme';
 import { formatNumber } from '../../utils';
 import { Card } from '../layout/Card';
 import { Columns } from '../layout/Columns';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { Text } from './Text';
 
 const MAX_HEADLINE_LENGTH = 8;
@@ -16,11 +17,17 @@ export function createCountFigure(labelKey, count, tone) {
 
 /** `figures` is `[{ value, label, tone }]`. Three share a line; four form a 2×2 grid on a phone. */
 export function FigureTiles({ figures }) {
+  const isNarrow = useIsNarrow();
   const hasLongValue = figures.some(({ value }) => String(value).length > MAX_HEADLINE_LENGTH);
   return (
     <Columns gap={spacing.sm} minColumnWidth={figures.length === 3 ? 88 : 136}>
       {figures.map(({ value, label, tone }) => (
-        <Card key={label} accessible accessibilityLabel={`${value} ${label}`} style={styles.tile}>
+        <Card
+          key={label}
+          accessible
+          accessibilityLabel={`${value} ${label}`}
+          style={[styles.tile, isNarrow && styles.narrowTile]}
+        >
           <Text
             variant={hasLongValue ? 'titleLarge' : 'headlineMedium'}
             tone={tone}
@@ -29,7 +36,7 @@ export function FigureTiles({ figures }) {
           >
             {value}
           </Text>
-          <Text variant="bodySmall" isMuted>
+          <Text variant="bodySmall" isMuted style={isNarrow && styles.narrowLabel}>
             {label}
           </Text>
         </Card>
@@ -39,5 +46,7 @@ export function FigureTiles({ figures }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, paddingHorizontal: 14, paddingVertical: 10 },
+  tile: { flexGrow: 1, gap: 0, paddingLeft: 14, paddingRight: 6, paddingVertical: 10 },
+  narrowTile: { paddingLeft: 10, paddingRight: spacing.xs },
+  narrowLabel: { fontSize: 12 },
 });

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { formatList } from '../../utils';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { MultiPickerSheet, PickerSheet } from '../overlays/PickerSheet';
 import { PickerInput } from './TextInput';
 import { useField } from './useField';
-
-const MAX_LISTED_LABEL_COUNT = 2;
 
 /** `emptyText` shows while nothing is selected. `onChange` runs after the form has the new value. */
 export function SelectField({
@@ -21,6 +20,7 @@ export function SelectField({
 }) {
   const { ref, ...field } = useField({ control, name, label });
   const [isOpen, setIsOpen] = useState(false);
+  const maxLabelCount = useIsNarrow() ? 1 : 2;
   const Picker = isMultiple ? MultiPickerSheet : PickerSheet;
   const selectedValues = new Set(isMultiple ? field.value : [field.value]);
   const selectedLabels = options
@@ -37,7 +37,7 @@ export function SelectField({
       <PickerInput
         ref={ref}
         label={field.label}
-        text={formatList(selectedLabels, MAX_LISTED_LABEL_COUNT) || emptyText}
+        text={formatList(selectedLabels, maxLabelCount) || emptyText}
         errorMessage={field.errorMessage}
         onPress={() => setIsOpen(true)}
         {...inputProps}

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { ListRow } from './ListRow';
 import { useIsNarrow } from './useIsNarrow';
 import { WrapRow } from './WrapRow';
@@ -8,7 +10,12 @@ export function ActionRow({ actions, ...rowProps }) {
   if (!actions || !isNarrow) return <ListRow actions={actions} {...rowProps} />;
   return (
     <ListRow {...rowProps}>
-      <WrapRow>{actions}</WrapRow>
+      <WrapRow style={styles.actions}>{actions}</WrapRow>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // The last action is the main one, and stays aligned from row to row.
+  actions: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
+});

@@ -7,6 +7,7 @@ import { formatDate, formatTimeRange, joinDetails } from '../../utils';
 import { ShiftIcon } from '../display/IconTile';
 import { Pill } from '../display/Pill';
 import { ListRow } from '../layout/ListRow';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { ShiftStaffingPill } from './ShiftStaffingPill';
 
 function OverlapPill({ shift }) {
@@ -27,12 +28,14 @@ function OverlapPill({ shift }) {
 /** A list row with a shift's name, department, date and staffing. It takes ListRow's props. */
 export function ShiftRow({ shift, ...rowProps }) {
   const { departmentsById } = useSession();
+  const isNarrow = useIsNarrow();
+  const details = [formatDate(shift.startDate), formatTimeRange(shift)];
 
   return (
     <ListRow
       left={<ShiftIcon shift={shift} />}
       title={joinDetails(shift.name, departmentsById[shift.departmentId]?.name)}
-      subtitle={joinDetails(formatDate(shift.startDate), formatTimeRange(shift))}
+      subtitle={isNarrow ? details.join('\n') : joinDetails(...details)}
       right={
         <View style={styles.pills}>
           <ShiftStaffingPill shift={shift} />
