@@ -21,6 +21,7 @@ export function ProfileDetails({ member }) {
               tone="success"
               title={t(member.id === viewer.id ? 'fields.phone' : 'staff.profile.call')}
               subtitle={phone}
+              right={null}
               onPress={() => dialPhoneNumber(phone)}
             />
           )}
@@ -29,6 +30,7 @@ export function ProfileDetails({ member }) {
               icon="email-outline"
               title={t('staff.profile.email')}
               subtitle={email}
+              right={null}
               onPress={() => composeEmail(email)}
             />
           )}
