@@ -32,8 +32,12 @@ function createAppProject(platform, directories) {
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
-    // p-map is published as an ES module only.
-    transformIgnorePatterns: [packagePattern.replace('(?!(', '(?!(p-map|'), ...otherPatterns],
+    // p-map is published as an ES module only. Paper's CommonJS build needs no transform.
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', '(?!(p-map|'),
+      ...otherPatterns,
+      '/react-native-paper/lib/commonjs/',
+    ],
     setupFiles: [
       `${SUPPORT_DIRECTORY}/setupEnvironment.js`,
       `${SUPPORT_DIRECTORY}/setupNativeModules.js`,
@@ -46,6 +50,8 @@ module.exports = {
   testTimeout: 120_000,
   // A worker often waits for the emulators, so no core is left spare.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker retains about 300 MB per app test file, and a large heap slows it and its exit.
+  workerIdleMemoryLimit: '900MB',
   projects: [
     nodeProject,
     {

@@ -29,7 +29,7 @@ globalThis.performance.now = () => performance.now();
 globalThis.requestAnimationFrame = (callback) =>
   setTimeout(() => callback(performance.now()), FRAME_MS);
 // React captures a stack for each element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 15;
+Error.stackTraceLimit = 5;
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
