@@ -12,6 +12,7 @@ export function AddPersonSheet({ shift, onSelect, onDismiss }) {
   const members = useMembers({
     departmentIds: isShowingEveryone ? undefined : [shift.departmentId],
   });
+  if (!isShowingEveryone && members.data?.length === 0) setIsShowingEveryone(true);
   const candidates = useMemo(
     () => members.data?.filter(({ id }) => !shift.memberIds.includes(id)),
     [members.data, shift.memberIds],

@@ -116,6 +116,15 @@ describe('the week view', () => {
     expect(await findText('Spring shutdown')).toBeOnTheScreen();
   });
 
+  it('lists all staff beside a department that has no members', async () => {
+    await plant.addShift({ departmentId: plant.packing.id });
+    await openRoster(plant.manager, { departmentId: plant.packing.id });
+
+    await press('Show staff list');
+
+    expect(await findText('Asha Patel')).toBeOnTheScreen();
+  });
+
   it('loads the next week', async () => {
     await plant.addShift({ startDate: '2027-03-15', name: 'Stocktake' });
     await openRoster(plant.supervisor);

@@ -80,11 +80,14 @@ export function StaffPanel({ width, date, departmentIds, onPressPerson, onClose 
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   const [searchText, setSearchText] = useState('');
-  const [scope, setScope] = useState('onRoster');
+  const [selectedScope, setSelectedScope] = useState(null);
+  const scope = selectedScope ?? 'onRoster';
   const staff = useStaffHours({
     date,
     departmentIds: scope === 'onRoster' ? departmentIds : undefined,
   });
+  // In a new organisation, the first people often have no department yet.
+  if (selectedScope === null && staff.data?.length === 0) setSelectedScope('everyone');
 
   return (
     <Animated.View
@@ -108,7 +111,7 @@ export function StaffPanel({ width, date, departmentIds, onPressPerson, onClose 
             label: t(`roster.staff.${value}`),
           }))}
           value={scope}
-          onChange={setScope}
+          onChange={setSelectedScope}
         />
       </View>
       <QueryState
