@@ -7,7 +7,9 @@ async function getCentre(locator) {
 
 /** Presses `locator` with the real pointer until its chip lifts. */
 export async function liftElement(page, locator) {
-  await locator.hover();
+  // `hover` may scroll the element to an edge of the grid, where a drag scrolls it further.
+  await locator.scrollIntoViewIfNeeded();
+  await page.mouse.move(...(await getCentre(locator)));
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);
 }
