@@ -95,7 +95,7 @@ export function createDriver(page, { projectId, getImagePath, textScale, colorSc
     navigate: navigateToRoute,
     openTab: (screen, params) => navigateToRoute('Tabs', { screen, params }),
     goBack,
-    press: (name, options) => locateElement(name, options).click(),
+    pressControl: (name, options) => locateElement(name, options).click(),
     typeText: (label, text) =>
       selectAccessible(
         page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')),

@@ -1,4 +1,4 @@
-import { findText, pickDateRange, press, renderApp } from '../support/app';
+import { findText, pickDateRange, pressControl, renderApp } from '../support/app';
 import { createTestPlant } from '../support/plant';
 import { NEXT_TUESDAY } from '../support/requests';
 
@@ -7,14 +7,14 @@ it('unassigns and notifies a worker, and opens the shift, when their holiday is 
   const shift = await plant.addShift({ startDate: NEXT_TUESDAY, members: [plant.worker] });
 
   await renderApp({ member: plant.worker });
-  await press('Ask for time off');
+  await pressControl('Ask for time off');
   await pickDateRange('Tuesday 16 March');
-  await press('Send request');
+  await pressControl('Send request');
   await findText('Request sent');
 
   await renderApp({ member: plant.supervisor, route: 'Tabs', params: { screen: 'Requests' } });
   await findText('Leaves Early on Tue 16 March at 0/1.');
-  await press('Approve');
+  await pressControl('Approve');
   await findText('Approved. Asha has been told.');
 
   expect(await plant.findShift(shift)).toMatchObject({ memberIds: [], isOpen: true });

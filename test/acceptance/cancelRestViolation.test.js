@@ -1,4 +1,4 @@
-import { findText, press, waitForTextRemoval } from '../support/app';
+import { findText, pressControl, waitForTextRemoval } from '../support/app';
 import { dropWorkerAfterLateShift } from '../support/restViolation';
 import { findShiftCard } from '../support/rosterDrag';
 
@@ -6,7 +6,7 @@ it('leaves the roster unchanged when the rest warning is cancelled', async () =>
   const { plant, earlyShift } = await dropWorkerAfterLateShift();
   await findText('Asha would get 8 h between shifts. The minimum is 11 h.');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   await waitForTextRemoval('Not enough rest');
   expect((await findShiftCard(earlyShift)).getByText('0/1')).toBeOnTheScreen();

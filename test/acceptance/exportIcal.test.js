@@ -1,4 +1,4 @@
-import { findText, press, renderApp } from '../support/app';
+import { findText, pressControl, renderApp } from '../support/app';
 import { parseIcalFile } from '../support/exportFiles';
 import { EARLY_TIMES, LATE_TIMES, NIGHT_TIMES } from '../support/factories';
 import { createTestPlant } from '../support/plant';
@@ -14,11 +14,11 @@ it('exports a worker’s 3 published shifts as 3 VEVENTs with their start and en
   ]);
   const { services } = await renderApp({ member: plant.worker });
 
-  await press(/^More/);
-  await press('Export');
-  await press('My shifts');
-  await press(/^iCal/);
-  await press('Export and share');
+  await pressControl(/^More/);
+  await pressControl('Export');
+  await pressControl('My shifts');
+  await pressControl(/^iCal/);
+  await pressControl('Export and share');
 
   await findText('Exported 3 shifts');
   expect(parseIcalFile(services.files.sharedFiles[0]).events).toMatchObject([

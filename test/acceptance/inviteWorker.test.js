@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findLabel, findText, press, renderApp, typeText } from '../support/app';
+import { findLabel, findText, pressControl, renderApp, typeText } from '../support/app';
 import { createTestEmail } from '../support/factories';
 import { waitForMail } from '../support/inbox';
 import { createTestPlant } from '../support/plant';
@@ -13,17 +13,17 @@ it('activates an invited worker at sign-in, with a read-only roster', async () =
   await renderApp({ member: plant.manager, route: 'Invite' });
 
   await typeText('E-mail address', email);
-  await press('Departments');
-  await press('Assembly');
-  await press('Done');
-  await press('Send invitation');
+  await pressControl('Departments');
+  await pressControl('Assembly');
+  await pressControl('Done');
+  await pressControl('Send invitation');
   await findText(`Invitation sent to ${email}`);
 
   await renderApp();
   await typeText('E-mail address', email);
-  await press('Send sign-in link');
+  await pressControl('Send sign-in link');
   await typeText('Code', parseSignInMail(await waitForMail(email, 2)).code);
-  await press('Roster');
+  await pressControl('Roster');
 
   expect(await findLabel(/^Early, Assembly/)).toBeOnTheScreen();
   expect(await findText('View only. Your supervisor makes changes.')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { lightTheme } from '../../src/constants/theme';
-import { findText, press, renderApp } from '../support/app';
+import { findText, pressControl, renderApp } from '../support/app';
 import { createTestPlant } from '../support/plant';
 import { findShiftCard } from '../support/rosterDrag';
 
@@ -16,7 +16,7 @@ describe('a shift that requires 3 people and has 2', () => {
   });
 
   it('shows 2/3 in red in the week view', async () => {
-    await press('Open roster');
+    await pressControl('Open roster');
 
     expect((await findShiftCard(shift)).getByText('2/3')).toHaveStyle({
       color: lightTheme.tones.danger.text,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findText, press, renderApp } from '../support/app';
+import { findText, pressControl, renderApp } from '../support/app';
 import { createTestPlant } from '../support/plant';
 import { findShiftCard } from '../support/rosterDrag';
 
@@ -9,9 +9,9 @@ async function openDepartmentRoster(departmentKey) {
   const department = plant[departmentKey];
   const shift = await plant.addShift({ departmentId: department.id, members: [plant.worker] });
   await renderApp({ member: plant.supervisor });
-  await press('Roster');
-  await press('Department');
-  await press(department.name);
+  await pressControl('Roster');
+  await pressControl('Department');
+  await pressControl(department.name);
   await findShiftCard(shift);
 }
 

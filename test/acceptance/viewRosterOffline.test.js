@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findLabel, findText, press } from '../support/app';
+import { findLabel, findText, pressControl } from '../support/app';
 import { createTestDevice } from '../support/device';
 import { LATE_TIMES } from '../support/factories';
 import { createTestPlant } from '../support/plant';
@@ -21,21 +21,21 @@ it('opens the loaded weeks read-only in airplane mode', async () => {
   ]);
   await device.startApp({ member: plant.supervisor, route: 'Roster' });
   await findLabel(/^Early, Assembly/);
-  await press('Next week');
+  await pressControl('Next week');
   await findLabel(/^Late, Assembly/);
   expect(screen.getByTestId('drag-handle')).toBeOnTheScreen();
 
   device.network.setConnected(false);
   device.disconnect();
   await device.startApp();
-  await press('Roster');
+  await pressControl('Roster');
 
   expect(await findLabel(/^Early, Assembly/)).toBeOnTheScreen();
   expect(await findText('Offline – last updated 05:32')).toBeOnTheScreen();
   expect(await findLabel('Create a shift')).toBeDisabled();
   expect(screen.queryByTestId('drag-handle')).not.toBeOnTheScreen();
-  await press('Next week');
-  await press(/^Late, Assembly/);
+  await pressControl('Next week');
+  await pressControl(/^Late, Assembly/);
   expect(await findLabel('Edit shift')).toBeDisabled();
   expect(await findLabel('Add a person')).toBeDisabled();
 });

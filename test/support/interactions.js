@@ -21,7 +21,7 @@ function isEnabled({ props }) {
  * @param {number} [options.index] Which match to press. The default is the last, which is on top.
  * @param {object} [options.scope] The result of `within`.
  */
-export async function press(name, { index = -1, scope = screen } = {}) {
+export async function pressControl(name, { index = -1, scope = screen } = {}) {
   const control = await waitForScreen(`an enabled control named ${name}`, () => {
     const labelledControls = scope.queryAllByLabelText(name).map(findControl).filter(Boolean);
     const controls =
@@ -49,13 +49,13 @@ export async function typeText(label, text) {
 }
 
 async function pickValue(label, date) {
-  await press(label);
+  await pressControl(label);
   const picker = await waitForScreen('the picker', () =>
     screen.queryByTestId('date-time-picker', { includeHiddenElements: true }),
   );
   await fireEventAsync(picker, 'valueChange', {}, date);
   // Android's picker is a dialog with its own button.
-  if (Platform.OS !== 'android') await press('Done');
+  if (Platform.OS !== 'android') await pressControl('Done');
 }
 
 /** Opens the date field with the label and picks `date`, a `yyyy-MM-dd` string. */
@@ -70,14 +70,14 @@ export function pickTime(label, time) {
 
 /** Opens the date range field, and presses the calendar days with the labels. */
 export async function pickDateRange(...dayLabels) {
-  await press('Dates');
-  for (const dayLabel of dayLabels) await press(dayLabel);
-  await press('Done');
+  await pressControl('Dates');
+  for (const dayLabel of dayLabels) await pressControl(dayLabel);
+  await pressControl('Done');
 }
 
 /** Presses Sign out on the Settings screen, and confirms. */
 export async function signOutFromSettings() {
-  await press('Sign out');
+  await pressControl('Sign out');
   await findText('Sign out?');
-  await press('Sign out');
+  await pressControl('Sign out');
 }

@@ -1,4 +1,4 @@
-import { press, renderApp } from './app';
+import { pressControl, renderApp } from './app';
 import { EARLY_TIMES, LATE_TIMES } from './factories';
 import { createTestPlant } from './plant';
 import { dragMember } from './rosterDrag';
@@ -11,8 +11,8 @@ export async function dropWorkerAfterLateShift() {
     { ...EARLY_TIMES, startDate: '2027-03-10' },
   ]);
   await renderApp({ member: plant.supervisor });
-  await press('Open roster');
-  await press('Show staff list');
+  await pressControl('Open roster');
+  await pressControl('Show staff list');
   await dragMember({ member: plant.worker, toShift: earlyShift });
   return { plant, earlyShift };
 }

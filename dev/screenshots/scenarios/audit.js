@@ -40,18 +40,18 @@ export const scenarios = [
     prepare: addAuditEntries,
     async run(app) {
       await app.navigate('AuditLog');
-      await app.capture('log');
+      await app.captureScreen('log');
       await app.scrollBy(700);
-      await app.capture('log-scrolled');
-      await app.press('Shift');
-      await app.capture('shift-filter');
-      await app.press('Next day');
-      await app.press(/^Late · Assembly/);
-      await app.capture('log-of-shift');
-      await app.press('Person');
-      await app.capture('person-filter');
-      await app.press(/^Asha Patel/);
-      await app.capture('no-matches');
+      await app.captureScreen('log-scrolled');
+      await app.pressControl('Shift');
+      await app.captureScreen('shift-filter');
+      await app.pressControl('Next day');
+      await app.pressControl(/^Late · Assembly/);
+      await app.captureScreen('log-of-shift');
+      await app.pressControl('Person');
+      await app.captureScreen('person-filter');
+      await app.pressControl(/^Asha Patel/);
+      await app.captureScreen('no-matches');
     },
   },
   {
@@ -60,7 +60,7 @@ export const scenarios = [
     async run(app) {
       await app.stallQueries();
       await app.navigate('AuditLog');
-      await app.capture('loading');
+      await app.captureScreen('loading');
     },
   },
   {
@@ -69,7 +69,7 @@ export const scenarios = [
     async run(app) {
       await app.failQueries('auditEntries');
       await app.navigate('AuditLog');
-      await app.capture('error');
+      await app.captureScreen('error');
     },
   },
 ];

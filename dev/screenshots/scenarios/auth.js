@@ -33,23 +33,23 @@ export const scenarios = [
     name: 'sign-in',
     async run(app) {
       await app.waitForText('Send sign-in link');
-      await app.capture('sign-in');
+      await app.captureScreen('sign-in');
       await app.typeText('E-mail address', 'asha@');
-      await app.press('Send sign-in link');
-      await app.capture('sign-in-invalid');
+      await app.pressControl('Send sign-in link');
+      await app.captureScreen('sign-in-invalid');
       await app.typeText('E-mail address', 'asha@example.com');
-      await app.press('Send sign-in link');
+      await app.pressControl('Send sign-in link');
       await app.waitForText('Check your e-mail');
-      await app.capture('code');
+      await app.captureScreen('code');
       await app.typeText('Code', '1234 5678');
-      await app.capture('code-wrong');
+      await app.captureScreen('code-wrong');
       await openLink(app, 'used');
       await app.waitForText('Link expired');
-      await app.capture('link-expired');
+      await app.captureScreen('link-expired');
       await app.stallCallable('redeemSignIn');
       await openLink(app, 'unanswered');
       await app.page.getByText('taking longer').waitFor({ timeout: 20_000 });
-      await app.capture('link-slow');
+      await app.captureScreen('link-slow');
     },
   },
   {
@@ -57,12 +57,12 @@ export const scenarios = [
     async run(app, demo) {
       await signInByLink(app, demo, 'paul@example.com');
       await app.waitForText('Set up your plant');
-      await app.capture('create-organisation');
+      await app.captureScreen('create-organisation');
       await app.typeText('Your name', 'Paul Grant');
-      await app.press('Create organisation');
-      await app.capture('create-organisation-invalid');
-      await app.press('Time zone');
-      await app.capture('time-zones');
+      await app.pressControl('Create organisation');
+      await app.captureScreen('create-organisation-invalid');
+      await app.pressControl('Time zone');
+      await app.captureScreen('time-zones');
     },
   },
   {
@@ -75,15 +75,15 @@ export const scenarios = [
       });
       await signInByLink(app, demo, email);
       await app.waitForText('Your invitation has expired');
-      await app.capture('invite-expired');
+      await app.captureScreen('invite-expired');
       await addOrganisation(demo, 'Aire Logistics', { email, status: 'active' });
       await addOrganisation(demo, 'Pennine Precision Engineering and Tooling', {
         email,
         appRole: 'supervisor',
         invitedAt: demo.now,
       });
-      await app.press('Check for invitations');
-      await app.capture('choose-organisation');
+      await app.pressControl('Check for invitations');
+      await app.captureScreen('choose-organisation');
     },
   },
   {
@@ -91,10 +91,10 @@ export const scenarios = [
     member: 'worker',
     plant: 'own',
     async run(app, demo) {
-      await app.capture('worker-tabs');
+      await app.captureScreen('worker-tabs');
       await demo.callAs(demo.manager, 'removeMember', { memberId: demo.worker.id });
       await app.waitForText('signed out');
-      await app.capture('access-ended');
+      await app.captureScreen('access-ended');
     },
   },
 ];

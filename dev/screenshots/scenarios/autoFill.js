@@ -41,21 +41,21 @@ export const scenarios = [
       await app.navigate('Tabs', { screen: 'Roster' });
       await app.navigate('AutoFill', getWeekParams(demo));
       await app.waitForText(/^Suggested/);
-      await app.capture('suggestions');
-      await app.press(/^Can’t fill/);
-      await app.capture('reasons');
-      await app.press(/^Suggested/);
+      await app.captureScreen('suggestions');
+      await app.pressControl(/^Can’t fill/);
+      await app.captureScreen('reasons');
+      await app.pressControl(/^Suggested/);
       await app.scrollBy(2_000);
-      await app.press(/that week/);
-      await app.capture('dropped');
-      await app.press(/^Fill \d+ places/);
+      await app.pressControl(/that week/);
+      await app.captureScreen('dropped');
+      await app.pressControl(/^Fill \d+ places/);
       await app.waitForText(/^Filled/);
-      await app.capture('applied');
+      await app.captureScreen('applied');
       await app.navigate('AutoFill', getWeekParams(demo));
-      await app.press('No overtime');
-      await app.capture('last-run');
-      await app.press('Undo', { index: 0 });
-      await app.capture('undo');
+      await app.pressControl('No overtime');
+      await app.captureScreen('last-run');
+      await app.pressControl('Undo', { index: 0 });
+      await app.captureScreen('undo');
     },
   },
   {
@@ -63,23 +63,23 @@ export const scenarios = [
     member: 'supervisor',
     async run(app, demo) {
       await app.navigate('AutoFill', getWeekParams(demo, 6));
-      await app.capture('empty');
-      await app.press('Dates');
-      await app.capture('dates');
-      await app.press('Next week');
-      await app.capture('offer');
+      await app.captureScreen('empty');
+      await app.pressControl('Dates');
+      await app.captureScreen('dates');
+      await app.pressControl('Next week');
+      await app.captureScreen('offer');
       await app.stallCallable('applyAutoFill');
-      await app.press(/^Fill \d+ place/);
-      await app.capture('saving');
+      await app.pressControl(/^Fill \d+ place/);
+      await app.captureScreen('saving');
       await app.failCallable('proposeAutoFill', { code: 'tooManyVacancies', limit: 100_000 });
       await app.goBack();
       await app.navigate('AutoFill', getWeekParams(demo));
-      await app.capture('error');
+      await app.captureScreen('error');
       await app.stallCallable('proposeAutoFill');
-      await app.press('No overtime');
-      await app.capture('loading');
+      await app.pressControl('No overtime');
+      await app.captureScreen('loading');
       await app.goOffline();
-      await app.capture('offline');
+      await app.captureScreen('offline');
     },
   },
 ];

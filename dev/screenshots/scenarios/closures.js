@@ -4,28 +4,28 @@ export const scenarios = [
     member: 'manager',
     async run(app) {
       await app.navigate('Closures');
-      await app.capture('list');
-      await app.press('Delete Stocktake');
-      await app.capture('delete');
-      await app.press('Cancel');
-      await app.press('Add a closure');
-      await app.press('Continue');
-      await app.capture('form-invalid');
+      await app.captureScreen('list');
+      await app.pressControl('Delete Stocktake');
+      await app.captureScreen('delete');
+      await app.pressControl('Cancel');
+      await app.pressControl('Add a closure');
+      await app.pressControl('Continue');
+      await app.captureScreen('form-invalid');
       await app.typeText('Name', 'Power outage');
-      await app.press('Dates');
-      await app.press('Thursday 11 March');
-      await app.press('Tuesday 16 March');
-      await app.capture('form-dates');
-      await app.press('Done');
-      await app.press('Departments');
-      await app.capture('form-departments');
-      await app.press('Done');
-      await app.capture('form');
-      await app.press('Continue');
-      await app.capture('form-confirmation');
+      await app.pressControl('Dates');
+      await app.pressControl('Thursday 11 March');
+      await app.pressControl('Tuesday 16 March');
+      await app.captureScreen('form-dates');
+      await app.pressControl('Done');
+      await app.pressControl('Departments');
+      await app.captureScreen('form-departments');
+      await app.pressControl('Done');
+      await app.captureScreen('form');
+      await app.pressControl('Continue');
+      await app.captureScreen('form-confirmation');
       await app.stallCallable('createClosure');
-      await app.press('Add closure');
-      await app.capture('form-saving');
+      await app.pressControl('Add closure');
+      await app.captureScreen('form-saving');
     },
   },
   {
@@ -34,7 +34,7 @@ export const scenarios = [
     plant: 'empty',
     async run(app) {
       await app.navigate('Closures');
-      await app.capture('empty');
+      await app.captureScreen('empty');
     },
   },
   {
@@ -43,9 +43,9 @@ export const scenarios = [
     async run(app) {
       await app.stallQueries();
       await app.navigate('Closures');
-      await app.capture('loading');
+      await app.captureScreen('loading');
       await app.goOffline();
-      await app.capture('offline');
+      await app.captureScreen('offline');
     },
   },
   {
@@ -54,7 +54,7 @@ export const scenarios = [
     async run(app) {
       await app.failQueries('departmentClosures');
       await app.navigate('Closures');
-      await app.capture('error');
+      await app.captureScreen('error');
     },
   },
 ];

@@ -4,13 +4,13 @@ export const scenarios = [
     member: 'worker',
     async run(app) {
       await app.waitForText('Next 7 days');
-      await app.capture('worker');
+      await app.captureScreen('worker');
       await app.goOffline();
-      await app.capture('worker-offline');
+      await app.captureScreen('worker-offline');
     },
   },
-  { name: 'worker-empty', member: 'Kit Walsh', run: (app) => app.capture('worker-empty') },
-  { name: 'supervisor', member: 'supervisor', run: (app) => app.capture('supervisor') },
+  { name: 'worker-empty', member: 'Kit Walsh', run: (app) => app.captureScreen('worker-empty') },
+  { name: 'supervisor', member: 'supervisor', run: (app) => app.captureScreen('supervisor') },
   {
     name: 'manager',
     member: 'manager',
@@ -20,9 +20,9 @@ export const scenarios = [
       await callAs(manager, 'assign', { shiftId, memberId: manager.id });
     },
     async run(app) {
-      await app.capture('manager');
+      await app.captureScreen('manager');
       await app.scrollBy(600);
-      await app.capture('manager-own-shift');
+      await app.captureScreen('manager-own-shift');
     },
   },
   {
@@ -32,8 +32,8 @@ export const scenarios = [
       await app.failQueries('shifts');
       await app.page.goto(new URL(app.page.url()).origin);
       await app.waitForText('Retry');
-      await app.capture('error');
+      await app.captureScreen('error');
     },
   },
-  { name: 'empty', member: 'manager', plant: 'empty', run: (app) => app.capture('empty') },
+  { name: 'empty', member: 'manager', plant: 'empty', run: (app) => app.captureScreen('empty') },
 ];

@@ -6,19 +6,19 @@ export const scenarios = [
     member: 'supervisor',
     plant: 'longNames',
     async run(app, demo) {
-      await app.capture('home');
+      await app.captureScreen('home');
       await app.openTab('Roster', { date: LARGE_SHIFT_DATE });
-      await app.capture('week');
-      await app.press(/^Show all 30/);
-      await app.capture('week-expanded');
-      await app.press('Month');
+      await app.captureScreen('week');
+      await app.pressControl(/^Show all 30/);
+      await app.captureScreen('week-expanded');
+      await app.pressControl('Month');
       await app.scrollBy(300);
-      await app.capture('month');
+      await app.captureScreen('month');
       const shiftId = demo.getShiftId('assembly', LARGE_SHIFT_DATE, 'Early');
       await app.navigate('ShiftDetail', { shiftId });
-      await app.capture('shift');
+      await app.captureScreen('shift');
       await app.scrollBy(3_000);
-      await app.capture('shift-end');
+      await app.captureScreen('shift-end');
       await app.captureRoute('shift-edit', 'ShiftEdit', { shiftId });
     },
   },
@@ -28,9 +28,9 @@ export const scenarios = [
     plant: 'longNames',
     async run(app, demo) {
       await app.openTab('Requests');
-      await app.capture('requests');
+      await app.captureScreen('requests');
       await app.openTab('Staff');
-      await app.capture('staff');
+      await app.captureScreen('staff');
       await app.captureRoute('profile', 'StaffProfile', { memberId: demo.worker.id });
       await app.captureRoute('find-cover', 'FindCover', {
         shiftId: demo.getShiftId('assembly', demo.today, 'Early'),
@@ -50,11 +50,11 @@ export const scenarios = [
     member: 'worker',
     plant: 'longNames',
     async run(app) {
-      await app.capture('worker-home');
+      await app.captureScreen('worker-home');
       await app.openTab('OpenShiftsTab');
-      await app.capture('open-shifts');
+      await app.captureScreen('open-shifts');
       await app.openTab('More');
-      await app.capture('more');
+      await app.captureScreen('more');
       await app.captureRoute('swap', 'RequestDetail', { requestId: 'ola-swap' });
     },
   },

@@ -5,7 +5,7 @@ function createStateScenario(name, enterState) {
     async run(app) {
       await enterState(app);
       await app.navigate('Notifications');
-      await app.capture(name);
+      await app.captureScreen(name);
     },
   };
 }
@@ -17,15 +17,15 @@ export const scenarios = [
     plant: 'own',
     permissionStatus: 'undetermined',
     async run(app) {
-      await app.capture('home-prompt');
+      await app.captureScreen('home-prompt');
       await app.navigate('Settings');
-      await app.capture('settings-prompt');
+      await app.captureScreen('settings-prompt');
       await app.navigate('Notifications');
-      await app.capture('feed-prompt');
-      await app.press('Turn on notifications');
-      await app.press('Holiday approved');
+      await app.captureScreen('feed-prompt');
+      await app.pressControl('Turn on notifications');
+      await app.pressControl('Holiday approved');
       await app.goBack();
-      await app.capture('feed');
+      await app.captureScreen('feed');
     },
   },
   {
@@ -34,12 +34,12 @@ export const scenarios = [
     permissionStatus: 'denied',
     async run(app) {
       await app.navigate('Settings');
-      await app.capture('settings-denied');
-      await app.press('Remind me');
-      await app.capture('lead-picker');
+      await app.captureScreen('settings-denied');
+      await app.pressControl('Remind me');
+      await app.captureScreen('lead-picker');
       await app.stallCallable('updateReminderLead');
-      await app.press('2 hours before a shift');
-      await app.capture('lead-saving');
+      await app.pressControl('2 hours before a shift');
+      await app.captureScreen('lead-saving');
     },
   },
   { ...createStateScenario('empty', () => {}), member: 'manager', plant: 'empty' },

@@ -3,17 +3,17 @@ export const scenarios = [
     name: 'offline',
     member: 'supervisor',
     async run(app) {
-      await app.press('Roster');
+      await app.pressControl('Roster');
       await app.goOffline();
-      await app.capture('roster');
-      await app.press(/^Early, Assembly, Tue/);
-      await app.capture('shift');
+      await app.captureScreen('roster');
+      await app.pressControl(/^Early, Assembly, Tue/);
+      await app.captureScreen('shift');
       await app.goBack();
-      await app.press('Next week');
-      await app.capture('roster-not-loaded');
+      await app.pressControl('Next week');
+      await app.captureScreen('roster-not-loaded');
       for (const tabName of ['Home', 'Requests', 'Staff']) {
         await app.navigate('Tabs', { screen: tabName });
-        await app.capture(tabName.toLowerCase());
+        await app.captureScreen(tabName.toLowerCase());
       }
     },
   },

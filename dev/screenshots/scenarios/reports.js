@@ -4,28 +4,28 @@ export const scenarios = [
     member: 'manager',
     async run(app) {
       await app.navigate('Reports');
-      await app.capture('report');
+      await app.captureScreen('report');
       await app.scrollBy(2000);
-      await app.capture('report-tables');
-      await app.press(/: Rostered /, { index: 0 });
-      await app.capture('member-report');
+      await app.captureScreen('report-tables');
+      await app.pressControl(/: Rostered /, { index: 0 });
+      await app.captureScreen('member-report');
       await app.goBack();
-      await app.press('Dates');
-      await app.capture('report-dates');
-      await app.press('This month');
-      await app.press(/^Show all/, { index: 0 });
-      await app.capture('report-expanded');
-      await app.press('Search');
+      await app.pressControl('Dates');
+      await app.captureScreen('report-dates');
+      await app.pressControl('This month');
+      await app.pressControl(/^Show all/, { index: 0 });
+      await app.captureScreen('report-expanded');
+      await app.pressControl('Search');
       await app.typeText('Find a person', 'tom');
       await app.waitForText('Tom Reid');
-      await app.capture('report-search');
+      await app.captureScreen('report-search');
       await app.typeText('Find a person', 'xyz');
       await app.waitForText('No matches');
-      await app.capture('report-no-matches');
-      await app.press('Close search');
-      await app.press('Dates');
-      await app.press('Last month');
-      await app.capture('report-empty');
+      await app.captureScreen('report-no-matches');
+      await app.pressControl('Close search');
+      await app.pressControl('Dates');
+      await app.pressControl('Last month');
+      await app.captureScreen('report-empty');
     },
   },
   {
@@ -34,7 +34,7 @@ export const scenarios = [
     async run(app) {
       await app.stallCallable('getReport');
       await app.navigate('Reports');
-      await app.capture('report-loading');
+      await app.captureScreen('report-loading');
     },
   },
   {
@@ -43,9 +43,9 @@ export const scenarios = [
     async run(app) {
       await app.failCallable('getReport', { code: 'unexpected' });
       await app.navigate('Reports');
-      await app.capture('report-error');
+      await app.captureScreen('report-error');
       await app.goOffline();
-      await app.capture('report-offline');
+      await app.captureScreen('report-offline');
     },
   },
   {
@@ -53,18 +53,18 @@ export const scenarios = [
     member: 'worker',
     async run(app) {
       await app.navigate('Export');
-      await app.capture('export');
-      await app.press('Department');
-      await app.press('Dates');
-      await app.press('Last month');
-      await app.press('Export and share');
+      await app.captureScreen('export');
+      await app.pressControl('Department');
+      await app.pressControl('Dates');
+      await app.pressControl('Last month');
+      await app.pressControl('Export and share');
       await app.waitForText('No published shifts on these dates');
-      await app.capture('export-empty');
-      await app.press('Add my shifts to calendar');
-      await app.capture('calendar-picker');
-      await app.press(/^Personal/);
+      await app.captureScreen('export-empty');
+      await app.pressControl('Add my shifts to calendar');
+      await app.captureScreen('calendar-picker');
+      await app.pressControl(/^Personal/);
       await app.waitForText(/shifts added/);
-      await app.capture('calendar-added');
+      await app.captureScreen('calendar-added');
     },
   },
   {
@@ -75,8 +75,8 @@ export const scenarios = [
       await app.page.evaluate(() => {
         globalThis.rotaline.services.calendar.requestPermission = async () => false;
       });
-      await app.press('Add my shifts to calendar');
-      await app.capture('calendar-denied');
+      await app.pressControl('Add my shifts to calendar');
+      await app.captureScreen('calendar-denied');
     },
   },
 ];

@@ -4,21 +4,21 @@ export const scenarios = [
     member: 'supervisor',
     async run(app) {
       await app.openTab('Requests');
-      await app.capture('queue');
-      await app.press('Add a note', { index: 0 });
-      await app.capture('queue-note');
-      await app.press('Cancel');
+      await app.captureScreen('queue');
+      await app.pressControl('Add a note', { index: 0 });
+      await app.captureScreen('queue-note');
+      await app.pressControl('Cancel');
       await app.scrollBy(900);
-      await app.capture('queue-end');
-      await app.press('Decided');
-      await app.press('Filter');
-      await app.capture('decided');
+      await app.captureScreen('queue-end');
+      await app.pressControl('Decided');
+      await app.pressControl('Filter');
+      await app.captureScreen('decided');
       await app.captureRoute('detail-holiday', 'RequestDetail', { requestId: 'mei-holiday' });
       await app.captureRoute('detail-approved', 'RequestDetail', { requestId: 'asha-holiday' });
       await app.captureRoute('open-shifts-supervisor', 'OpenShifts');
       await app.navigate('RequestDetail', { requestId: 'asha-cover' });
-      await app.press('Approve');
-      await app.capture('cover-choice');
+      await app.pressControl('Approve');
+      await app.captureScreen('cover-choice');
     },
   },
   {
@@ -26,24 +26,24 @@ export const scenarios = [
     member: 'supervisor',
     plant: 'own',
     async run(app) {
-      await app.press('Record absence');
-      await app.capture('absence-people');
-      await app.press('Ola Nowak');
-      await app.capture('absence-mid-shift');
+      await app.pressControl('Record absence');
+      await app.captureScreen('absence-people');
+      await app.pressControl('Ola Nowak');
+      await app.captureScreen('absence-mid-shift');
       await app.goBack();
-      await app.press('Tom Reid');
-      await app.capture('absence-form');
-      await app.press('Record and find cover');
+      await app.pressControl('Tom Reid');
+      await app.captureScreen('absence-form');
+      await app.pressControl('Record and find cover');
       await app.waitForText('Best matches');
-      await app.capture('find-cover');
+      await app.captureScreen('find-cover');
       await app.scrollBy(1_000);
-      await app.capture('find-cover-blocked');
+      await app.captureScreen('find-cover-blocked');
       await app.scrollBy(-1_000);
-      await app.press('Assign Dev Nair');
+      await app.pressControl('Assign Dev Nair');
       await app.waitForText('2/3');
-      await app.press('Assign Kit Walsh');
+      await app.pressControl('Assign Kit Walsh');
       await app.waitForText('Shift covered');
-      await app.capture('find-cover-done');
+      await app.captureScreen('find-cover-done');
     },
   },
   {
@@ -52,14 +52,14 @@ export const scenarios = [
     plant: 'own',
     async run(app) {
       await app.navigate('RequestDetail', { requestId: 'asha-holiday' });
-      await app.press('Back early');
-      await app.capture('end-leave');
-      await app.press('Cancel');
-      await app.press('Cancel holiday');
-      await app.capture('cancel-leave');
-      await app.press('Cancel holiday');
+      await app.pressControl('Back early');
+      await app.captureScreen('end-leave');
+      await app.pressControl('Cancel');
+      await app.pressControl('Cancel holiday');
+      await app.captureScreen('cancel-leave');
+      await app.pressControl('Cancel holiday');
       await app.waitForText('Put Asha back on');
-      await app.capture('restore');
+      await app.captureScreen('restore');
     },
   },
   {
@@ -67,23 +67,23 @@ export const scenarios = [
     member: 'worker',
     async run(app) {
       await app.openTab('OpenShiftsTab');
-      await app.capture('open-shifts-blocked');
+      await app.captureScreen('open-shifts-blocked');
       await app.openTab('Requests');
-      await app.capture('own');
+      await app.captureScreen('own');
       await app.captureRoute('detail-swap', 'RequestDetail', { requestId: 'ola-swap' });
       await app.captureRoute('form-absence', 'RequestForm', { type: 'absence' });
-      await app.press('New request');
-      await app.capture('new-request');
-      await app.press('Overtime');
-      await app.press('Send request');
-      await app.capture('form-overtime-invalid');
+      await app.pressControl('New request');
+      await app.captureScreen('new-request');
+      await app.pressControl('Overtime');
+      await app.pressControl('Send request');
+      await app.captureScreen('form-overtime-invalid');
       await app.goBack();
       await app.navigate('RequestForm', { type: 'holiday' });
-      await app.press('Dates');
-      await app.press('Tuesday 16 March');
-      await app.press('Wednesday 17 March');
-      await app.press('Done');
-      await app.capture('form-holiday');
+      await app.pressControl('Dates');
+      await app.pressControl('Tuesday 16 March');
+      await app.pressControl('Wednesday 17 March');
+      await app.pressControl('Done');
+      await app.captureScreen('form-holiday');
     },
   },
   {
@@ -94,12 +94,12 @@ export const scenarios = [
         type: 'cover',
         shiftId: demo.getShiftId('assembly', '2027-03-12', 'Early'),
       });
-      await app.press('Who covers');
-      await app.capture('form-colleagues');
-      await app.press('Ben Okafor');
-      await app.press('Shift in return');
-      await app.press('Fri 12 March · Late');
-      await app.capture('form-swap');
+      await app.pressControl('Who covers');
+      await app.captureScreen('form-colleagues');
+      await app.pressControl('Ben Okafor');
+      await app.pressControl('Shift in return');
+      await app.pressControl('Fri 12 March · Late');
+      await app.captureScreen('form-swap');
     },
   },
   {
@@ -107,7 +107,7 @@ export const scenarios = [
     member: 'Dev Nair',
     async run(app) {
       await app.openTab('OpenShiftsTab');
-      await app.capture('open-shifts');
+      await app.captureScreen('open-shifts');
     },
   },
   {
@@ -120,9 +120,9 @@ export const scenarios = [
       await app.stallCallable('previewRequest');
       await app.openTab('Requests');
       await app.waitForText('Add a note');
-      await app.capture('queue-loading');
+      await app.captureScreen('queue-loading');
       await app.goOffline();
-      await app.capture('queue-offline');
+      await app.captureScreen('queue-offline');
     },
   },
   {
@@ -131,9 +131,9 @@ export const scenarios = [
     plant: 'empty',
     async run(app) {
       await app.openTab('Requests');
-      await app.capture('queue-empty');
-      await app.press('Mine');
-      await app.capture('own-empty');
+      await app.captureScreen('queue-empty');
+      await app.pressControl('Mine');
+      await app.captureScreen('own-empty');
       await app.captureRoute('open-shifts-empty', 'OpenShifts');
     },
   },

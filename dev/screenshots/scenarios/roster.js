@@ -10,27 +10,27 @@ export const scenarios = [
     member: 'supervisor',
     async run(app) {
       await app.openTab('Roster');
-      await app.capture('week');
-      await app.press('Ben Okafor', { index: 1 });
-      await app.capture('person-actions');
-      await app.press('Move to another shift');
+      await app.captureScreen('week');
+      await app.pressControl('Ben Okafor', { index: 1 });
+      await app.captureScreen('person-actions');
+      await app.pressControl('Move to another shift');
       await app.waitForText(/Fits/);
-      await app.capture('choose-shift');
+      await app.captureScreen('choose-shift');
       await app.page.mouse.click(20, 50);
-      await app.press('Month');
-      await app.capture('month');
-      await app.press('Week');
+      await app.pressControl('Month');
+      await app.captureScreen('month');
+      await app.pressControl('Week');
       await app.openTab('Roster', { date: '2027-03-30' });
-      await app.capture('drafts');
-      await app.press('Publish');
-      await app.capture('publish');
+      await app.captureScreen('drafts');
+      await app.pressControl('Publish');
+      await app.captureScreen('publish');
       await app.goBack();
       await app.openTab('Roster', { date: '2027-09-06' });
-      await app.capture('empty');
+      await app.captureScreen('empty');
       await app.openTab('Roster', { date: '2027-03-09', departmentId: 'dispatch' });
-      await app.capture('read-only');
-      await app.press('More options');
-      await app.capture('menu');
+      await app.captureScreen('read-only');
+      await app.pressControl('More options');
+      await app.captureScreen('menu');
     },
   },
   {
@@ -42,22 +42,23 @@ export const scenarios = [
       await app.openTab('Roster', { date: '2027-03-10' });
       const earlyCard = locateCard(app, demo, '2027-03-10', 'Early');
       await earlyCard.waitFor();
-      if (await page.getByLabel('Show staff list').isVisible()) await app.press('Show staff list');
+      if (await page.getByLabel('Show staff list').isVisible())
+        await app.pressControl('Show staff list');
       await liftElement(page, page.getByLabel(/^Dev Nair, /));
       await movePointerTo(page, locateCard(app, demo, '2027-03-10', 'Late'));
       await app.waitForText(/^Fits/);
-      await app.capture('dragging', { isPointerKept: true });
+      await app.captureScreen('dragging', { isPointerKept: true });
       await page.mouse.up();
       await app.waitForText('Undo');
-      await app.capture('dropped');
+      await app.captureScreen('dropped');
 
       await liftElement(page, locateCard(app, demo, '2027-03-10', 'Late').getByLabel('Ben Okafor'));
       await movePointerTo(page, earlyCard);
       await app.waitForText('Only 8 h rest');
-      await app.capture('dragging-violation', { isPointerKept: true });
+      await app.captureScreen('dragging-violation', { isPointerKept: true });
       await page.mouse.up();
       await app.typeText('Reason to override', 'Emergency line stop');
-      await app.capture('override');
+      await app.captureScreen('override');
     },
   },
   {
@@ -73,7 +74,7 @@ export const scenarios = [
       const { width, height } = page.viewportSize();
       await page.mouse.move(width - 4, height - 40, { steps: 8 });
       await page.waitForTimeout(2_000);
-      await app.capture('edge-scroll', { isPointerKept: true });
+      await app.captureScreen('edge-scroll', { isPointerKept: true });
     },
   },
   {
@@ -81,7 +82,7 @@ export const scenarios = [
     member: 'worker',
     async run(app) {
       await app.openTab('Roster');
-      await app.capture('worker');
+      await app.captureScreen('worker');
     },
   },
   {
@@ -92,14 +93,14 @@ export const scenarios = [
       await app.waitForText('Asha P');
       await app.failQueries('shifts');
       await app.openTab('Roster', { date: '2027-06-07' });
-      await app.capture('error');
+      await app.captureScreen('error');
       await app.stallQueries();
       await app.openTab('Roster', { date: '2027-05-03' });
-      await app.capture('loading');
+      await app.captureScreen('loading');
       await app.goOffline();
-      await app.capture('never-loaded');
+      await app.captureScreen('never-loaded');
       await app.openTab('Roster', { date: '2027-03-09' });
-      await app.capture('offline');
+      await app.captureScreen('offline');
     },
   },
 ];

@@ -4,25 +4,25 @@ export const scenarios = [
     member: 'manager',
     async run(app) {
       await app.navigate('Tabs', { screen: 'More' });
-      await app.capture('more');
-      await app.press('Settings');
-      await app.capture('settings');
-      await app.press('Delete organisation');
+      await app.captureScreen('more');
+      await app.pressControl('Settings');
+      await app.captureScreen('settings');
+      await app.pressControl('Delete organisation');
       await app.typeText('Organisation name', 'Northfield Works');
-      await app.capture('delete-organisation');
-      await app.press('Cancel');
-      await app.press('Sign out');
-      await app.capture('sign-out');
-      await app.press('Cancel');
-      await app.press('Name and time zone');
-      await app.capture('organisation');
+      await app.captureScreen('delete-organisation');
+      await app.pressControl('Cancel');
+      await app.pressControl('Sign out');
+      await app.captureScreen('sign-out');
+      await app.pressControl('Cancel');
+      await app.pressControl('Name and time zone');
+      await app.captureScreen('organisation');
       await app.navigate('Constraints');
-      await app.capture('constraints');
+      await app.captureScreen('constraints');
       await app.typeText('Averaging period', '30');
-      await app.press('Save');
-      await app.capture('constraints-invalid');
-      await app.press('Back');
-      await app.capture('constraints-discard');
+      await app.pressControl('Save');
+      await app.captureScreen('constraints-invalid');
+      await app.pressControl('Back');
+      await app.captureScreen('constraints-discard');
     },
   },
   {
@@ -31,21 +31,21 @@ export const scenarios = [
     plant: 'own',
     async run(app) {
       await app.navigate('Sites');
-      await app.capture('sites');
-      await app.press('Options for Maintenance');
-      await app.capture('sites-menu');
-      await app.press('Archive');
-      await app.capture('sites-archive');
-      await app.press('Archive');
+      await app.captureScreen('sites');
+      await app.pressControl('Options for Maintenance');
+      await app.captureScreen('sites-menu');
+      await app.pressControl('Archive');
+      await app.captureScreen('sites-archive');
+      await app.pressControl('Archive');
       await app.waitForText('Maintenance archived');
-      await app.capture('sites-archived');
-      await app.press('Add a department to Leeds');
+      await app.captureScreen('sites-archived');
+      await app.pressControl('Add a department to Leeds');
       await app.typeText('Department name', 'Packing');
-      await app.press('Add');
-      await app.capture('sites-duplicate');
-      await app.press('Cancel');
+      await app.pressControl('Add');
+      await app.captureScreen('sites-duplicate');
+      await app.pressControl('Cancel');
       await app.goOffline();
-      await app.capture('sites-offline');
+      await app.captureScreen('sites-offline');
     },
   },
   {
@@ -54,10 +54,10 @@ export const scenarios = [
     plant: 'empty',
     async run(app) {
       await app.navigate('Sites');
-      await app.capture('sites-empty');
+      await app.captureScreen('sites-empty');
       await app.navigate('OrganisationSettings');
-      await app.press('Time zone');
-      await app.capture('organisation-time-zone');
+      await app.pressControl('Time zone');
+      await app.captureScreen('organisation-time-zone');
     },
   },
   {
@@ -65,7 +65,7 @@ export const scenarios = [
     member: 'supervisor',
     async run(app) {
       await app.navigate('Constraints');
-      await app.capture('constraints-read-only');
+      await app.captureScreen('constraints-read-only');
     },
   },
   {
@@ -73,9 +73,9 @@ export const scenarios = [
     member: 'worker',
     async run(app) {
       await app.navigate('Tabs', { screen: 'More' });
-      await app.capture('more-worker');
-      await app.press('Settings');
-      await app.capture('settings-worker');
+      await app.captureScreen('more-worker');
+      await app.pressControl('Settings');
+      await app.captureScreen('settings-worker');
       await app.captureRoute('switch-organisation', 'SwitchOrganisation');
     },
   },

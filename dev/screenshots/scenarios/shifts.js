@@ -6,30 +6,30 @@ export const scenarios = [
       await app.navigate('ShiftDetail', {
         shiftId: demo.getShiftId('assembly', demo.today, 'Early'),
       });
-      await app.capture('detail');
-      await app.press('More options');
-      await app.press('Cancel shift');
-      await app.capture('cancel');
-      await app.press('Keep it');
-      await app.press('Edit shift');
-      await app.capture('edit');
+      await app.captureScreen('detail');
+      await app.pressControl('More options');
+      await app.pressControl('Cancel shift');
+      await app.captureScreen('cancel');
+      await app.pressControl('Keep it');
+      await app.pressControl('Edit shift');
+      await app.captureScreen('edit');
       await app.goBack();
       await app.navigate('ShiftDetail', {
         shiftId: demo.getShiftId('assembly', demo.today, 'Late'),
       });
-      await app.capture('overlap');
+      await app.captureScreen('overlap');
       await app.navigate('ShiftDetail', {
         shiftId: demo.getShiftId('packing', '2027-03-27', 'Night'),
       });
-      await app.capture('clock-change');
+      await app.captureScreen('clock-change');
       await app.navigate('ShiftDetail', { shiftId: 'deleted' });
-      await app.capture('deleted');
+      await app.captureScreen('deleted');
       await app.navigate('ShiftDetail', {
         shiftId: demo.getShiftId('assembly', '2027-03-31', 'Early'),
       });
-      await app.capture('draft');
-      await app.press('Add a person');
-      await app.capture('add-person');
+      await app.captureScreen('draft');
+      await app.pressControl('Add a person');
+      await app.captureScreen('add-person');
     },
   },
   {
@@ -39,7 +39,7 @@ export const scenarios = [
       await app.navigate('ShiftDetail', {
         shiftId: demo.getShiftId('assembly', '2027-03-10', 'Early'),
       });
-      await app.capture('worker');
+      await app.captureScreen('worker');
       await app.goBack();
       await app.stallQueries();
       await app.captureRoute('loading', 'ShiftDetail', { shiftId: 'stalled' });
@@ -50,10 +50,10 @@ export const scenarios = [
     member: 'manager',
     plant: 'empty',
     async run(app) {
-      await app.press('Create a shift');
-      await app.press('Night');
-      await app.press('Publish');
-      await app.capture('first-shift');
+      await app.pressControl('Create a shift');
+      await app.pressControl('Night');
+      await app.pressControl('Publish');
+      await app.captureScreen('first-shift');
     },
   },
 ];

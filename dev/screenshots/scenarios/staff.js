@@ -9,7 +9,7 @@ Payroll no;First name;Surname;Job title;Department;Hours;App role;Work email;Sta
 async function pickFile(app, buffer) {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    app.press('Choose a CSV file'),
+    app.pressControl('Choose a CSV file'),
   ]);
   await fileChooser.setFiles({ name: 'staff-march.csv', mimeType: 'text/csv', buffer });
 }
@@ -20,18 +20,18 @@ export const scenarios = [
     member: 'manager',
     async run(app) {
       await app.openTab('Staff');
-      await app.capture('list');
-      await app.press('Invite all');
-      await app.capture('list-invite-all');
-      await app.press('Cancel');
-      await app.press('Skill');
-      await app.press('First aid');
-      await app.capture('list-filtered');
+      await app.captureScreen('list');
+      await app.pressControl('Invite all');
+      await app.captureScreen('list-invite-all');
+      await app.pressControl('Cancel');
+      await app.pressControl('Skill');
+      await app.pressControl('First aid');
+      await app.captureScreen('list-filtered');
       await app.typeText('Search by name, job or number', 'Zebedee');
       await app.waitForText('No matches');
-      await app.capture('list-no-matches');
-      await app.press('Add staff');
-      await app.capture('list-add');
+      await app.captureScreen('list-no-matches');
+      await app.pressControl('Add staff');
+      await app.captureScreen('list-add');
     },
   },
   {
@@ -40,9 +40,9 @@ export const scenarios = [
     plant: 'empty',
     async run(app) {
       await app.openTab('Staff');
-      await app.capture('list-empty');
+      await app.captureScreen('list-empty');
       await app.goOffline();
-      await app.capture('list-offline');
+      await app.captureScreen('list-offline');
     },
   },
   {
@@ -51,7 +51,7 @@ export const scenarios = [
     async run(app) {
       await app.stallQueries();
       await app.openTab('Staff');
-      await app.capture('list-loading');
+      await app.captureScreen('list-loading');
     },
   },
   {
@@ -59,18 +59,18 @@ export const scenarios = [
     member: 'manager',
     async run(app) {
       await app.navigate('StaffProfile', { memberId: 'bartek-wojcik' });
-      await app.capture('profile-expired');
+      await app.captureScreen('profile-expired');
       await app.goBack();
       await app.navigate('StaffProfile', { memberId: 'alexandra-featherstonehaugh-cholmondeley' });
-      await app.capture('profile-long-name');
+      await app.captureScreen('profile-long-name');
       await app.goBack();
       await app.navigate('StaffProfile', { memberId: 'rosa-jimenez' });
       await app.scrollBy(2_000);
-      await app.capture('profile-availability');
+      await app.captureScreen('profile-availability');
       await app.goBack();
       await app.navigate('StaffProfile', { memberId: 'tom-reid' });
-      await app.press('Remove from organisation');
-      await app.capture('profile-remove');
+      await app.pressControl('Remove from organisation');
+      await app.captureScreen('profile-remove');
     },
   },
   {
@@ -78,7 +78,7 @@ export const scenarios = [
     member: 'worker',
     async run(app, demo) {
       await app.navigate('StaffProfile', { memberId: demo.worker.id });
-      await app.capture('profile-own');
+      await app.captureScreen('profile-own');
     },
   },
   {
@@ -86,20 +86,20 @@ export const scenarios = [
     member: 'manager',
     async run(app) {
       await app.navigate('StaffEdit', { memberId: 'asha-patel' });
-      await app.capture('form-profile');
+      await app.captureScreen('form-profile');
       await app.scrollBy(2_000);
-      await app.capture('form-profile-end');
+      await app.captureScreen('form-profile-end');
       await app.goBack();
       await app.navigate('StaffAvailability', { memberId: 'rosa-jimenez' });
-      await app.capture('form-availability');
+      await app.captureScreen('form-availability');
       await app.goBack();
       await app.navigate('Invite');
-      await app.capture('form-invite');
+      await app.captureScreen('form-invite');
       const email = 'freya@northfield.example';
       await app.failCallable('sendInvite', { code: 'inviteMailFailed', email });
       await app.typeText('E-mail address', email);
-      await app.press('Send invitation');
-      await app.capture('form-invite-failed');
+      await app.pressControl('Send invitation');
+      await app.captureScreen('form-invite-failed');
     },
   },
   {
@@ -107,16 +107,16 @@ export const scenarios = [
     member: 'manager',
     async run(app) {
       await app.navigate('StaffImport');
-      await app.capture('import');
+      await app.captureScreen('import');
       await pickFile(app, Buffer.from(STAFF_CSV, 'latin1'));
-      await app.capture('import-encoding');
+      await app.captureScreen('import-encoding');
       await pickFile(app, Buffer.from('Tom Reid,Packing'));
-      await app.capture('import-refused');
-      await app.press('Start again');
+      await app.captureScreen('import-refused');
+      await app.pressControl('Start again');
       await pickFile(app, Buffer.from(STAFF_CSV));
-      await app.capture('import-preview');
+      await app.captureScreen('import-preview');
       await app.scrollBy(2_000);
-      await app.capture('import-preview-end');
+      await app.captureScreen('import-preview-end');
     },
   },
 ];

@@ -22,26 +22,26 @@ export const scenarios = [
     member: 'manager',
     async run(app) {
       await app.navigate('Templates');
-      await app.capture('list');
-      await app.press('2 days, 2 nights, 4 off');
-      await app.capture('editor');
-      await app.press('Edit times');
-      await app.capture('editor-shift');
-      await app.press('Cancel');
-      await app.press('Edit teams');
-      await app.capture('editor-teams');
-      await app.press('Done');
+      await app.captureScreen('list');
+      await app.pressControl('2 days, 2 nights, 4 off');
+      await app.captureScreen('editor');
+      await app.pressControl('Edit times');
+      await app.captureScreen('editor-shift');
+      await app.pressControl('Cancel');
+      await app.pressControl('Edit teams');
+      await app.captureScreen('editor-teams');
+      await app.pressControl('Done');
       await app.goBack();
-      await app.press('New template');
-      await app.capture('presets');
-      await app.press('Build your own');
-      await app.press('Save');
-      await app.capture('editor-errors');
+      await app.pressControl('New template');
+      await app.captureScreen('presets');
+      await app.pressControl('Build your own');
+      await app.pressControl('Save');
+      await app.captureScreen('editor-errors');
       await app.goBack();
       await app.navigate('TemplateEdit', { presetId: 'duPont' });
-      await app.capture('editor-dupont');
+      await app.captureScreen('editor-dupont');
       await app.scrollBy(2000);
-      await app.capture('editor-dupont-chart');
+      await app.captureScreen('editor-dupont-chart');
     },
   },
   {
@@ -49,20 +49,20 @@ export const scenarios = [
     member: 'supervisor',
     async run(app) {
       await app.navigate('TemplateApply', { templateId: 'twoDaysTwoNights' });
-      await app.capture('apply-split');
+      await app.captureScreen('apply-split');
       await app.goBack();
       const templateId = 'fourOnFourOffDaysAndNights';
       await app.navigate('TemplateApply', { templateId, departmentId: 'packing' });
-      await app.capture('apply');
-      await app.press('Crew A');
-      await app.capture('apply-crew');
-      await app.press('Leave out');
+      await app.captureScreen('apply');
+      await app.pressControl('Crew A');
+      await app.captureScreen('apply-crew');
+      await app.pressControl('Leave out');
       await app.scrollBy(2000);
-      await app.capture('apply-options');
+      await app.captureScreen('apply-options');
       await app.navigate('Teams');
-      await app.capture('teams');
-      await app.press('Crew A');
-      await app.capture('teams-edit');
+      await app.captureScreen('teams');
+      await app.pressControl('Crew A');
+      await app.captureScreen('teams-edit');
     },
   },
   {
@@ -87,22 +87,22 @@ export const scenarios = [
     },
     async run(app) {
       await openPreview(app, { templateId: 'duPont', toDate: '2028-04-29' });
-      await app.capture('preview-dupont');
-      await app.press('Choose which to override, with a reason');
+      await app.captureScreen('preview-dupont');
+      await app.pressControl('Choose which to override, with a reason');
       await app.typeText('Reason to override', 'Opt-outs signed');
-      await app.capture('preview-override');
-      await app.press('Override');
-      await app.capture('preview-overridden');
+      await app.captureScreen('preview-override');
+      await app.pressControl('Override');
+      await app.captureScreen('preview-overridden');
       await app.goBack();
-      await app.press('Discard');
+      await app.pressControl('Discard');
       await openPreview(app, { fromDate: '2027-04-12', toDate: '2027-04-25' });
-      await app.capture('preview-existing');
+      await app.captureScreen('preview-existing');
       await app.goBack();
       await openPreview(app);
-      await app.capture('preview');
+      await app.captureScreen('preview');
       await app.stallCallable('applyTemplate');
-      await app.press('Create 56 draft shifts');
-      await app.capture('preview-saving');
+      await app.pressControl('Create 56 draft shifts');
+      await app.captureScreen('preview-saving');
     },
   },
   {
@@ -111,13 +111,13 @@ export const scenarios = [
     plant: 'own',
     async run(app, { store }) {
       await app.navigate('Templates');
-      await app.press('Runs');
-      await app.capture('runs');
+      await app.pressControl('Runs');
+      await app.captureScreen('runs');
       await app.navigate('TemplateRun', { runId: RUN_ID });
-      await app.capture('run');
-      await app.press('Delete this run');
-      await app.capture('run-delete');
-      await app.press('Cancel');
+      await app.captureScreen('run');
+      await app.pressControl('Delete this run');
+      await app.captureScreen('run-delete');
+      await app.pressControl('Cancel');
       const interruption = {
         plannedShiftCount: 56,
         toDate: '2027-05-02',
@@ -125,9 +125,9 @@ export const scenarios = [
       };
       await store.getCollection('templateRuns').doc(RUN_ID).update(interruption);
       await app.waitForText('Finish');
-      await app.capture('run-unfinished');
+      await app.captureScreen('run-unfinished');
       await app.goOffline();
-      await app.capture('run-offline');
+      await app.captureScreen('run-offline');
     },
   },
   {
@@ -136,9 +136,9 @@ export const scenarios = [
     async run(app) {
       const departmentIds = ['assembly', 'packing'];
       await app.navigate('CopyWeek', { weekStartDate: '2027-03-29', departmentIds });
-      await app.capture('copy-week');
-      await app.press('Preview');
-      await app.capture('copy-week-preview');
+      await app.captureScreen('copy-week');
+      await app.pressControl('Preview');
+      await app.captureScreen('copy-week-preview');
     },
   },
   {
@@ -147,11 +147,11 @@ export const scenarios = [
     plant: 'empty',
     async run(app) {
       await app.navigate('Templates');
-      await app.capture('list-empty');
-      await app.press('Runs');
-      await app.capture('runs-empty');
+      await app.captureScreen('list-empty');
+      await app.pressControl('Runs');
+      await app.captureScreen('runs-empty');
       await app.navigate('Teams');
-      await app.capture('teams-empty');
+      await app.captureScreen('teams-empty');
     },
   },
   {
@@ -160,10 +160,10 @@ export const scenarios = [
     async run(app) {
       await app.failQueries('templates');
       await app.navigate('Templates');
-      await app.capture('list-error');
+      await app.captureScreen('list-error');
       await app.stallCallable('previewTemplateRun');
       await openPreview(app);
-      await app.capture('preview-loading');
+      await app.captureScreen('preview-loading');
     },
   },
 ];

@@ -7,7 +7,7 @@ import {
   findText,
   listVisibleTexts,
   pickDateRange,
-  press,
+  pressControl,
   renderApp,
   waitForScreen,
 } from '../../support/app';
@@ -100,7 +100,7 @@ describe('an entry', () => {
     });
     await renderAuditLog();
 
-    await press('Created a shift');
+    await pressControl('Created a shift');
 
     expect(await findText('People needed 4')).toBeOnTheScreen();
   });
@@ -166,16 +166,16 @@ describe.each(['supervisor', 'manager'])('the filters of a %s', (appRole) => {
   });
 
   it('select by person', async () => {
-    await press('Person');
-    await press(/^Asha Patel/);
+    await pressControl('Person');
+    await pressControl(/^Asha Patel/);
 
     await expectMemberNames(['Both', 'Person']);
   });
 
   it('select by shift', async () => {
-    await press('Shift');
-    await press('Next day');
-    await press(/^Late · Assembly/);
+    await pressControl('Shift');
+    await pressControl('Next day');
+    await pressControl(/^Late · Assembly/);
 
     await expectMemberNames(['Both', 'Shift']);
   });
@@ -212,10 +212,10 @@ it('reads one page, and the next at the end of the list', async () => {
 it('clears the filters from the no-matches state', async () => {
   await addEntries([createEntry('Old', { at: FROZEN_NOW - 400 * DAY_MS })]);
   await renderAuditLog();
-  await press('Dates');
-  await press('Last 7 days');
+  await pressControl('Dates');
+  await pressControl('Last 7 days');
 
-  await press('Show all changes');
+  await pressControl('Show all changes');
 
   await expectMemberNames(['Old']);
   expect(await findLabel('Dates')).toHaveTextContent(/Any time/);

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@rotaline/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeLinks } from '../../../dev/standIns/fakeLinks';
-import { findLabel, findText, press, typeText, waitForScreen } from '../../support/app';
+import { findLabel, findText, pressControl, typeText, waitForScreen } from '../../support/app';
 import { createTestDevice } from '../../support/device';
 import { FROZEN_NOW } from '../../support/emulators';
 import { createTestEmail } from '../../support/factories';
@@ -29,7 +29,7 @@ function startAppFromLink(initialUrl, services) {
 
 async function submitEmail(email) {
   await typeText('E-mail address', email);
-  await press('Send sign-in link');
+  await pressControl('Send sign-in link');
 }
 
 function findInput(value) {
@@ -65,7 +65,7 @@ describe('requesting a sign-in link', () => {
 
     await waitForScreen('a busy button', () => screen.queryByRole('button', { busy: true }));
     expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
-    await press('Retry');
+    await pressControl('Retry');
     device.reconnect();
     expect(await findText('Check your e-mail')).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('signing in', () => {
     );
 
     expect(await findText('Link expired')).toBeOnTheScreen();
-    await press('Get a new link');
+    await pressControl('Get a new link');
     expect(await findLabel('Send sign-in link')).toBeOnTheScreen();
   });
 
@@ -140,7 +140,7 @@ describe('a user outside any organisation', () => {
     await addInvitedMember(await createTestPlant(), { email: worker.email, appRole: 'supervisor' });
     await startAppFromLink(await createSignInUrl(worker.email));
 
-    await press('Invited as Supervisor');
+    await pressControl('Invited as Supervisor');
 
     expect(await findLabel('Staff')).toBeOnTheScreen();
   });
@@ -161,7 +161,7 @@ describe('a user outside any organisation', () => {
     await findText('Set up your plant');
     await addInvitedMember(await createTestPlant(), { email });
 
-    await press('Check for invitations');
+    await pressControl('Check for invitations');
 
     expect(await findText('Invited as Worker')).toBeOnTheScreen();
   });
@@ -170,7 +170,7 @@ describe('a user outside any organisation', () => {
     await startAppFromLink(await createSignInUrl());
     await typeText('Your name', 'Paul Grant');
 
-    await press('Create organisation');
+    await pressControl('Create organisation');
 
     expect(await findText('Organisation name is required.')).toBeOnTheScreen();
     expect(await findText('First site is required.')).toBeOnTheScreen();
@@ -185,10 +185,10 @@ describe('a user outside any organisation', () => {
 
   it('finds a time zone by one of its cities', async () => {
     await startAppFromLink(await createSignInUrl());
-    await press('Time zone');
+    await pressControl('Time zone');
 
     await typeText('Search', 'graz');
-    await press(/^Vienna, Austria/);
+    await pressControl(/^Vienna, Austria/);
 
     expect(await findLabel('Time zone')).toHaveAccessibilityValue({ text: 'Vienna, Austria' });
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { findLabel, findText, press, renderApp } from '../../support/app';
+import { findLabel, findText, pressControl, renderApp } from '../../support/app';
 import { createTestLeave } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { submitOffer } from '../../support/requests';
@@ -36,7 +36,7 @@ describe('the preview', () => {
     await plant.addShifts([{}, { startDate: '2027-03-12', requiredSkills: ['Forklift'] }]);
     await openAutoFill();
 
-    await press('Can’t fill (1)');
+    await pressControl('Can’t fill (1)');
 
     expect(await findText('1 doesn’t have Forklift')).toBeOnTheScreen();
   });
@@ -56,8 +56,8 @@ describe('the preview', () => {
     await plant.addShift({ startDate: '2027-04-20' });
     await openAutoFill();
 
-    await press('Dates');
-    await press('Next 8 weeks');
+    await pressControl('Dates');
+    await pressControl('Next 8 weeks');
 
     expect(await findText('Tue 20 April · 06:00–14:00')).toBeOnTheScreen();
   });
@@ -66,9 +66,9 @@ describe('the preview', () => {
     await plant.addShift({ departmentId: plant.packing.id });
     await openAutoFill(plant.manager);
 
-    await press('Departments');
-    await press('Packing');
-    await press('Done');
+    await pressControl('Departments');
+    await pressControl('Packing');
+    await pressControl('Done');
 
     expect(await findText('There is nobody else in this department')).toBeOnTheScreen();
   });
@@ -98,8 +98,8 @@ describe('applying', () => {
     const shift = await plant.addShift({ requiredCount: 2 });
     await openAutoFill();
 
-    await press('Asha Patel');
-    await press('Fill 1 place');
+    await pressControl('Asha Patel');
+    await pressControl('Fill 1 place');
 
     await findText('Filled 1 place.');
     expect(await getMemberIds(shift)).toEqual([ben.id]);
@@ -114,7 +114,7 @@ describe('applying', () => {
       createTestLeave({ member: plant.worker, fromDate: '2027-03-12' }),
     );
 
-    await press('Fill 2 places');
+    await pressControl('Fill 2 places');
 
     expect(
       await findText('Filled 1 place. 1 was skipped because the roster changed.'),
@@ -137,10 +137,10 @@ describe('undoing', () => {
   it('works from the snackbar after the screen has closed', async () => {
     const shift = await plant.addShift();
     await openAutoFill();
-    await press('Fill 1 place');
+    await pressControl('Fill 1 place');
     await findText('Filled 1 place.');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     await findText('Auto-fill undone on 1 shift.');
     expect(await getMemberIds(shift)).toEqual([]);
@@ -153,8 +153,8 @@ describe('undoing', () => {
     await openAutoFill();
     await findText('Nothing to fill');
 
-    await press('Undo');
-    await press('Undo auto-fill');
+    await pressControl('Undo');
+    await pressControl('Undo auto-fill');
 
     expect(await findText('Fill 1 place')).toBeOnTheScreen();
   });

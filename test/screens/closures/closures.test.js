@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findText, pickDateRange, press, renderApp, typeText } from '../../support/app';
+import { findText, pickDateRange, pressControl, renderApp, typeText } from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 
 let plant;
@@ -21,21 +21,21 @@ function addClosure(fields) {
 
 async function fillForm(member, dayLabels = ['Wednesday 10 March', 'Friday 12 March']) {
   await renderApp({ member, route: 'Closures' });
-  await press('Add a closure');
+  await pressControl('Add a closure');
   await typeText('Name', 'Shutdown');
   await pickDateRange(...dayLabels);
 }
 
 async function submitForm() {
-  await press('Continue');
-  await press('Add closure');
+  await pressControl('Continue');
+  await pressControl('Add closure');
 }
 
 it('counts the affected shifts before it changes any', async () => {
   const [shift] = await plant.addShifts([{ members: [plant.worker] }, { status: 'draft' }]);
   await fillForm(plant.supervisor);
 
-  await press('Continue');
+  await pressControl('Continue');
 
   await findText('1 published shift will be cancelled.');
   await findText('1 draft shift will be deleted.');
@@ -53,10 +53,10 @@ it('closes every department by default', async () => {
 
 it('closes only the selected departments', async () => {
   await fillForm(plant.manager);
-  await press('Departments');
-  await press('Assembly');
+  await pressControl('Departments');
+  await pressControl('Assembly');
   await findText('1 selected');
-  await press('Done');
+  await pressControl('Done');
 
   await submitForm();
 
@@ -80,7 +80,7 @@ it('restarts the range when the second day is before the first', async () => {
 it('names the missing fields', async () => {
   await renderApp({ member: plant.supervisor, route: 'ClosureForm' });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await findText('Name is required.')).toBeOnTheScreen();
   expect(await findText('First day is required.')).toBeOnTheScreen();
@@ -90,8 +90,8 @@ it('deletes a closure after a confirmation', async () => {
   await addClosure();
   await renderApp({ member: plant.supervisor, route: 'Closures' });
 
-  await press('Delete Easter');
-  await press('Delete');
+  await pressControl('Delete Easter');
+  await pressControl('Delete');
 
   expect(await findText('No closures yet')).toBeOnTheScreen();
 });

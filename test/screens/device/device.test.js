@@ -4,7 +4,7 @@ import { createFakeScreenReader } from '../../../dev/standIns/fakeScreenReader';
 import {
   findLabel,
   findText,
-  press,
+  pressControl,
   renderApp,
   typeText,
   waitForTextRemoval,
@@ -36,9 +36,9 @@ describe('with a screen reader enabled', () => {
   it('hides the screen only while a sheet covers it', async () => {
     await renderRoute({ route: 'ShiftEdit' });
 
-    await press('Date');
+    await pressControl('Date');
     await waitForTextRemoval('Save as draft');
-    await press('Done');
+    await pressControl('Done');
 
     expect(await findText('Save as draft')).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe('with a screen reader enabled', () => {
   it('moves the focus to a sheet that opens', async () => {
     await renderRoute({ route: 'ShiftEdit' });
 
-    await press('Date');
+    await pressControl('Date');
 
     const focusedView = await waitUntil(() => screenReader.focusedViews[0]);
     expect(focusedView.props.accessibilityRole).toBe('header');
@@ -59,7 +59,7 @@ describe('with a screen reader enabled', () => {
     await renderRoute({ route: 'ShiftEdit' });
 
     await typeText('Name', '');
-    await press('Save as draft');
+    await pressControl('Save as draft');
 
     expect(await waitForAnnouncements()).toEqual([expect.stringContaining('Name')]);
   });
@@ -67,7 +67,7 @@ describe('with a screen reader enabled', () => {
   it('announces a snackbar', async () => {
     await renderRoute({ route: 'ShiftEdit' });
 
-    await press('Save as draft');
+    await pressControl('Save as draft');
 
     expect(await waitForAnnouncements()).toEqual([expect.stringMatching(/^Draft saved/)]);
   });
@@ -75,7 +75,7 @@ describe('with a screen reader enabled', () => {
   it('announces the selected week, but not the initial one', async () => {
     await renderRoute(ROSTER_ROUTE);
 
-    await press('Next week');
+    await pressControl('Next week');
 
     expect(await waitForAnnouncements()).toEqual(['15 – 21 March']);
   });
@@ -93,7 +93,7 @@ describe('the Android back button', () => {
   async function openStaffPanel() {
     await plant.addShifts([{ startDate: '2027-03-10' }]);
     const app = await renderApp({ member: plant.supervisor, ...ROSTER_ROUTE });
-    await press('Show staff list');
+    await pressControl('Show staff list');
     await findLabel('Hide staff list');
     return app;
   }
@@ -117,7 +117,7 @@ describe('the Android back button', () => {
   it('returns from the import preview to the pasted rows', async () => {
     const app = await renderApp({ member: plant.manager, route: 'StaffImport' });
     await typeText('Pasted rows', 'Name\nMei Lin');
-    await press('Check these rows');
+    await pressControl('Check these rows');
     await findText('Mei Lin');
 
     app.services.backButton.press();
@@ -130,7 +130,7 @@ it('applies the selected appearance to native views', async () => {
   const setColorScheme = jest.fn();
   await renderApp({ member: plant.worker, route: 'Settings', services: { setColorScheme } });
 
-  await press('Dark');
+  await pressControl('Dark');
 
   expect(setColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
 });

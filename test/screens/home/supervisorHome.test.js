@@ -4,7 +4,7 @@ import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
 import {
   findText,
   listVisibleTexts,
-  press,
+  pressControl,
   renderApp,
   waitForTextRemoval,
 } from '../../support/app';
@@ -77,7 +77,7 @@ describe('today’s staffing', () => {
   it('opens Find cover for a listed shift', async () => {
     const app = await renderApp({ member: plant.supervisor });
 
-    await press('Find cover', { index: 0 });
+    await pressControl('Find cover', { index: 0 });
 
     expect((await app.waitForRoute('FindCover')).params).toEqual({ shiftId: runningShift.id });
   });
@@ -137,7 +137,7 @@ describe('a new organisation', () => {
     const app = await renderApp({ member: plant.manager });
     await findText('No shifts yet');
 
-    await press('Create a shift');
+    await pressControl('Create a shift');
 
     expect((await app.waitForRoute('ShiftEdit')).params).toEqual({});
   });

@@ -6,7 +6,7 @@ import {
   findLabel,
   findText,
   listVisibleTexts,
-  press,
+  pressControl,
   renderApp,
   waitForScreen,
 } from '../../support/app';
@@ -94,7 +94,7 @@ it('opens a shift from its day in the strip', async () => {
   const shift = await addOwnShift();
   const app = await renderHome();
 
-  await press('Wednesday 10 March: Early 06:00–14:00');
+  await pressControl('Wednesday 10 March: Early 06:00–14:00');
 
   expect((await app.waitForRoute('ShiftDetail')).params).toEqual({ shiftId: shift.id });
 });

@@ -8,7 +8,7 @@ import {
   findLabel,
   findText,
   listVisibleTexts,
-  press,
+  pressControl,
   renderApp,
   signOutFromSettings,
 } from '../../support/app';
@@ -52,7 +52,7 @@ describe('the feed', () => {
     await findText('Nothing yet');
 
     await callAs(plant.supervisor, 'assign', { shiftId: shift.id, memberId: plant.worker.id });
-    await press('Unread. You have a new shift. Early, Wed 10 March, 06:00–14:00. 05:32');
+    await pressControl('Unread. You have a new shift. Early, Wed 10 March, 06:00–14:00. 05:32');
 
     expect(await app.waitForRoute('ShiftDetail')).toMatchObject({ params: { shiftId: shift.id } });
   });
@@ -61,7 +61,7 @@ describe('the feed', () => {
     await addNotifications([{ type: 'absenceRecorded', requestId: 'absence' }]);
     const app = await openFeed();
 
-    await press('Your absence has been recorded');
+    await pressControl('Your absence has been recorded');
 
     expect(await app.waitForRoute('RequestDetail')).toMatchObject({
       params: { requestId: 'absence' },
@@ -72,7 +72,7 @@ describe('the feed', () => {
     await addNotifications([{}]);
     await openFeed();
 
-    await press('You have 2 new shifts');
+    await pressControl('You have 2 new shifts');
 
     expect(await findText('22 – 28 March')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('the feed', () => {
     const [{ id }] = await addNotifications([{}, {}]);
     await openFeed();
 
-    await press('You have 2 new shifts');
+    await pressControl('You have 2 new shifts');
     await waitUntil(async () => (await plant.findDocument('notifications', id)).readAt);
 
     expect(await countUnread()).toBe(1);
@@ -101,7 +101,7 @@ describe('the feed', () => {
     await openFeed();
     await findLabel(/^Unread/);
 
-    await press('Mark all as read');
+    await pressControl('Mark all as read');
     await waitUntil(async () => (await countUnread()) === 0);
 
     await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/).length).toBe(0));
@@ -142,7 +142,7 @@ describe('reminders', () => {
     await findText('Never miss a shift');
     expect(notifier.state.promptCount).toBe(0);
 
-    await press('Turn on notifications');
+    await pressControl('Turn on notifications');
 
     await waitFor(() => expect(notifier.listScheduled()).toHaveLength(1));
   });
@@ -151,7 +151,7 @@ describe('reminders', () => {
     const notifier = await openSettings({ permissionStatus: 'denied' });
     await findText('Notifications are off');
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(notifier.state.settingsOpenCount).toBe(1);
   });
@@ -170,8 +170,8 @@ describe('reminders', () => {
   it('moves the scheduled reminder when the lead time changes', async () => {
     const notifier = await openSettings();
 
-    await press('Remind me');
-    await press('2 hours before a shift');
+    await pressControl('Remind me');
+    await pressControl('2 hours before a shift');
 
     await waitFor(() =>
       expect(notifier.listScheduled()).toMatchObject([{ at: shift.start - 120 * MINUTE_MS }]),

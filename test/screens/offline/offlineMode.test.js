@@ -5,7 +5,7 @@ import {
   closeApp,
   findLabel,
   findText,
-  press,
+  pressControl,
   signOutFromSettings,
   waitForScreen,
   waitForTextRemoval,
@@ -60,7 +60,7 @@ describe('when the connection to the backend is cut', () => {
     await loadRoster(plant.supervisor);
     device.disconnect();
 
-    await press('Next week');
+    await pressControl('Next week');
 
     expect(await findText('Not available offline')).toBeOnTheScreen();
     expect(screen.queryByText('No shifts this week')).not.toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe('when only the functions are unreachable', () => {
     });
     device.functionsProxy.disconnect();
 
-    await press('Take Asha Patel off this shift');
+    await pressControl('Take Asha Patel off this shift');
 
     await findText(OFFLINE_BAR_TEXT);
     expect(await findLabel('Edit shift')).toBeDisabled();
@@ -131,8 +131,8 @@ describe('a cold start with no connection', () => {
     device.disconnect();
     await restartApp();
 
-    await press('Roster');
-    await press(EARLY_CARD_LABEL);
+    await pressControl('Roster');
+    await pressControl(EARLY_CARD_LABEL);
 
     expect(await findText('Bring ear defenders')).toBeOnTheScreen();
   });
@@ -154,7 +154,7 @@ describe('a cold start with no connection', () => {
     await restartApp({ elapsedMs: 2 * HOUR_MS });
     await findText('Offline – last updated 06:32');
 
-    await press('Roster');
+    await pressControl('Roster');
 
     expect(await findText(OFFLINE_BAR_TEXT)).toBeOnTheScreen();
   });

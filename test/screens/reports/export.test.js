@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeCalendar } from '../../../dev/standIns/fakeCalendar';
-import { findText, press, renderApp } from '../../support/app';
+import { findText, pressControl, renderApp } from '../../support/app';
 import { parseCsvFile } from '../../support/exportFiles';
 import { LATE_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
@@ -25,13 +25,13 @@ describe('file export', () => {
     ]);
     const { services } = await renderExport({ member: plant.supervisor });
 
-    await press('Department', { index: 0 });
-    await press('Department', { index: 1 });
-    await press('Packing');
-    await press('Dates');
-    await press('Next week');
-    await press(/^CSV/);
-    await press('Export and share');
+    await pressControl('Department', { index: 0 });
+    await pressControl('Department', { index: 1 });
+    await pressControl('Packing');
+    await pressControl('Dates');
+    await pressControl('Next week');
+    await pressControl(/^CSV/);
+    await pressControl('Export and share');
 
     await findText('Exported 1 shift');
     const [file] = services.files.sharedFiles;
@@ -46,10 +46,10 @@ describe('file export', () => {
     const params = { screen: 'Roster', params: { departmentId: plant.packing.id } };
     const { services } = await renderApp({ member: plant.manager, route: 'Tabs', params });
 
-    await press('Month');
-    await press('More options');
-    await press('Export');
-    await press('Export and share');
+    await pressControl('Month');
+    await pressControl('More options');
+    await pressControl('Export');
+    await pressControl('Export and share');
 
     await findText('Exported 1 shift');
     expect(services.files.sharedFiles).toMatchObject([
@@ -60,7 +60,7 @@ describe('file export', () => {
   it('shares nothing for an empty range and says so', async () => {
     const { services } = await renderExport();
 
-    await press('Export and share');
+    await pressControl('Export and share');
 
     expect(await findText('No published shifts on these dates')).toBeOnTheScreen();
     expect(services.files.sharedFiles).toEqual([]);
@@ -69,8 +69,8 @@ describe('file export', () => {
   it('names the missing department of a member who has none', async () => {
     await renderExport({ member: await plant.addMember({ departmentIds: [] }) });
 
-    await press('Department');
-    await press('Export and share');
+    await pressControl('Department');
+    await pressControl('Export and share');
 
     expect(await findText('Choose a department to export.')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('file export', () => {
       services: { files: { shareFile: () => Promise.reject(new Error('ENOSPC')) } },
     });
 
-    await press('Export and share');
+    await pressControl('Export and share');
 
     expect(await findText(/^The file couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.queryByText('Exported 1 shift')).toBeNull();
@@ -98,8 +98,8 @@ describe('calendar sync', () => {
   });
 
   async function syncAllShifts(expectedMessage) {
-    await press('Add my shifts to calendar');
-    await press(/^Family/);
+    await pressControl('Add my shifts to calendar');
+    await pressControl(/^Family/);
     await findText(expectedMessage);
   }
 
@@ -160,8 +160,8 @@ describe('calendar sync', () => {
       params: { shiftId: shifts[1].id },
     });
 
-    await press('Add to calendar');
-    await press(/^Personal/);
+    await pressControl('Add to calendar');
+    await pressControl(/^Personal/);
 
     await findText('Calendar: 1 shift added');
     expect(services.calendar.getEvents()).toMatchObject([{ start: shifts[1].start }]);
@@ -172,7 +172,7 @@ describe('calendar sync', () => {
     await changeShift('deleteShift', shifts[0]);
     await app.navigate('ShiftDetail', { shiftId: shifts[0].id });
 
-    await press('Remove from calendar');
+    await pressControl('Remove from calendar');
 
     await findText('Calendar: 1 shift removed');
     expect(app.services.calendar.getEvents()).toMatchObject([{ start: shifts[1].start }]);
@@ -181,7 +181,7 @@ describe('calendar sync', () => {
   it('explains a denied permission', async () => {
     await renderExport({ services: { calendar: createFakeCalendar({ isGranted: false }) } });
 
-    await press('Add my shifts to calendar');
+    await pressControl('Add my shifts to calendar');
 
     expect(await findText('Rotaline can’t use your calendar')).toBeOnTheScreen();
   });
@@ -189,8 +189,8 @@ describe('calendar sync', () => {
   it('syncs once a denied permission is granted in the settings', async () => {
     const calendar = createFakeCalendar({ isGranted: false });
     await renderExport({ services: { calendar } });
-    await press('Add my shifts to calendar');
-    await press('Open phone settings');
+    await pressControl('Add my shifts to calendar');
+    await pressControl('Open phone settings');
 
     await syncAllShifts('Calendar: 2 shifts added');
 
@@ -200,7 +200,7 @@ describe('calendar sync', () => {
   it('explains that the phone has no writable calendar', async () => {
     await renderExport({ services: { calendar: createFakeCalendar({ calendars: [] }) } });
 
-    await press('Add my shifts to calendar');
+    await pressControl('Add my shifts to calendar');
 
     expect(await findText('No calendar to add to')).toBeOnTheScreen();
   });

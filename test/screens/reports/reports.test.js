@@ -6,7 +6,7 @@ import {
   findLabel,
   findText,
   listVisibleTexts,
-  press,
+  pressControl,
   renderApp,
   typeText,
   waitForTextRemoval,
@@ -60,7 +60,7 @@ it('shares a CSV whose numbers equal those on the screen', async () => {
   const { services } = await renderReports();
   const cellTexts = listVisibleTexts(within(await findLabel(/^Asha Patel: Rostered/)));
 
-  await press('Export as CSV');
+  await pressControl('Export as CSV');
 
   const [row] = parseCsvFile(await waitUntil(() => services.files.sharedFiles[0]));
   expect(cellTexts).toEqual(['Asha Patel', '3.33', '1.5', '4.83']);
@@ -81,8 +81,8 @@ it.each([
   await plant.addShifts(dates.map((startDate) => ({ startDate, members: [plant.worker] })));
   await renderReports();
 
-  await press('Dates');
-  await press(label);
+  await pressControl('Dates');
+  await pressControl(label);
 
   expect(await findLabel(`${expectedText} Hours rostered`)).toBeOnTheScreen();
 });
@@ -95,8 +95,8 @@ it('reads no document on the phone to report on another range', async () => {
   await findText('No hours to report');
   const counter = countClientReads();
 
-  await press('Dates');
-  await press('Last month');
+  await pressControl('Dates');
+  await pressControl('Last month');
 
   await findLabel('8.0 h Hours rostered');
   expect(counter.readCount).toBe(0);
@@ -128,8 +128,8 @@ describe('departments', () => {
   it('shows n/a as the utilisation of a department without members', async () => {
     await renderReports(plant.manager);
 
-    await press('Department');
-    await press('Packing');
+    await pressControl('Department');
+    await pressControl('Packing');
 
     expect(await findLabel('6.0 h Hours rostered')).toBeOnTheScreen();
     expect(screen.getByLabelText('n/a Utilisation')).toBeOnTheScreen();
@@ -140,7 +140,7 @@ it('opens the weeks and shifts behind a person’s figures', async () => {
   await plant.addShifts(list45HourWeekFields(plant.worker));
   await renderReports();
 
-  await press('Asha Patel: 45.0 h rostered, of which 5.0 h overtime');
+  await pressControl('Asha Patel: 45.0 h rostered, of which 5.0 h overtime');
 
   await findText('Fri 12 March');
   expect(screen.getByRole('button', { name: /Fri 12 March/ })).toHaveTextContent(/5\.0 h overtime/);
@@ -172,7 +172,7 @@ describe('with 500 people', () => {
   });
 
   it('mounts only the visible bars of the expanded chart', async () => {
-    await press('Show all 500 people');
+    await pressControl('Show all 500 people');
 
     await findText('Operator 107');
     expect(screen.getAllByLabelText(/rostered, of which/).length).toBeLessThan(50);
@@ -181,7 +181,7 @@ describe('with 500 people', () => {
   it('finds a person by name', async () => {
     await findText('Asha Patel');
 
-    await press('Search');
+    await pressControl('Search');
     await typeText('Find a person', 'operator 597');
 
     await waitForTextRemoval('Asha Patel');

@@ -1,4 +1,4 @@
-import { findText, pickDate, press, renderApp } from '../../support/app';
+import { findText, pickDate, pressControl, renderApp } from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 import { approveRequest, NEXT_TUESDAY, submitHoliday } from '../../support/requests';
 import { callAs } from '../../support/server';
@@ -23,7 +23,7 @@ function renderDetail() {
 }
 
 async function restoreOneShift() {
-  await press('Restore 1 shift');
+  await pressControl('Restore 1 shift');
   await findText('Asha is back on 1 shift.');
   const storedShifts = await Promise.all(shifts.map(plant.findShift));
   return storedShifts.map(({ memberIds }) => memberIds);
@@ -33,7 +33,7 @@ describe('approved leave', () => {
   it('leads to cover for each vacated shift', async () => {
     const app = await renderDetail();
 
-    await press('Find cover', { index: 0 });
+    await pressControl('Find cover', { index: 0 });
 
     expect(await app.waitForRoute('FindCover')).toMatchObject({
       params: { shiftId: shifts[0].id },
@@ -53,9 +53,9 @@ describe('approved leave', () => {
   it('once ended early, restores only the shifts from the first day back', async () => {
     await renderDetail();
 
-    await press('Back early');
+    await pressControl('Back early');
     await pickDate('First day back', NEXT_WEDNESDAY);
-    await press('Save');
+    await pressControl('Save');
 
     expect(await restoreOneShift()).toEqual([[], [plant.worker.id]]);
   });

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import {
   findText,
   pickDateRange,
-  press,
+  pressControl,
   renderApp,
   typeText,
   waitForTextRemoval,
@@ -32,7 +32,7 @@ describe('Record absence', () => {
       { startDate: YESTERDAY, ...LATE_TIMES, members: [unrestedMember] },
     ]);
     await renderApp({ member: plant.supervisor });
-    const countedPress = jest.fn(press);
+    const countedPress = jest.fn(pressControl);
 
     await countedPress('Record absence');
     await countedPress('Asha Patel');
@@ -56,15 +56,15 @@ describe('Record absence', () => {
       [TODAY, '2027-03-10'].map((startDate) => ({ startDate, members: [plant.worker] })),
     );
     const app = await renderApp({ member: plant.supervisor, route: 'RecordAbsence' });
-    await press('Asha Patel');
+    await pressControl('Asha Patel');
     await pickDateRange('Tuesday 9 March', 'Wednesday 10 March');
-    await press('Record and find cover');
+    await pressControl('Record and find cover');
 
-    await press('Assign Dev Nair');
-    await press('Cover the last shift');
-    await press('Assign Dev Nair');
+    await pressControl('Assign Dev Nair');
+    await pressControl('Cover the last shift');
+    await pressControl('Assign Dev Nair');
     await findText('Dev Nair is on Early, Wed 10 March.');
-    await press('Done');
+    await pressControl('Done');
 
     await app.waitForRoute('Home');
     expect(await Promise.all(shifts.map(plant.findShift))).toMatchObject([
@@ -88,8 +88,8 @@ describe('Record absence', () => {
       params: { memberId: plant.worker.id },
     });
 
-    await press(label);
-    await press('Record absence');
+    await pressControl(label);
+    await pressControl('Record absence');
 
     await findText('Asha Patel is marked absent.');
     expect((await plant.findShift(night)).memberIds.includes(plant.worker.id)).toBe(
@@ -135,7 +135,7 @@ describe('Find cover', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
     await renderFindCover();
 
-    await press('Call Dev Nair');
+    await pressControl('Call Dev Nair');
 
     expect(openUrl).toHaveBeenCalledWith('tel:07700900123');
   });
@@ -144,7 +144,7 @@ describe('Find cover', () => {
     await plant.addShift({ startDate: TODAY, ...LATE_TIMES, members: [colleague] });
     await renderFindCover();
 
-    await press('Only 8 h rest');
+    await pressControl('Only 8 h rest');
 
     expect(await findText('This breaks a working-time rule')).toBeOnTheScreen();
   });
@@ -154,7 +154,7 @@ describe('Find cover', () => {
     await renderFindCover();
     await findText('Offered');
 
-    await press('Assign Dev Nair');
+    await pressControl('Assign Dev Nair');
 
     await findText('Shift covered');
     expect(await plant.listDocuments('requests')).toMatchObject([{ status: 'approved' }]);
@@ -163,7 +163,7 @@ describe('Find cover', () => {
   it('notifies the eligible people with one button', async () => {
     await renderFindCover();
 
-    await press('Tell the 2 people who can take it');
+    await pressControl('Tell the 2 people who can take it');
 
     expect(await findText('Told 2 people. Offers will appear in Requests.')).toBeOnTheScreen();
   });

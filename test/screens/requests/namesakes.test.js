@@ -1,4 +1,4 @@
-import { findText, press, renderApp } from '../../support/app';
+import { findText, pressControl, renderApp } from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 import { submitHoliday } from '../../support/requests';
 
@@ -23,8 +23,8 @@ describe('requests from two members with one name', () => {
   });
 
   it('each link to the profile of their requester', async () => {
-    await press('Tom Reid (2)');
-    await press('View profile');
+    await pressControl('Tom Reid (2)');
+    await pressControl('View profile');
 
     expect((await app.waitForRoute('StaffProfile')).params).toEqual({ memberId: 'second' });
   });

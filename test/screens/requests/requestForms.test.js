@@ -6,7 +6,7 @@ import {
   pickDate,
   pickDateRange,
   pickTime,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from '../../support/app';
@@ -25,7 +25,7 @@ function renderForm(type, params) {
 }
 
 async function sendRequest() {
-  await press('Send request');
+  await pressControl('Send request');
   await findText('Request sent');
   return plant.listDocuments('requests');
 }
@@ -58,7 +58,7 @@ describe('the leave form', () => {
   it('requires the dates', async () => {
     await renderForm('holiday');
 
-    await press('Send request');
+    await pressControl('Send request');
 
     expect(await findText('First day is required.')).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe('the leave form', () => {
   it('sends an absence with its kind, times and reason', async () => {
     await renderForm('absence');
 
-    await press('Other');
+    await pressControl('Other');
     await fireEventAsync(await findLabel('Whole days'), 'valueChange', false);
     await pickTime('From', '10:00');
     await pickTime('Until', '12:00');
@@ -88,7 +88,7 @@ describe('the leave form', () => {
     await pickDateRange('Tuesday 16 March');
     await typeText('Note (optional)', 'Wedding');
 
-    await press('Send request');
+    await pressControl('Send request');
 
     expect(await findText(/overlaps a holiday .* Tue 16 March/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Wedding')).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe('the leave form', () => {
     await renderForm('holiday');
     await typeText('Note (optional)', 'Wedding');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -120,12 +120,12 @@ describe('the cover form', () => {
     ]);
     await renderForm('cover');
 
-    await press('Shift');
-    await press('Wed 10 March · Early');
-    await press('Who covers');
-    await press('Tom Reid');
-    await press('Shift in return');
-    await press('Wed 10 March · Late');
+    await pressControl('Shift');
+    await pressControl('Wed 10 March · Early');
+    await pressControl('Who covers');
+    await pressControl('Tom Reid');
+    await pressControl('Shift in return');
+    await pressControl('Wed 10 March · Late');
 
     expect(await sendRequest()).toMatchObject([
       { shiftId: shift.id, coverMemberId: colleague.id, swapShiftId: swapShift.id },
@@ -142,9 +142,9 @@ describe('the cover form', () => {
     ]);
     await renderForm('cover', { shiftId: shift.id });
 
-    await press('Who covers');
-    await press('Tom Reid');
-    await press('Shift in return');
+    await pressControl('Who covers');
+    await pressControl('Tom Reid');
+    await pressControl('Shift in return');
 
     expect(await findText('14:00–22:00 · Assembly · Only 8 h rest')).toBeOnTheScreen();
     expect(screen.getByText('14:00–22:00 · Assembly')).toBeOnTheScreen();
@@ -173,7 +173,7 @@ describe('the overtime form', () => {
     await renderForm('overtime');
     await typeText('Hours', '30');
 
-    await press('Send request');
+    await pressControl('Send request');
 
     expect(await findText('Hours must be at most 24.')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { GroupedList } from '../../../src/components';
 import {
   findLabel,
   findText,
-  press,
+  pressControl,
   renderApp,
   typeText,
   waitForScreen,
@@ -97,8 +97,8 @@ describe('deciding', () => {
     await submitHoliday(plant.worker);
     await renderQueue();
 
-    await press('Approve');
-    await press('Find cover');
+    await pressControl('Approve');
+    await pressControl('Find cover');
 
     expect(await findText('Asha Patel is on holiday')).toBeOnTheScreen();
   });
@@ -107,11 +107,11 @@ describe('deciding', () => {
     await submitHoliday(plant.worker);
     await renderQueue();
 
-    await press('Add a note');
+    await pressControl('Add a note');
     await typeText('Note', 'Stocktake that day');
-    await press('Done');
+    await pressControl('Done');
     await findText('Your note: “Stocktake that day”');
-    await press('Decline');
+    await pressControl('Decline');
 
     await findText('Nothing is waiting');
     expect(await plant.listDocuments('requests')).toMatchObject([
@@ -126,9 +126,9 @@ describe('deciding', () => {
     await renderQueue();
     await findText(/Asha would get 8 h between shifts/);
 
-    await press('Approve');
+    await pressControl('Approve');
     await typeText('Reason to override', 'Line stop');
-    await press('Override');
+    await pressControl('Override');
 
     await findText('Approved. Asha has been told.');
     expect(await plant.findShift(shift)).toMatchObject({
@@ -142,9 +142,9 @@ describe('deciding', () => {
     await submitCover(plant.worker, shift);
     await renderQueue();
 
-    await press('Approve');
-    await press('Pick cover');
-    await press('Assign Tom Reid');
+    await pressControl('Approve');
+    await pressControl('Pick cover');
+    await pressControl('Assign Tom Reid');
 
     await findText('Nothing is waiting');
     expect((await plant.findShift(shift)).memberIds).toEqual([colleague.id]);
@@ -192,7 +192,7 @@ describe('the decided requests', () => {
     );
     await plant.addDocuments('requests', requests);
     await renderQueue();
-    await press('Decided');
+    await pressControl('Decided');
 
     await fireEventAsync(await findText('Person 24'), 'endReached');
 
@@ -210,9 +210,9 @@ describe('filters', () => {
     await renderQueue();
     await findText('Asha Patel');
 
-    await press('Filter');
-    await press('Type');
-    await press('Open shift');
+    await pressControl('Filter');
+    await pressControl('Type');
+    await pressControl('Open shift');
 
     await waitForTextRemoval('Asha Patel');
     expect(await findText('Tom Reid')).toBeOnTheScreen();
@@ -230,12 +230,12 @@ describe('filters', () => {
           departmentIds: [plant.assembly.id, plant.packing.id],
         }),
       );
-      await press('Decided');
+      await pressControl('Decided');
       await findText('Asha Patel');
 
-      await press('Filter');
-      await press('Status');
-      await press('Cancelled');
+      await pressControl('Filter');
+      await pressControl('Status');
+      await pressControl('Cancelled');
 
       await waitForTextRemoval('Asha Patel');
       expect(await findText('Tom Reid')).toBeOnTheScreen();

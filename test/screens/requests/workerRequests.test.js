@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { CardList } from '../../../src/components';
-import { findLabel, findText, press, renderApp } from '../../support/app';
+import { findLabel, findText, pressControl, renderApp } from '../../support/app';
 import { LATE_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { approveRequest, submitCover, submitHoliday, submitOffer } from '../../support/requests';
@@ -21,7 +21,7 @@ describe('the requests of a worker', () => {
   it('show a decision and its note as soon as it is made', async () => {
     const requestId = await submitHoliday(plant.worker);
     await renderTab('Requests');
-    await press('Holiday');
+    await pressControl('Holiday');
     await findText('Waiting for a supervisor’s decision');
 
     await approveRequest(plant.supervisor, requestId, { note: 'Enjoy it' });
@@ -33,11 +33,11 @@ describe('the requests of a worker', () => {
   it('can be cancelled after a confirmation', async () => {
     await submitHoliday(plant.worker);
     await renderTab('Requests');
-    await press('Holiday');
+    await pressControl('Holiday');
 
-    await press('Cancel holiday');
+    await pressControl('Cancel holiday');
     await findText('Cancel holiday?');
-    await press('Cancel holiday');
+    await pressControl('Cancel holiday');
 
     expect(await findText('Cancelled by Asha Patel')).toBeOnTheScreen();
   });
@@ -49,8 +49,8 @@ describe('the requests of a worker', () => {
     });
     await renderTab('Requests');
 
-    await press('Asks you to cover Wed 10 March, Early');
-    await press('Accept');
+    await pressControl('Asks you to cover Wed 10 March, Early');
+    await pressControl('Accept');
 
     expect(await findText('Accepted by Asha Patel')).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('Open shifts', () => {
     const shift = await plant.addShift({ isOpen: true });
     await renderTab('OpenShiftsTab');
 
-    await press('Offer to take it');
+    await pressControl('Offer to take it');
 
     await findText('You’ve offered. Your supervisor confirms next.');
     expect(await plant.listDocuments('requests')).toMatchObject([
@@ -101,7 +101,7 @@ describe('Open shifts', () => {
     await submitOffer(plant.worker, await plant.addShift({ isOpen: true }));
     await renderTab('OpenShiftsTab');
 
-    await press('Withdraw offer');
+    await pressControl('Withdraw offer');
 
     await findLabel('Offer to take it');
     expect(await plant.listDocuments('requests')).toMatchObject([{ status: 'cancelled' }]);
@@ -137,7 +137,7 @@ describe('Open shifts', () => {
   it('leads to the roster when it is empty', async () => {
     await renderTab('OpenShiftsTab');
 
-    await press('Open roster');
+    await pressControl('Open roster');
 
     expect(await findText('No shifts this week')).toBeOnTheScreen();
   });
@@ -147,7 +147,7 @@ describe('Open shifts', () => {
 
     await renderApp({ member: plant.supervisor });
 
-    await press('1 open shift to fill');
+    await pressControl('1 open shift to fill');
 
     expect(await findText('Tomorrow · Early · 1 offer')).toBeOnTheScreen();
   });

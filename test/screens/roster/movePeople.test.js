@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findText, press, renderApp, waitForTextRemoval } from '../../support/app';
+import { findText, pressControl, renderApp, waitForTextRemoval } from '../../support/app';
 import { createTestLeave, LATE_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { dragMember, findShiftCard, locateShiftCard, touchMember } from '../../support/rosterDrag';
@@ -40,7 +40,7 @@ describe('before the drop', () => {
   });
 
   it('shows a rest violation', async () => {
-    await press('Show staff list');
+    await pressControl('Show staff list');
 
     await holdWorkerOverEarlyShift();
 
@@ -70,7 +70,7 @@ it('cancels a drag whose source unmounts when the app goes offline', async () =>
 });
 
 it('ignores a second gesture while a drag is in progress', async () => {
-  await press('Show staff list');
+  await pressControl('Show staff list');
   const { handlers } = await touchMember({ member: plant.worker });
   const { dropWorker } = await holdWorkerOverEarlyShift(lateShift);
   const secondPoint = await locateShiftCard(lateShift);
@@ -95,7 +95,7 @@ describe('a drop', () => {
   it('is reverted by Undo, which also reopens the target', async () => {
     await dragWorkerToEarlyShift();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     await findText('Asha Patel is on Late, Tue 9 March.');
     expect(await plant.findShift(earlyShift)).toMatchObject({ memberIds: [], isOpen: true });
@@ -111,10 +111,10 @@ describe('a drop', () => {
   });
 
   it('cannot be overridden with a blank reason', async () => {
-    await press('Show staff list');
+    await pressControl('Show staff list');
     await dragMember({ member: plant.worker, toShift: earlyShift });
 
-    await press('Override');
+    await pressControl('Override');
 
     expect(await findText('Reason is required.')).toBeOnTheScreen();
   });
@@ -122,26 +122,26 @@ describe('a drop', () => {
 
 describe('taps', () => {
   it('move a member to another shift', async () => {
-    await press('Asha Patel');
-    await press('Move to another shift');
-    await press('Early, Wed 10 March');
+    await pressControl('Asha Patel');
+    await pressControl('Move to another shift');
+    await pressControl('Early, Wed 10 March');
 
     await findText('Undo');
     expect(await plant.listDocuments('assignments')).toMatchObject([{ shiftId: earlyShift.id }]);
   });
 
   it('unassign a member', async () => {
-    await press('Asha Patel');
-    await press('Take off this shift');
+    await pressControl('Asha Patel');
+    await pressControl('Take off this shift');
 
     await findText('Asha Patel is off Late, Tue 9 March.');
     expect(screen.queryByText('Asha P')).toBeNull();
   });
 
   it('assign a member from the staff list', async () => {
-    await press('Show staff list');
-    await press(/^Nina Cole, 0 of 40/);
-    await press('Early, Wed 10 March');
+    await pressControl('Show staff list');
+    await pressControl(/^Nina Cole, 0 of 40/);
+    await pressControl('Early, Wed 10 March');
 
     await findText('Undo');
     expect((await plant.findShift(earlyShift)).memberIds).toEqual([plant.supervisor.id]);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { lightTheme } from '../../../src/constants/theme';
-import { findLabel, findText, press, renderApp } from '../../support/app';
+import { findLabel, findText, pressControl, renderApp } from '../../support/app';
 import { createTestLeave, createTestMember, DAY_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { findShiftCard } from '../../support/rosterDrag';
@@ -50,7 +50,7 @@ describe('the week view', () => {
     await plant.addShift({ members });
     await openRoster(plant.supervisor);
 
-    await press('+24');
+    await pressControl('+24');
 
     expect(screen.getAllByText(/^Packer\d/)).toHaveLength(30);
   });
@@ -120,7 +120,7 @@ describe('the week view', () => {
     await plant.addShift({ departmentId: plant.packing.id });
     await openRoster(plant.manager, { departmentId: plant.packing.id });
 
-    await press('Show staff list');
+    await pressControl('Show staff list');
 
     expect(await findText('Asha Patel')).toBeOnTheScreen();
   });
@@ -130,7 +130,7 @@ describe('the week view', () => {
     await openRoster(plant.supervisor);
     await findText('No shifts this week');
 
-    await press('Next week');
+    await pressControl('Next week');
 
     expect(await findText('Stocktake')).toBeOnTheScreen();
   });
@@ -139,9 +139,9 @@ describe('the week view', () => {
     const shift = await plant.addShift({ status: 'draft' });
     await openRoster(plant.supervisor);
 
-    await press('Publish');
+    await pressControl('Publish');
     await findText('Still understaffed');
-    await press('Publish 1 shift');
+    await pressControl('Publish 1 shift');
 
     await findText('1 shift published');
     expect((await plant.findShift(shift)).status).toBe('published');
@@ -156,7 +156,7 @@ describe('the month view', () => {
     ]);
     await openRoster(plant.worker);
 
-    await press('Month');
+    await pressControl('Month');
 
     expect(await findLabel(/^Thursday 25 March · You’re on/)).toHaveTextContent(/Stocktake/);
     expect(await findLabel(/^Friday 26 March/)).not.toHaveTextContent(/Stocktake/);
@@ -167,7 +167,7 @@ describe('the month view', () => {
     await plant.addDocument('requests', leave);
     await openRoster(plant.worker);
 
-    await press('Month');
+    await pressControl('Month');
 
     expect(await findLabel('Thursday 25 March · You’re on leave')).toHaveTextContent(/Leave/);
   });
@@ -175,9 +175,9 @@ describe('the month view', () => {
   it('lists the shifts of the selected day', async () => {
     await plant.addShift({ startDate: '2027-03-25', requiredCount: 3, members: [plant.worker] });
     await openRoster(plant.supervisor);
-    await press('Month');
+    await pressControl('Month');
 
-    await press('Thursday 25 March · 1 of 3 places filled');
+    await pressControl('Thursday 25 March · 1 of 3 places filled');
 
     expect(await findText('Early · Assembly')).toBeOnTheScreen();
   });

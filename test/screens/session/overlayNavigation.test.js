@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findLabel, findText, press, renderApp, typeText } from '../../support/app';
+import { findLabel, findText, pressControl, renderApp, typeText } from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 
 let plant;
@@ -18,7 +18,7 @@ async function openNotificationsLink(app) {
 describe('a sheet that is open when a link navigates', () => {
   beforeEach(async () => {
     const app = await renderApp({ member: plant.manager, route: 'Sites' });
-    await press('Add a site');
+    await pressControl('Add a site');
     await typeText('Site name', 'Hull');
     await openNotificationsLink(app);
   });
@@ -28,7 +28,7 @@ describe('a sheet that is open when a link navigates', () => {
   });
 
   it('is restored with its input after navigating back', async () => {
-    await press('Back');
+    await pressControl('Back');
 
     await findLabel('Site name');
     expect(screen.getByDisplayValue('Hull')).toBeOnTheScreen();
@@ -37,7 +37,7 @@ describe('a sheet that is open when a link navigates', () => {
 
 it('cancels a confirmation that is open when a link navigates', async () => {
   const app = await renderApp({ member: plant.manager, route: 'Settings' });
-  await press('Sign out');
+  await pressControl('Sign out');
   const dialog = await screen.findByTestId('confirm-dialog');
 
   await openNotificationsLink(app);

@@ -5,7 +5,7 @@ import {
   closeApp,
   findLabel,
   findText,
-  press,
+  pressControl,
   signOutFromSettings,
   waitForScreen,
 } from '../../support/app';
@@ -92,7 +92,7 @@ describe('the session of a worker', () => {
     });
     await device.startApp({ member: plant.worker, route: 'Roster' });
 
-    await press('Previous week');
+    await pressControl('Previous week');
 
     expect(await findLabel(/^Early, Packing/)).toBeOnTheScreen();
   });
@@ -114,7 +114,7 @@ describe('a role change', () => {
     await device.startApp({ member: plant.worker });
 
     await plant.updateDocument('members', plant.worker.id, { appRole: 'supervisor' });
-    await press('Staff');
+    await pressControl('Staff');
 
     expect(await findText('Nina Cole')).toBeOnTheScreen();
   });
@@ -177,7 +177,7 @@ describe('the end of a session', () => {
     const { app, shift } = await startWithCachedShift(plant.worker);
     await app.navigate('SwitchOrganisation');
 
-    await press('Manager');
+    await pressControl('Manager');
 
     expect(await findLabel('Staff')).toBeOnTheScreen();
     expect(await waitForErasure(shift)).toBe(true);

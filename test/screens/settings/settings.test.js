@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   findLabel,
   findText,
-  press,
+  pressControl,
   renderApp,
   signOutFromSettings,
   typeText,
@@ -29,7 +29,7 @@ describe('More', () => {
   it('opens a planning screen for a supervisor', async () => {
     await renderApp({ member: plant.supervisor, route: 'Tabs', params: { screen: 'More' } });
 
-    await press('Closures');
+    await pressControl('Closures');
 
     expect(await findText('No closures yet')).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe('Settings', () => {
 
   it('restores the appearance after a restart', async () => {
     const { services } = await renderApp({ member: plant.worker, route: 'Settings' });
-    await press('Dark');
+    await pressControl('Dark');
 
     await renderApp({
       member: plant.worker,
@@ -68,9 +68,9 @@ describe('Settings', () => {
   it('renames the organisation', async () => {
     await renderApp({ member: plant.manager, route: 'Settings' });
 
-    await press('Name and time zone');
+    await pressControl('Name and time zone');
     await typeText('Organisation name', 'Southfield');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await findText('Southfield · Europe/London')).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('Delete organisation', () => {
   it('stays disabled while the typed name differs', async () => {
     await renderApp({ member: plant.manager, route: 'Settings' });
 
-    await press('Delete organisation');
+    await pressControl('Delete organisation');
     await typeText('Organisation name', 'Northfield');
 
     expect(await findLabel('Delete for good')).toBeDisabled();
@@ -101,9 +101,9 @@ describe('Delete organisation', () => {
       (await services.storage.getAllKeys()).filter((key) => key.includes(plant.orgId));
     await waitUntil(async () => (await listCacheKeys()).length > 0);
 
-    await press('Delete organisation');
+    await pressControl('Delete organisation');
     await typeText('Organisation name', 'Northfield Works');
-    await press('Delete for good');
+    await pressControl('Delete for good');
 
     await findText('Send sign-in link');
     expect(await plant.findDocument('members', plant.manager.id)).toBeNull();
@@ -116,7 +116,7 @@ describe('Constraints', () => {
     await renderApp({ member: plant.manager, route: 'Constraints' });
 
     await typeText('Minimum rest', '10,5');
-    await press('Save');
+    await pressControl('Save');
 
     await findText('Constraints saved');
     expect((await plant.store.getConstraints()).minRestHours).toBe(10.5);
@@ -126,7 +126,7 @@ describe('Constraints', () => {
     await renderApp({ member: plant.manager, route: 'Constraints' });
 
     await typeText('Averaging period', '4w');
-    await press('Save');
+    await pressControl('Save');
 
     await findText('Averaging period must be a number.');
     expect(await findLabel('Averaging period')).toHaveDisplayValue('4w');
@@ -136,7 +136,7 @@ describe('Constraints', () => {
     await plant.updateDocument('constraints', 'current', { maxHoursWeek: 60 });
     await renderApp({ member: plant.manager, route: 'Constraints' });
 
-    await press('Use the default limits');
+    await pressControl('Use the default limits');
 
     expect(await findLabel('Maximum hours a week')).toHaveDisplayValue('48');
   });
@@ -145,8 +145,8 @@ describe('Constraints', () => {
     await renderApp({ member: plant.manager, route: 'Constraints' });
     await typeText('Minimum rest', '9');
 
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(await findLabel('Minimum rest')).toHaveDisplayValue('9');
   });
@@ -155,8 +155,8 @@ describe('Constraints', () => {
     const app = await renderApp({ member: plant.manager, route: 'Constraints' });
     await typeText('Minimum rest', '9');
 
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     await app.waitForRoute('Home');
     expect((await plant.store.getConstraints()).minRestHours).toBe(11);

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import {
   findLabel,
   findText,
-  press,
+  pressControl,
   renderApp,
   typeText,
   waitForTextRemoval,
@@ -24,9 +24,9 @@ function renderSites() {
 it('adds a site', async () => {
   await renderSites();
 
-  await press('Add a site');
+  await pressControl('Add a site');
   await typeText('Site name', 'Hull');
-  await press('Add');
+  await pressControl('Add');
 
   expect(await findLabel('Options for Hull')).toBeOnTheScreen();
 });
@@ -34,9 +34,9 @@ it('adds a site', async () => {
 it('adds a department to a site', async () => {
   await renderSites();
 
-  await press('Add a department to Leeds');
+  await pressControl('Add a department to Leeds');
   await typeText('Department name', 'Dispatch');
-  await press('Add');
+  await pressControl('Add');
 
   expect(await findLabel('Options for Dispatch')).toBeOnTheScreen();
 });
@@ -44,10 +44,10 @@ it('adds a department to a site', async () => {
 it('renames a department', async () => {
   await renderSites();
 
-  await press('Options for Packing');
-  await press('Rename');
+  await pressControl('Options for Packing');
+  await pressControl('Rename');
   await typeText('Department name', 'Boxing');
-  await press('Save');
+  await pressControl('Save');
 
   await findText('Renamed to Boxing');
   expect((await plant.findDocument('departments', plant.packing.id)).name).toBe('Boxing');
@@ -56,9 +56,9 @@ it('renames a department', async () => {
 it('keeps the typed name when it is a duplicate', async () => {
   await renderSites();
 
-  await press('Add a department to Leeds');
+  await pressControl('Add a department to Leeds');
   await typeText('Department name', 'packing');
-  await press('Add');
+  await pressControl('Add');
 
   await findText('There’s already one called Packing. Choose another name.');
   expect(await findLabel('Department name')).toHaveDisplayValue('packing');
@@ -66,7 +66,7 @@ it('keeps the typed name when it is a duplicate', async () => {
 
 it('closes a sheet on a downward swipe', async () => {
   await renderSites();
-  await press('Options for Packing');
+  await pressControl('Options for Packing');
   await findText('Rename');
 
   fireGestureHandler(getByGestureTestId('sheet-swipe'), [
@@ -82,10 +82,10 @@ it('archives a department after showing the count of its future shifts', async (
   const shift = await plant.addShift();
   await renderSites();
 
-  await press('Options for Assembly');
-  await press('Archive');
+  await pressControl('Options for Assembly');
+  await pressControl('Archive');
   await findText('1 published shift will be cancelled.');
-  await press('Archive');
+  await pressControl('Archive');
 
   await findLabel('Restore Assembly');
   expect((await plant.findShift(shift)).status).toBe('cancelled');
@@ -93,13 +93,13 @@ it('archives a department after showing the count of its future shifts', async (
 
 it('restores an archived site with its departments', async () => {
   await renderSites();
-  await press('Options for Leeds');
-  await press('Archive');
+  await pressControl('Options for Leeds');
+  await pressControl('Archive');
   await findText('No upcoming shifts are affected.');
-  await press('Archive');
+  await pressControl('Archive');
   await findText('Leeds archived');
 
-  await press('Restore Leeds');
+  await pressControl('Restore Leeds');
 
   expect(await findLabel('Options for Packing')).toBeOnTheScreen();
 });

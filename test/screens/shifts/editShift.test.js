@@ -4,7 +4,7 @@ import {
   findText,
   listVisibleTexts,
   pickTime,
-  press,
+  pressControl,
   renderApp,
   typeText,
   waitForScreen,
@@ -26,7 +26,7 @@ describe('the form for a new shift', () => {
     await pickTime('Start', '22:00');
     await pickTime('End', '06:00');
 
-    await press('Save as draft');
+    await pressControl('Save as draft');
 
     await findText('Draft saved');
     expect(await plant.listDocuments('shifts')).toMatchObject([{ name: 'Night', status: 'draft' }]);
@@ -35,7 +35,7 @@ describe('the form for a new shift', () => {
   it('keeps a typed name when the times change', async () => {
     await typeText('Name', 'Stocktake');
 
-    await press('Late');
+    await pressControl('Late');
 
     expect(screen.getByDisplayValue('Stocktake')).toBeOnTheScreen();
   });
@@ -43,7 +43,7 @@ describe('the form for a new shift', () => {
   it('shows the limit when the shift is too long', async () => {
     await pickTime('End', '19:00');
 
-    await press('Publish');
+    await pressControl('Publish');
 
     expect(await findText('A shift can last at most 12 h.')).toBeOnTheScreen();
   });
@@ -51,7 +51,7 @@ describe('the form for a new shift', () => {
   it('asks before discarding typed input', async () => {
     await typeText('Notes', 'Bring gloves');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -63,7 +63,7 @@ it('creates the first department with the first shift', async () => {
   await renderApp({ member: plant.manager, route: 'ShiftEdit' });
   await typeText('Department', 'Paint shop');
 
-  await press('Publish');
+  await pressControl('Publish');
 
   expect(await findText('Early · Paint shop, Leeds')).toBeOnTheScreen();
 });
@@ -85,7 +85,7 @@ describe('a save after another supervisor has saved the shift', () => {
       expectedUpdatedAt: shift.updatedAt,
       requiredCount: 7,
     });
-    await press('Save');
+    await pressControl('Save');
   });
 
   it('is rejected as stale', async () => {
@@ -95,7 +95,7 @@ describe('a save after another supervisor has saved the shift', () => {
   it('stores both changes when it is repeated after the reload', async () => {
     await waitForScreen('the reloaded requiredCount', () => screen.queryByDisplayValue('7'));
 
-    await press('Save');
+    await pressControl('Save');
 
     await findText('Shift saved');
     expect(await plant.findShift(shift)).toMatchObject({ notes: 'Bring gloves', requiredCount: 7 });
@@ -112,8 +112,8 @@ describe('Shift Detail', () => {
   it('assigns a member', async () => {
     const shift = await openShift(plant.supervisor);
 
-    await press('Add a person');
-    await press('Asha Patel');
+    await pressControl('Add a person');
+    await pressControl('Asha Patel');
 
     await findText('Undo');
     expect((await plant.findShift(shift)).memberIds).toEqual([plant.worker.id]);
@@ -132,18 +132,18 @@ describe('Shift Detail', () => {
   it('publishes a draft', async () => {
     await openShift(plant.supervisor, { status: 'draft' });
 
-    await press('Publish');
+    await pressControl('Publish');
 
     expect(await findText('Published')).toBeOnTheScreen();
   });
 
   it('cancels a published shift after the confirmation', async () => {
     const shift = await openShift(plant.supervisor, { members: [plant.worker] });
-    await press('More options');
-    await press('Cancel shift');
+    await pressControl('More options');
+    await pressControl('Cancel shift');
     await findText(/the person on it will be told/);
 
-    await press('Cancel shift');
+    await pressControl('Cancel shift');
 
     await findText('Shift cancelled');
     expect((await plant.findShift(shift)).status).toBe('cancelled');

@@ -1,6 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { findLabel, findText, pickTime, press, renderApp, typeText } from '../../support/app';
+import {
+  findLabel,
+  findText,
+  pickTime,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../support/app';
 import { FROZEN_NOW } from '../../support/emulators';
 import { createTestEmail } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
@@ -31,7 +38,7 @@ describe('the profile form', () => {
     await typeText('Phone', '07700 900123');
     await typeText('Contract hours', '37,5');
     for (const label of ['Departments', 'Packing', 'Done', 'Add Forklift', 'Supervisor', 'Save'])
-      await press(label);
+      await pressControl(label);
 
     await findText('Tom Reid added');
     expect(await plant.listDocuments('members')).toContainEqual(
@@ -55,7 +62,7 @@ describe('the profile form', () => {
     await typeText('E-mail address', 'tom');
     await typeText('Contract hours', '169');
 
-    await press('Save');
+    await pressControl('Save');
 
     for (const message of [
       'Name is required.',
@@ -72,7 +79,7 @@ describe('the profile form', () => {
     await typeText('Name', 'Tom Reid');
     await typeText('E-mail address', plant.worker.email);
 
-    await press('Save');
+    await pressControl('Save');
 
     await findText('Asha Patel already has this e-mail address.');
     expect(screen.getByDisplayValue('Tom Reid')).toBeOnTheScreen();
@@ -83,7 +90,7 @@ describe('the profile form', () => {
     await typeText('Job title', 'Welder');
     await plant.updateDocument('members', plant.worker.id, { appRole: 'supervisor' });
 
-    await press('Save');
+    await pressControl('Save');
 
     await findText('Profile saved');
     expect(await plant.findDocument('members', plant.worker.id)).toMatchObject({
@@ -100,9 +107,9 @@ describe('the profile form', () => {
 
   it('asks before a manager gives up their own role', async () => {
     await renderForm('StaffEdit', plant.manager);
-    await press('Worker');
+    await pressControl('Worker');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await findText('Stop being a manager?')).toBeOnTheScreen();
   });
@@ -111,7 +118,7 @@ describe('the profile form', () => {
     await renderForm('StaffEdit', plant.worker);
     await typeText('Job title', 'Welder');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -119,19 +126,21 @@ describe('the profile form', () => {
 
 describe('the availability form', () => {
   function selectMode(weekday, label) {
-    return press(label, { scope: within(screen.getByTestId(`availability-day-${weekday}`)) });
+    return pressControl(label, {
+      scope: within(screen.getByTestId(`availability-day-${weekday}`)),
+    });
   }
 
   it('copies the times of Monday to the other weekdays', async () => {
     await renderForm('StaffProfile', plant.worker);
-    await press('Change');
+    await pressControl('Change');
     await findText('Monday');
     await selectMode(0, 'Only');
     await pickTime('Until', '18:00');
     await selectMode(6, 'Off');
 
-    await press('Copy to Tue–Fri');
-    await press('Save');
+    await pressControl('Copy to Tue–Fri');
+    await pressControl('Save');
 
     await findText('Not available');
     expect(screen.getAllByText('Only 06:00–18:00')).toHaveLength(5);
@@ -143,7 +152,7 @@ describe('the availability form', () => {
     await selectMode(0, 'Except');
     await pickTime('Until', '06:00');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await findText('The two times can’t be the same.')).toBeOnTheScreen();
   });
@@ -154,7 +163,7 @@ describe('the invite form', () => {
     await renderForm('Invite');
     await typeText('E-mail address', plant.worker.email);
 
-    await press('Send invitation');
+    await pressControl('Send invitation');
 
     expect(await findText('Asha Patel has already joined with this address.')).toBeOnTheScreen();
   });
@@ -169,7 +178,7 @@ describe('the invite form', () => {
     await typeText('E-mail address', member.email);
     await findText(/^Tom Reid is already on the staff list/);
 
-    await press('Send invitation');
+    await pressControl('Send invitation');
 
     await findText(`Invitation sent to ${member.email}`);
     expect(await plant.findDocument('members', member.id)).toEqual({
@@ -185,10 +194,10 @@ describe('the invite form', () => {
     stubCallableOnce('sendInvite', {
       error: { status: 'FAILED_PRECONDITION', details: { code: 'inviteMailFailed', email } },
     });
-    await press('Send invitation');
+    await pressControl('Send invitation');
     await findText(/couldn’t be sent/);
 
-    await press('Send invitation');
+    await pressControl('Send invitation');
 
     expect(await findText(`Invitation sent to ${email}`)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { LIMITS, parseStaffCsv } from '@rotaline/domain';
 import { screen } from '@testing-library/react-native';
 
-import { findLabel, findText, press, renderApp, typeText } from '../../support/app';
+import { findLabel, findText, pressControl, renderApp, typeText } from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -18,12 +18,12 @@ beforeEach(async () => {
 
 function pickFile(bytes) {
   app.services.documentPicker.setNextFile({ fileName: 'staff.csv', bytes });
-  return press('Choose a CSV file');
+  return pressControl('Choose a CSV file');
 }
 
 async function pasteRows(text) {
   await typeText('Pasted rows', text);
-  await press('Check these rows');
+  await pressControl('Check these rows');
 }
 
 describe('the staff import', () => {
@@ -44,7 +44,7 @@ describe('the staff import', () => {
   it('imports the valid rows and opens the staff list', async () => {
     await pickFile(Buffer.from(STAFF_CSV));
 
-    await press('Import 1 person');
+    await pressControl('Import 1 person');
 
     await findText('4 people');
     expect(screen.getByText('José Núñez')).toBeOnTheScreen();
@@ -54,7 +54,7 @@ describe('the staff import', () => {
     await pasteRows('Name\tHours\nAsha Patel\t0');
     await findText('Contract hours 40 h → 0 h');
 
-    await press('Import 1 person');
+    await pressControl('Import 1 person');
 
     await findText('Import finished · 1 updated');
     expect(await plant.findDocument('members', plant.worker.id)).toMatchObject({
@@ -65,8 +65,8 @@ describe('the staff import', () => {
   it('changes only the roles that are ticked', async () => {
     await pasteRows('Name\tApp role\nAsha Patel\tSupervisor\nNina Cole\tWorker');
 
-    await press('Asha Patel');
-    await press('Import 1 person');
+    await pressControl('Asha Patel');
+    await pressControl('Import 1 person');
 
     await findText(/^Import finished/);
     const members = await plant.listDocuments('members');
@@ -83,7 +83,7 @@ describe('the staff import', () => {
     await pasteRows('Tom Reid');
     await findText(/^There’s no name column/);
 
-    await press('Start again');
+    await pressControl('Start again');
 
     expect(screen.getByDisplayValue('Tom Reid')).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('the staff import', () => {
   });
 
   it('shares an example file that parses without errors', async () => {
-    await press('Share an example file');
+    await pressControl('Share an example file');
 
     const { text } = await waitUntil(() => app.services.files.sharedFiles[0]);
     expect(parseStaffCsv(text)).toMatchObject({

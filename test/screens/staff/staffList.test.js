@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { findText, press, renderApp, typeText, waitForTextRemoval } from '../../support/app';
+import { findText, pressControl, renderApp, typeText, waitForTextRemoval } from '../../support/app';
 import { createTestId, createTestMember } from '../../support/factories';
 import { listMail, waitForMail } from '../../support/inbox';
 import { createTestPlant } from '../../support/plant';
@@ -59,8 +59,8 @@ describe('the staff list', () => {
     });
     await renderStaffList();
 
-    await press(filterLabel);
-    await press(optionLabel);
+    await pressControl(filterLabel);
+    await pressControl(optionLabel);
 
     await findText('1 of 4 people');
     expect(screen.getByText('Tom Reid')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ describe('the staff list', () => {
     const namesake = await plant.addMember({ name: 'Tom Reid', employeeNumber: '0077' });
     const app = await renderStaffList();
 
-    await press('Tom Reid (0077)');
+    await pressControl('Tom Reid (0077)');
 
     expect((await app.waitForRoute('StaffProfile')).params).toEqual({ memberId: namesake.id });
   });
@@ -111,7 +111,7 @@ describe('the staff list', () => {
       await plant.updateDocument('members', id, { status: 'removed' });
     await renderStaffList();
 
-    await press('Import a spreadsheet');
+    await pressControl('Import a spreadsheet');
 
     expect(await findText('Choose a CSV file')).toBeOnTheScreen();
   });
@@ -122,8 +122,8 @@ describe('inviting everyone', () => {
     const invitees = await addInvitees(21);
     await renderStaffList();
 
-    await press('Invite all');
-    await press('Send');
+    await pressControl('Invite all');
+    await pressControl('Send');
 
     await findText('21 invitations sent');
     expect((await waitForMail(invitees[20].email)).subject).toContain('invited you');
@@ -135,8 +135,8 @@ describe('inviting everyone', () => {
     await renderStaffList();
     await typeText('Search by name, job or number', 'Tom');
 
-    await press('Invite');
-    await press('Send');
+    await pressControl('Invite');
+    await pressControl('Send');
 
     await findText('1 invitation sent');
     expect(await listMail(excludedInvitee.email)).toEqual([]);
@@ -146,11 +146,11 @@ describe('inviting everyone', () => {
     await addInvitees(21);
     await renderStaffList();
     stubCallableOnce('inviteMembers', { result: { sentCount: 0, failedCount: 20 } });
-    await press('Invite all');
-    await press('Send');
+    await pressControl('Invite all');
+    await pressControl('Send');
     await findText(/^21 invitations couldn’t be sent/);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await findText('21 invitations sent')).toBeOnTheScreen();
   });
@@ -171,8 +171,8 @@ describe('a supervisor’s list in a plant of many departments', () => {
   });
 
   it('loads every member when the department filter is cleared', async () => {
-    await press('Department');
-    await press('All departments');
+    await pressControl('Department');
+    await pressControl('All departments');
 
     expect(await findText('Tom Reid')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { Linking } from 'react-native';
 
-import { findText, press, renderApp } from '../../support/app';
+import { findText, pressControl, renderApp } from '../../support/app';
 import { FROZEN_NOW } from '../../support/emulators';
 import { waitForMail } from '../../support/inbox';
 import { createTestPlant } from '../../support/plant';
@@ -65,7 +65,7 @@ describe('the staff profile', () => {
       await plant.addMember({ phone: '+44 (0)113 496 0000 ext. 12', email: 'tom@example.com' }),
     );
 
-    await press(label);
+    await pressControl(label);
 
     expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
   });
@@ -79,7 +79,7 @@ describe('the staff profile', () => {
     }
     await renderProfile({ id: memberId });
 
-    await press('History of changes');
+    await pressControl('History of changes');
 
     for (const text of [
       'App role Worker → Supervisor',
@@ -96,7 +96,7 @@ describe('the staff profile', () => {
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No activity handles tel:'));
     await renderProfile(await plant.addMember({ phone: '07700 900123' }));
 
-    await press('Call');
+    await pressControl('Call');
 
     expect(
       await findText('This device can’t make calls. The number is 07700 900123.'),
@@ -113,7 +113,7 @@ describe('the invitation on a profile', () => {
     await renderProfile(member);
     await findText('Invitation expired');
 
-    await press('Send again');
+    await pressControl('Send again');
 
     await findText(/The invitation expires on Tue 16 March/);
     expect((await waitForMail(member.email)).subject).toContain('invited you');
@@ -121,10 +121,10 @@ describe('the invitation on a profile', () => {
 
   it('withdraws an invitation after a confirmation', async () => {
     await renderProfile(await plant.addMember({ status: 'invited', invitedAt: FROZEN_NOW }));
-    await press('Withdraw');
+    await pressControl('Withdraw');
     await findText('Withdraw the invitation?');
 
-    await press('Withdraw');
+    await pressControl('Withdraw');
 
     expect(await findText('Not invited')).toBeOnTheScreen();
   });
@@ -135,10 +135,10 @@ describe('removing a member', () => {
     const members = [plant.worker];
     const [shift] = await plant.addShifts([{ members }, { members, startDate: '2027-03-11' }]);
     await renderProfile(plant.worker);
-    await press('Remove from organisation');
+    await pressControl('Remove from organisation');
     await findText('2 future shifts will become open.');
 
-    await press('Remove');
+    await pressControl('Remove');
 
     await findText('Asha Patel removed. 2 shifts are now open.');
     expect(await plant.findShift(shift)).toMatchObject({ isOpen: true, memberIds: [] });
@@ -153,11 +153,11 @@ describe('removing a member', () => {
       })),
     );
     await renderProfile(plant.worker);
-    await press('Remove from organisation');
-    await press('Remove');
+    await pressControl('Remove from organisation');
+    await pressControl('Remove');
 
-    await press('Find cover');
-    await press('Auto-fill empty places');
+    await pressControl('Find cover');
+    await pressControl('Auto-fill empty places');
 
     expect(await findText('Fill 2 places')).toBeOnTheScreen();
   });
@@ -167,7 +167,7 @@ describe('removing a member', () => {
     await plant.updateDocument('members', plant.worker.id, { status: 'removed' });
     await renderProfile(plant.worker);
 
-    await press('Remove from organisation');
+    await pressControl('Remove from organisation');
 
     expect(await findText('1 future shift will become open.')).toBeOnTheScreen();
   });
@@ -175,7 +175,7 @@ describe('removing a member', () => {
   it('explains that the last manager cannot be removed', async () => {
     await renderProfile(plant.manager);
 
-    await press('Remove from organisation');
+    await pressControl('Remove from organisation');
 
     await findText(/^Paul Grant is the only manager/);
     expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { findLabel, findText, pickDate, press, renderApp, typeText } from '../../support/app';
+import {
+  findLabel,
+  findText,
+  pickDate,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../support/app';
 import { createTestId, createTestLeave } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { createRotationPlant, listSortedShifts, previewAndApply } from '../../support/templates';
@@ -19,15 +26,15 @@ describe('Apply', () => {
     const plant = await createTestPlant();
     for (const name of ['Ben Okafor', 'Mei Lin', 'Tom Reid']) await plant.addMember({ name });
     await renderApp({ member: plant.supervisor, route: 'Templates' });
-    await press('2 days, 2 nights, 4 off');
-    await press('Save and apply');
-    await press('1 year');
-    await press('Split 4 people into 4 teams');
+    await pressControl('2 days, 2 nights, 4 off');
+    await pressControl('Save and apply');
+    await pressControl('1 year');
+    await pressControl('Split 4 people into 4 teams');
     await findText('Starts on day 7 · 1 person');
-    await press('Preview');
+    await pressControl('Preview');
     await findText(/^The clocks go back in the night of Sat 30 October/);
-    await press('Leave this place open');
-    await press('Create 730 draft shifts');
+    await pressControl('Leave this place open');
+    await pressControl('Create 730 draft shifts');
     expect(await findText('Publish 730 drafts')).toBeOnTheScreen();
   });
 
@@ -39,16 +46,16 @@ describe('Apply', () => {
       params: { templateId: template.id },
     });
     await pickDate('Last day', '2027-03-10');
-    await press('Crew A');
-    await press('Choose individual people');
-    await press('People');
-    await press('Asha Patel');
-    await press('Done');
-    await press('Continue');
+    await pressControl('Crew A');
+    await pressControl('Choose individual people');
+    await pressControl('People');
+    await pressControl('Asha Patel');
+    await pressControl('Done');
+    await pressControl('Continue');
     await findText('Individual people');
     await typeText('People needed', '3');
-    await press('Preview');
-    await press('Create 1 draft shift');
+    await pressControl('Preview');
+    await pressControl('Create 1 draft shift');
     await findText('1 draft shift created');
     expect(await listSortedShifts(plant)).toMatchObject([
       { memberIds: [plant.worker.id], requiredCount: 3 },
@@ -62,9 +69,9 @@ describe('Apply', () => {
       route: 'TemplateApply',
       params: { templateId: template.id },
     });
-    await press('Crew B');
-    await press('New team');
-    await press('Save');
+    await pressControl('Crew B');
+    await pressControl('New team');
+    await pressControl('Save');
     expect(await findText('Starts on day 5 · 0 people')).toBeOnTheScreen();
   });
 
@@ -75,10 +82,10 @@ describe('Apply', () => {
       route: 'TemplateApply',
       params: { templateId: template.id },
     });
-    await press('Department');
-    await press('Packing');
+    await pressControl('Department');
+    await pressControl('Packing');
     await findText('Choose a team or people');
-    await press('Preview');
+    await pressControl('Preview');
     expect(await findText('Choose a team or some people to work it.')).toBeOnTheScreen();
   });
 });
@@ -103,19 +110,19 @@ describe('Preview', () => {
   it('clears the conflicts of DuPont once a manager saves the suggested averagingWeeks', async () => {
     const { plant, input } = await createRotationPlant({ presetId: 'duPont' });
     await renderApp({ member: plant.manager, route: 'TemplatePreview', params: { input } });
-    await press('Set up');
-    await press('Save');
+    await pressControl('Set up');
+    await pressControl('Save');
     expect(await findLabel('0 conflicts')).toBeOnTheScreen();
   });
 
   it('overrides a rule for everyone with one reason', async () => {
     const { plant, input } = await createRotationPlant({ presetId: 'duPont' });
     await openPreview(plant, input);
-    await press('Choose which to override, with a reason');
+    await pressControl('Choose which to override, with a reason');
     await typeText('Reason to override', 'Opt-outs signed');
-    await press('Override');
+    await pressControl('Override');
     await findText('12 overridden, 0 left open');
-    await press('Create 56 draft shifts');
+    await pressControl('Create 56 draft shifts');
     await findText('56 draft shifts created');
     const reasons = (await plant.listDocuments('assignments')).map((row) => row.overrideReason);
     expect(reasons.filter(Boolean)).toEqual(Array(12).fill('Opt-outs signed'));
@@ -125,8 +132,8 @@ describe('Preview', () => {
     const { plant, teams, input } = await createRotationPlant();
     await addLeave(plant, teams[0].members[0]);
     await openPreview(plant, input);
-    await press('On approved leave');
-    await press('Override');
+    await pressControl('On approved leave');
+    await pressControl('Override');
     expect(await findText('Reason is required.')).toBeOnTheScreen();
   });
 
@@ -135,11 +142,11 @@ describe('Preview', () => {
     await addLeave(plant, teams[2].members[0]);
     await addLeave(plant, teams[3].members[0]);
     await openPreview(plant, input);
-    await press('On approved leave');
+    await pressControl('On approved leave');
     await typeText('Reason to override', 'Holiday moved');
-    await press('Override');
+    await pressControl('Override');
     await findText('Overridden');
-    await press('Create 56 draft shifts');
+    await pressControl('Create 56 draft shifts');
     expect(await findText('Create anyway')).toBeOnTheScreen();
   });
 
@@ -148,7 +155,7 @@ describe('Preview', () => {
     await openPreview(plant, input);
     await findLabel('0 conflicts');
     await addLeave(plant, teams[0].members[0]);
-    await press('Create 28 draft shifts');
+    await pressControl('Create 28 draft shifts');
     expect(await findLabel('4 conflicts')).toBeOnTheScreen();
     expect(await listSortedShifts(plant)).toEqual([]);
   });
@@ -175,7 +182,7 @@ describe('Preview', () => {
   it('shows a progress bar during the commit', async () => {
     const { plant, input } = await createRotationPlant({ teamSize: 30 });
     await openPreview(plant, input);
-    await press('Create 28 draft shifts');
+    await pressControl('Create 28 draft shifts');
     expect(await findLabel('Creating shifts')).toHaveAccessibilityValue({ max: 28 });
     await findText('28 draft shifts created');
   });
@@ -193,8 +200,8 @@ describe('Copy week', () => {
       const params = { weekStartDate: '2027-03-08', departmentIds: [plant.assembly.id] };
       const app = await renderApp({ member: plant.supervisor, route: 'CopyWeek', params });
       fireEvent(await findLabel('Copy the people too'), 'valueChange', includesPeople);
-      await press('Preview');
-      await press('Create 1 draft shift');
+      await pressControl('Preview');
+      await pressControl('Create 1 draft shift');
       await app.waitForRoute('Roster');
       const [, copy] = await listSortedShifts(plant);
       expect(copy).toMatchObject({ startDate: '2027-03-17', status: 'draft' });

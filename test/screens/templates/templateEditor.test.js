@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { findLabel, findText, pickTime, press, renderApp, typeText } from '../../support/app';
+import {
+  findLabel,
+  findText,
+  pickTime,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../support/app';
 import { createTestPlant } from '../../support/plant';
 import { createRotationPlant } from '../../support/templates';
 
@@ -25,7 +32,7 @@ describe('the template editor', () => {
 
   it('shows the gaps in coverage after a day is cleared', async () => {
     await openNewTemplate({ presetId: 'fourOnFourOffDays' });
-    await press('Day 4: Day');
+    await pressControl('Day 4: Day');
     expect(await findText('Nobody works on 2 days of the cycle')).toBeOnTheScreen();
     expect(screen.getByLabelText('Cover, Day 8: 0 h')).toBeOnTheScreen();
   });
@@ -40,21 +47,21 @@ describe('the template editor', () => {
 
   it('links a manager to Constraints', async () => {
     await openNewTemplate({ presetId: 'duPont', role: 'manager' });
-    await press('Open Constraints');
+    await pressControl('Open Constraints');
     expect(await findLabel('Maximum hours a week')).toHaveDisplayValue('48');
   });
 
   it('saves an added shift type with its break and a name suggested from its times', async () => {
     const { plant } = await openNewTemplate();
     await typeText('Name', 'Twilight');
-    await press('Add a shift');
+    await pressControl('Add a shift');
     await pickTime('Start', '16:00');
     await pickTime('End', '22:30');
     await typeText('Unpaid break', '20');
-    await press('Add');
+    await pressControl('Add');
     await findLabel('Late 16–22:30');
-    await press('Day 2: Off');
-    await press('Save');
+    await pressControl('Day 2: Off');
+    await pressControl('Save');
     await findText('Template saved');
     const [{ pattern }] = await plant.listDocuments('templates');
     expect(pattern[1]).toEqual({
@@ -68,24 +75,24 @@ describe('the template editor', () => {
 
   it('applies an edit of a shift type to all its days', async () => {
     await openNewTemplate({ presetId: 'fourOnFourOffDays' });
-    await press('Edit times');
+    await pressControl('Edit times');
     await typeText('Shift name', 'Long');
-    await press('Apply');
+    await pressControl('Apply');
     await findLabel('Long 06–18');
     expect(screen.getAllByLabelText(/^Day \d: Long$/)).toHaveLength(4);
   });
 
   it('shows the errors of a blank template', async () => {
     await openNewTemplate();
-    await press('Save');
+    await pressControl('Save');
     expect(await findText('Name is required.')).toBeOnTheScreen();
     expect(screen.getByText('The pattern needs a shift on at least one day.')).toBeOnTheScreen();
   });
 
   it('asks before discarding a changed pattern', async () => {
     await openNewTemplate();
-    await press('Day 1: Off');
-    await press('Back');
+    await pressControl('Day 1: Off');
+    await pressControl('Back');
     expect(await findText('Discard your changes?')).toBeOnTheScreen();
   });
 });
@@ -93,11 +100,11 @@ describe('the template editor', () => {
 describe('the template list', () => {
   it('duplicates a template', async () => {
     const { plant } = await openTemplateList();
-    await press('Line rota');
-    await press('More options');
-    await press('Duplicate');
+    await pressControl('Line rota');
+    await pressControl('More options');
+    await pressControl('Duplicate');
     await findText('New template');
-    await press('Save');
+    await pressControl('Save');
     await findText('Template saved');
     const names = (await plant.listDocuments('templates')).map(({ name }) => name);
     expect(names.sort()).toEqual(['Line rota', 'Line rota (copy)']);
@@ -105,10 +112,10 @@ describe('the template list', () => {
 
   it('deletes a template after a confirmation', async () => {
     await openTemplateList();
-    await press('Line rota');
-    await press('More options');
-    await press('Delete template');
-    await press('Delete');
+    await pressControl('Line rota');
+    await pressControl('More options');
+    await pressControl('Delete template');
+    await pressControl('Delete');
     expect(await findText('No templates yet')).toBeOnTheScreen();
   });
 
@@ -125,19 +132,19 @@ describe('Teams', () => {
   async function openCrewA() {
     const { plant } = await createRotationPlant();
     await renderApp({ member: plant.supervisor, route: 'Teams' });
-    await press('Crew A');
+    await pressControl('Crew A');
     return plant;
   }
 
   it('creates a team with its people', async () => {
     const plant = await createTestPlant();
     await renderApp({ member: plant.supervisor, route: 'Teams' });
-    await press('New team');
+    await pressControl('New team');
     await typeText('Team name', 'Red');
-    await press('People');
-    await press('Asha Patel');
-    await press('Done');
-    await press('Save');
+    await pressControl('People');
+    await pressControl('Asha Patel');
+    await pressControl('Done');
+    await pressControl('Save');
     await findText('Team saved');
     const expectedTeam = { name: 'Red', memberIds: [plant.worker.id] };
     expect(await plant.listDocuments('teams')).toMatchObject([expectedTeam]);
@@ -146,22 +153,22 @@ describe('Teams', () => {
   it('renames a team', async () => {
     await openCrewA();
     await typeText('Team name', 'Red');
-    await press('Save');
+    await pressControl('Save');
     expect(await findText('Red')).toBeOnTheScreen();
   });
 
   it('keeps the typed name when another team has it', async () => {
     await openCrewA();
     await typeText('Team name', 'Crew B');
-    await press('Save');
+    await pressControl('Save');
     await findText('This department already has a team called Crew B.');
     expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Crew B');
   });
 
   it('deletes a team after a confirmation', async () => {
     const plant = await openCrewA();
-    await press('Delete team');
-    await press('Delete');
+    await pressControl('Delete team');
+    await pressControl('Delete');
     await findText('Team deleted');
     expect(await plant.listDocuments('teams')).toMatchObject([{ name: 'Crew B' }]);
   });

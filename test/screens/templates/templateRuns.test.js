@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findLabel, findText, press, renderApp } from '../../support/app';
+import { findLabel, findText, pressControl, renderApp } from '../../support/app';
 import {
   createInterruptedRun,
   createRotationPlant,
@@ -16,8 +16,8 @@ async function createRun() {
 
 async function openRun(plant) {
   const app = await renderApp({ member: plant.supervisor, route: 'Templates' });
-  await press('Runs');
-  await press(/^Assembly · 1/);
+  await pressControl('Runs');
+  await pressControl(/^Assembly · 1/);
   return app;
 }
 
@@ -25,17 +25,17 @@ describe('a template run', () => {
   it('is published', async () => {
     const { plant } = await createRun();
     const app = await openRun(plant);
-    await press('Publish 28 drafts');
+    await pressControl('Publish 28 drafts');
     await app.waitForRoute('PublishShifts');
-    await press('Publish 28 shifts');
+    await pressControl('Publish 28 shifts');
     expect(await findLabel('28 published')).toBeOnTheScreen();
   });
 
   it('is extended so that the cycle continues', async () => {
     const { plant } = await createRun();
     await openRun(plant);
-    await press('Extend');
-    await press('Preview');
+    await pressControl('Extend');
+    await pressControl('Preview');
     expect(await findLabel('Crew B, Thu 29 April: Day')).toBeOnTheScreen();
   });
 
@@ -44,9 +44,9 @@ describe('a template run', () => {
     const [editedShift] = await listSortedShifts(plant);
     await plant.updateDocument('shifts', editedShift.id, { isEdited: true });
     await openRun(plant);
-    await press('Delete this run');
+    await pressControl('Delete this run');
     await findText('Delete this run and 27 draft shifts?');
-    await press('Delete');
+    await pressControl('Delete');
     await findText('Nothing applied yet');
     expect(await listSortedShifts(plant)).toMatchObject([{ id: editedShift.id }]);
   });
@@ -55,8 +55,8 @@ describe('a template run', () => {
     const { plant } = await createInterruptedRun();
     await openRun(plant);
     await findText('27 of 48 shifts created');
-    await press('Finish');
-    await press('Create 21 draft shifts');
+    await pressControl('Finish');
+    await pressControl('Create 21 draft shifts');
     expect(await findText('Publish 48 drafts')).toBeOnTheScreen();
   });
 
