@@ -131,7 +131,7 @@ export function createDriver(page, { projectId, getImagePath, textScale, colorSc
           json: { error: { status: 'FAILED_PRECONDITION', message: name, details } },
         }),
       ),
-    capture: captureScreen,
+    captureScreen,
     /** Opens the route, captures it and returns to the current screen. */
     async captureRoute(name, routeName, params) {
       await navigateToRoute(routeName, params);
