@@ -7,9 +7,7 @@ async function getCentre(locator) {
 
 /** Presses `locator` with the real pointer until its chip lifts. */
 export async function liftElement(page, locator) {
-  // `hover` may scroll the element to an edge of the grid, where a drag scrolls it further.
-  await locator.scrollIntoViewIfNeeded();
-  await page.mouse.move(...(await getCentre(locator)));
+  await locator.hover();
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);
 }

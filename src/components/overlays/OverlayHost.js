@@ -28,7 +28,8 @@ function CurrentSnackbar() {
     <KeyboardStickyView
       key={sequenceNumber}
       offset={{ opened: insets.bottom }}
-      style={styles.snackbarLayer}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
     >
       <Announcement message={snackbar.message} />
       <Snackbar
@@ -80,7 +81,6 @@ export function OverlayHost({ children }) {
 }
 
 const styles = StyleSheet.create({
-  snackbarLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   // The offset clears the tab bar or a screen's footer.
   snackbarWrapper: { bottom: 72, alignSelf: 'center', maxWidth: sizes.sheetMaxWidth },
   snackbar: { borderRadius: radii.control },
