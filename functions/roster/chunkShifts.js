@@ -5,8 +5,7 @@ const SHIFT_BYTE_COUNT = 10_000;
 const ASSIGNMENT_BYTE_COUNT = 4_500;
 const NOTIFICATION_BYTE_COUNT = 5_500;
 
-function estimateByteCount({ notes, requiredSkills, memberIds }, notifiedMemberIds) {
-  const notificationCount = memberIds.filter((id) => !notifiedMemberIds.has(id)).length;
+function estimateByteCount({ notes, requiredSkills, memberIds }, notificationCount) {
   return (
     SHIFT_BYTE_COUNT +
     Buffer.byteLength(notes + requiredSkills.join()) +
@@ -21,21 +20,24 @@ function estimateByteCount({ notes, requiredSkills, memberIds }, notifiedMemberI
  * @template Item
  * @param {Item[]} items
  * @param {(item: Item) => import('@rotaline/domain/entities.js').Shift} [getShift]
+ * @param {{ isNotifying?: boolean }} [options] False when the commits write no notification.
  * @returns {Item[][]}
  */
-export function chunkShifts(items, getShift = (shift) => shift) {
+export function chunkShifts(items, getShift = (shift) => shift, { isNotifying = true } = {}) {
   const chunks = [];
   const memberIds = new Set();
+  const countNotifications = (shift) =>
+    isNotifying ? shift.memberIds.filter((id) => !memberIds.has(id)).length : 0;
   let byteCount = Infinity;
   for (const item of items) {
     const shift = getShift(item);
-    if (byteCount + estimateByteCount(shift, memberIds) > MAX_CHUNK_BYTE_COUNT) {
+    if (byteCount + estimateByteCount(shift, countNotifications(shift)) > MAX_CHUNK_BYTE_COUNT) {
       chunks.push([]);
       memberIds.clear();
       byteCount = 0;
     }
     chunks.at(-1).push(item);
-    byteCount += estimateByteCount(shift, memberIds);
+    byteCount += estimateByteCount(shift, countNotifications(shift));
     for (const memberId of shift.memberIds) memberIds.add(memberId);
   }
   return chunks;

@@ -36,17 +36,19 @@ async function listLeavePeriods(store, memberIds, fromDate) {
  * @param {import('../core/runCallable.js').Context} context
  * @param {{ members: object[], fromDate: string, toDate: string, constraints: object }} selection
  * @param {boolean} [selection.includesAvailability] False when the caller ignores warnings.
+ * @param {string[]} [selection.shiftFieldNames] Reads only these fields of each shift.
  * @returns {Promise<Map<string, { member, assignedShifts, leavePeriods, availability, constraints }>>}
  */
 export async function loadSchedules(
   context,
-  { members, fromDate, toDate, constraints, includesAvailability = true },
+  { members, fromDate, toDate, constraints, includesAvailability = true, shiftFieldNames },
 ) {
   const { store } = context;
   const memberIds = members.map((member) => member.id);
   const [shifts, leavePeriods, availability] = await Promise.all([
     listMemberShifts(context, {
       memberIds,
+      fieldNames: shiftFieldNames,
       ...getScheduleRange({ fromDate, toDate, constraints }),
     }),
     listLeavePeriods(store, memberIds, fromDate),

@@ -32,10 +32,14 @@ export async function shouldFilterByMember(store, query, memberCount) {
   return (await store.countDocuments(query)) > MAX_UNFILTERED_READS_PER_MEMBER * memberCount;
 }
 
-/** Returns the members' shifts of every status whose startDate is in the range. */
-export async function listMemberShifts({ store }, { memberIds, fromDate, toDate }) {
-  const query = createShiftRangeQuery(store, { fromDate, toDate });
-  if (await shouldFilterByMember(store, query, memberIds.length)) {
+/**
+ * Returns the members' shifts of every status whose startDate is in the range. With `fieldNames`,
+ * which must include `memberIds`, it reads only those fields.
+ */
+export async function listMemberShifts({ store }, { memberIds, fromDate, toDate, fieldNames }) {
+  const rangeQuery = createShiftRangeQuery(store, { fromDate, toDate });
+  const query = fieldNames ? rangeQuery.select(...fieldNames) : rangeQuery;
+  if (await shouldFilterByMember(store, rangeQuery, memberIds.length)) {
     return store.listDocumentsIn(query, 'memberIds', 'array-contains-any', memberIds);
   }
   const memberIdSet = new Set(memberIds);

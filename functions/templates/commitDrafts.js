@@ -69,7 +69,10 @@ export async function commitDrafts(context, { draftSet, decisions, auditEntry, r
   }
 
   // With nothing left to create, one empty chunk still records that the work is complete.
-  const chunks = checkedDrafts.length > 0 ? chunkShifts(checkedDrafts, getStaffedShift) : [[]];
+  const chunks =
+    checkedDrafts.length > 0
+      ? chunkShifts(checkedDrafts, getStaffedShift, { isNotifying: false })
+      : [[]];
   let nextDraftIndex = 0;
   let createdShiftCount = 0;
   for (const [chunkIndex, drafts] of chunks.entries()) {

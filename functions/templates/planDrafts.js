@@ -21,6 +21,21 @@ import { createMemberLoader } from './memberLoader.js';
  * @property {object} constraints
  */
 
+// What the rules and the overlap marks read. `memberNames` is most of a large shift's size.
+const CHECKED_SHIFT_FIELD_NAMES = [
+  'name',
+  'departmentId',
+  'status',
+  'startDate',
+  'startTime',
+  'endTime',
+  'start',
+  'end',
+  'breakMinutes',
+  'memberIds',
+  'overlappingMemberIds',
+];
+
 const EMPTY_PLAN = {
   checkedDrafts: [],
   existingDrafts: [],
@@ -91,6 +106,7 @@ export async function planDrafts(
       toDate,
       constraints,
       includesAvailability,
+      shiftFieldNames: CHECKED_SHIFT_FIELD_NAMES,
     }),
     resolveShiftIds(store, drafts),
     store.listDocuments(store.getCollection('departmentClosures').where('toDate', '>=', fromDate)),
