@@ -77,7 +77,7 @@ export function interceptSecondTransaction(callback) {
   };
 }
 
-/** Stores a run of 48 shifts whose commit failed after the 27 shifts of its first chunk. */
+/** Stores a run of 48 shifts whose commit failed after the 29 shifts of its first chunk. */
 export async function createInterruptedRun() {
   const rotation = await createRotationPlant({ teamSize: 50 });
   const input = { ...rotation.input, toDate: '2027-05-18' };

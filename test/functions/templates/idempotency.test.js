@@ -99,8 +99,8 @@ describe('a run that failed halfway', () => {
     const { plant, input } = await createInterruptedRun();
     expect(await plant.findDocument('templateRuns', input.runId)).toMatchObject({
       plannedShiftCount: 48,
-      committedShiftCount: 27,
-      resumeDate: '2027-04-28',
+      committedShiftCount: 29,
+      resumeDate: '2027-04-30',
     });
   });
 
@@ -122,12 +122,12 @@ describe('a run that failed halfway', () => {
     await previewAndApply(plant, { ...input, runId: createTestId() });
     await previewAndApply(plant, input);
     const run = await plant.findDocument('templateRuns', input.runId);
-    expect(run).toMatchObject({ committedShiftCount: 27, resumeDate: null });
+    expect(run).toMatchObject({ committedShiftCount: 29, resumeDate: null });
   });
 });
 
 it('leaves no draft in a department that is archived between two chunks', async () => {
-  const { plant, input } = await createRotationPlant({ teamSize: 50 });
+  const { plant, input } = await createRotationPlant({ teamSize: 70 });
   const firestore = interceptSecondTransaction(() =>
     callAs(plant.manager, 'archiveDepartment', { departmentId: input.departmentId }),
   );

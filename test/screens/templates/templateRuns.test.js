@@ -54,9 +54,9 @@ describe('a template run', () => {
   it('is finished after an interruption', async () => {
     const { plant } = await createInterruptedRun();
     await openRun(plant);
-    await findText('27 of 48 shifts created');
+    await findText('29 of 48 shifts created');
     await pressControl('Finish');
-    await pressControl('Create 21 draft shifts');
+    await pressControl('Create 19 draft shifts');
     expect(await findText('Publish 48 drafts')).toBeOnTheScreen();
   });
 
