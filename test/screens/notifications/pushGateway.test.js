@@ -76,12 +76,17 @@ describe.each([
   });
 
   it('delivers a message to the handler', async () => {
-    const [message] = await Promise.all([
-      receiveNextMessage(),
-      sendMessage(gateway, token, createMessage('first')),
-    ]);
+    const handler = jest.fn();
+    // The arrival of this first message shows that the listener is established.
+    await sendMessage(gateway, token, createMessage('initial'));
+    const unsubscribe = gateway.onReceive(handler);
+    await waitUntil(() => handler.mock.calls[0]);
 
-    expect(message).toEqual(createMessage('first'));
+    await sendMessage(gateway, token, createMessage('live'));
+
+    const [message] = await waitUntil(() => handler.mock.calls[1]);
+    unsubscribe();
+    expect(message).toEqual(createMessage('live'));
   });
 
   it('delivers a message that was sent before the handler subscribed', async () => {
