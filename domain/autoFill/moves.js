@@ -34,7 +34,7 @@ export function samplePosition(search, candidate, { firstDay, lastDay }) {
     if (entry.epochDay > lastDay) break;
     if (entry.epochDay < firstDay || !entry.demand) continue;
     matchCount += 1;
-    if (search.getRandomIndex(matchCount) === 0) sampledPosition = entry;
+    if (search.getRandom() < 1 / matchCount) sampledPosition = entry;
   }
   return sampledPosition;
 }

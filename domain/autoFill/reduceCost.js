@@ -43,7 +43,7 @@ function applyExchange(search, exchange) {
 // for 8 can reduce overtime where taking or giving up one shift cannot.
 function chooseEjectedPosition(search, position, candidate) {
   const blockingPosition = findBlockingPosition(search, position, candidate);
-  if (blockingPosition || search.getRandomIndex(2) === 0) return blockingPosition;
+  if (blockingPosition || search.getRandom() < 0.5) return blockingPosition;
   const { epochDay } = position;
   return samplePosition(search, candidate, { firstDay: epochDay - 7, lastDay: epochDay + 7 });
 }
@@ -54,7 +54,7 @@ function applyRandomMove(search, position) {
   const ejectedPosition = chooseEjectedPosition(search, position, candidate);
   if (!ejectedPosition) return applyTransfer(search, position, candidate);
   const recipient =
-    search.getRandomIndex(2) === 0
+    search.getRandom() < 0.5
       ? position.candidate
       : sampleElement(search, ejectedPosition.demand.candidates);
   return applyExchange(search, { position, candidate, ejectedPosition, recipient });

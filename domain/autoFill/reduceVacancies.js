@@ -1,112 +1,77 @@
-// Local search with dynamic weights. A vacant position takes a candidate and ejects whatever blocks
-// it, so the vacancy moves between shifts until it reaches one that someone can take. Each attempt
-// raises its shift's weight, and only positions of lower weight can be ejected, which moves
-// vacancies from shifts that are hard to fill to easy ones.
+// moveVacancies changes one shift at a time, which is fast at any size but stalls where the last
+// positions need several of a member's days to change together. With the time that remains, whole
+// schedules are planned again by price, and each result is repaired by moveVacancies.
 
-import {
-  findBlockingPosition,
-  repeatUntilStalled,
-  samplePosition,
-  setCandidate,
-  tryExchange,
-} from './moves.js';
-import { sampleElement } from './random.js';
+import { sumBy } from 'es-toolkit';
 
-// Ejected positions may exceed the inserted position's weight by this much.
-const WEIGHT_TOLERANCE = 10;
-const SWAP_PERCENT = 30;
-const SWAP_DAY_COUNT = 14;
-const ITERATIONS_PER_VACANCY = 100;
-const MAX_STALL_LIMIT = 7_000_000;
+import { findPositionViolation, setCandidate } from './moves.js';
+import { moveVacancies } from './moveVacancies.js';
+import { createPlan, getPlanCapacity, optimisePlans } from './pricing.js';
 
-// Ejecting two positions adds a vacancy. That escapes a local optimum but slows the descent, so it
-// starts only once single ejections have stalled.
-const SINGLE_EJECTION_STAGE = { maxEjectionCount: 1, stallLimitPerPosition: 500 };
-const DOUBLE_EJECTION_STAGE = { maxEjectionCount: 2, stallLimitPerPosition: 15_000 };
+const INITIAL_STALL_LIMIT_PER_POSITION = 500;
+const REPAIR_STALL_LIMIT_PER_POSITION = 50;
 
-// Returns the positions that were ejected in favour of `position`, or null when nothing changed.
-function tryInsertion(search, position, maxEjectionCount) {
-  const { demand } = position;
-  const candidate = sampleElement(search, demand.candidates);
-  const ejectedPositions = [];
-  let remainingWeight = demand.weight + WEIGHT_TOLERANCE;
-  let blockingPosition = findBlockingPosition(search, position, candidate);
-  while (blockingPosition && ejectedPositions.length < maxEjectionCount) {
-    remainingWeight -= blockingPosition.demand.weight;
-    if (remainingWeight < 0 || blockingPosition.demand === demand) break;
-    setCandidate(blockingPosition, null);
-    ejectedPositions.push(blockingPosition);
-    blockingPosition = findBlockingPosition(search, position, candidate);
-  }
-  if (blockingPosition) {
-    for (const ejectedPosition of ejectedPositions) setCandidate(ejectedPosition, candidate);
-    return null;
-  }
-  setCandidate(position, candidate);
-  return ejectedPositions;
+// On the tightest rosters, about one round in eight finds the optimum.
+const STALLED_ROUND_LIMIT = 40;
+
+function getSolution({ positions }) {
+  const candidates = positions.map((position) => position.candidate);
+  return { candidates, filledCount: candidates.filter(Boolean).length };
 }
 
-function moveVacancy(search, vacantPositions, index, maxEjectionCount) {
-  const position = vacantPositions[index];
-  position.demand.weight += 1;
-  const ejectedPositions = tryInsertion(search, position, maxEjectionCount);
-  if (!ejectedPositions) return;
-  if (ejectedPositions.length === 1) vacantPositions[index] = ejectedPositions[0];
-  else vacantPositions.splice(index, 1, ...ejectedPositions);
+function clearPositions({ positions }) {
+  for (const position of positions) setCandidate(position, null);
 }
 
-// Varies the schedule of one of the vacancy's candidates without changing the vacancy count.
-function swapNearbyPositions(search, { demand, epochDay }) {
-  const recipient = sampleElement(search, demand.candidates);
-  const position = samplePosition(search, recipient, {
-    firstDay: epochDay - SWAP_DAY_COUNT,
-    lastDay: epochDay + SWAP_DAY_COUNT,
-  });
-  if (!position) return;
-  const candidate = sampleElement(search, position.demand.candidates);
-  if (candidate === recipient) return;
-  const ejectedPosition = findBlockingPosition(search, position, candidate);
-  if (ejectedPosition) tryExchange(search, { position, candidate, ejectedPosition, recipient });
-  else setCandidate(position, candidate);
-}
-
-function runStage(search, { maxEjectionCount, stallLimitPerPosition, hasTimedOut, onImprovement }) {
-  const vacantPositions = search.positions.filter((position) => !position.candidate);
-  let lowestVacancyCount = vacantPositions.length;
-  let index = 0;
-
-  function tryImprovement(iteration) {
-    if (vacantPositions.length === 0) return false;
-    if (iteration % ITERATIONS_PER_VACANCY === 0) index += 1;
-    if (index >= vacantPositions.length) index = 0;
-    if (search.getRandomIndex(100) < SWAP_PERCENT) {
-      swapNearbyPositions(search, vacantPositions[index]);
-    } else {
-      moveVacancy(search, vacantPositions, index, maxEjectionCount);
+function createPlans(search, hasTimedOut) {
+  const demandsByCandidate = new Map();
+  for (const demand of search.demands) {
+    for (const candidate of demand.candidates) {
+      if (!demandsByCandidate.has(candidate)) demandsByCandidate.set(candidate, []);
+      demandsByCandidate.get(candidate).push(demand);
     }
-    if (vacantPositions.length >= lowestVacancyCount) return false;
-    lowestVacancyCount = vacantPositions.length;
-    onImprovement?.();
-    return true;
   }
+  const plans = [];
+  for (const [candidate, demands] of demandsByCandidate) {
+    if (hasTimedOut()) break;
+    plans.push(createPlan(search, candidate, demands));
+  }
+  return plans;
+}
 
-  repeatUntilStalled({
-    tryImprovement,
-    stallLimit: Math.min(stallLimitPerPosition * search.positions.length, MAX_STALL_LIMIT),
-    shouldStop: () => lowestVacancyCount === 0 || hasTimedOut(),
-  });
+function assignPlans(search, plans) {
+  clearPositions(search);
+  for (const { candidate, demands } of plans) {
+    for (const demand of demands) {
+      const position = demand.positions.find((other) => !other.candidate);
+      if (position && !findPositionViolation(search, position, candidate)) {
+        setCandidate(position, candidate);
+      }
+    }
+  }
 }
 
 /** Leaves `search` with the fewest vacancies found before it stalls or `hasTimedOut()`. */
 export function reduceVacancies(search, hasTimedOut) {
-  const { positions } = search;
-  runStage(search, { ...SINGLE_EJECTION_STAGE, hasTimedOut });
+  moveVacancies(search, { stallLimitPerPosition: INITIAL_STALL_LIMIT_PER_POSITION, hasTimedOut });
+  let bestSolution = getSolution(search);
+  if (bestSolution.filledCount === search.positions.length || hasTimedOut()) return;
 
-  let bestCandidates;
-  function saveBestCandidates() {
-    bestCandidates = positions.map((position) => position.candidate);
+  clearPositions(search);
+  const plans = createPlans(search, hasTimedOut);
+  const maxFilledCount = Math.min(search.positions.length, sumBy(plans, getPlanCapacity));
+  let stalledRoundCount = 0;
+  while (bestSolution.filledCount < maxFilledCount) {
+    if (stalledRoundCount === STALLED_ROUND_LIMIT || hasTimedOut()) break;
+    optimisePlans(search, plans, hasTimedOut);
+    assignPlans(search, plans);
+    moveVacancies(search, { stallLimitPerPosition: REPAIR_STALL_LIMIT_PER_POSITION, hasTimedOut });
+    const solution = getSolution(search);
+    const isImprovement = solution.filledCount > bestSolution.filledCount;
+    if (isImprovement) bestSolution = solution;
+    stalledRoundCount = isImprovement ? 0 : stalledRoundCount + 1;
   }
-  saveBestCandidates();
-  runStage(search, { ...DOUBLE_EJECTION_STAGE, hasTimedOut, onImprovement: saveBestCandidates });
-  positions.forEach((position, index) => setCandidate(position, bestCandidates[index]));
+  search.positions.forEach((position, index) =>
+    setCandidate(position, bestSolution.candidates[index]),
+  );
 }

@@ -4,7 +4,7 @@ import { RULES, WORKING_TIME_RULES, findFirstViolation } from '../rules/rules.js
 import { createSchedule, createScheduleEntry, getWeekMinutes } from '../rules/schedule.js';
 import { getVacancyCount } from '../shifts/index.js';
 import { checkOvertime } from './overtime.js';
-import { createRandomIndexGenerator } from './random.js';
+import { createRandomGenerator } from './random.js';
 
 /**
  * @typedef {object} Candidate A member whom the search may assign.
@@ -22,6 +22,8 @@ import { createRandomIndexGenerator } from './random.js';
  * @property {Position[]} positions
  * @property {number} vacancyCount
  * @property {number} weight The number of attempts to fill it: a measure of its difficulty.
+ * @property {number} price The value of one more member on it, in [0, 1]. See pricing.js.
+ * @property {number} plannedCount The number of plans that contain it.
  */
 
 /**
@@ -61,6 +63,8 @@ function createDemand({ entry, departmentCandidates, excludedMemberIds = [], rul
     positions: [],
     vacancyCount: getVacancyCount(entry.shift),
     weight: 0,
+    price: 0.5,
+    plannedCount: 0,
   };
   for (const candidate of departmentCandidates) {
     if (excludedMemberIds.includes(candidate.schedule.member.id)) continue;
@@ -106,6 +110,6 @@ export function createSearch({
     weekCount: epochWeeks.length,
     rules,
     workingTimeRules: [...WORKING_TIME_RULES, ...optionalRules],
-    getRandomIndex: createRandomIndexGenerator(seed),
+    getRandom: createRandomGenerator(seed),
   };
 }

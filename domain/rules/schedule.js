@@ -89,6 +89,12 @@ export function removeEntry(schedule, entry) {
   addWeekMinutes(schedule, entry.epochWeek, -entry.paidMinutes);
 }
 
+/** Returns a copy of `schedule` whose entries can change independently. */
+export function cloneSchedule(schedule) {
+  const { entries, paidMinutesByWeek } = schedule;
+  return { ...schedule, entries: [...entries], paidMinutesByWeek: new Map(paidMinutesByWeek) };
+}
+
 /** Adds `shift` to `schedule` without checking it. A cancelled shift is ignored. */
 export function addShiftToSchedule(schedule, shift) {
   if (isCountedShift(shift)) insertEntry(schedule, createScheduleEntry(shift));
