@@ -23,6 +23,14 @@ const nodeProject = {
   sandboxInjectedGlobals: ['Math'],
 };
 
+// Compiles for Hermes, as Metro does. The preset's default is an older engine, with more transforms.
+function createBabelOptions(platform) {
+  return {
+    configFile: require.resolve('./test/support/jest/babel.config.js'),
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  };
+}
+
 function createAppProject(platform, directories) {
   const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
   return {
@@ -32,11 +40,12 @@ function createAppProject(platform, directories) {
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
-    // p-map is published as an ES module only. Paper's CommonJS build needs no transform.
+    transform: { '\\.[jt]sx?$': ['babel-jest', createBabelOptions(platform)] },
+    // p-map is published as an ES module only. A library's CommonJS build needs no transform.
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', '(?!(p-map|'),
       ...otherPatterns,
-      '/react-native-paper/lib/commonjs/',
+      '/react-native-(paper|svg|screens|gesture-handler)/lib/commonjs/.*\\.js$',
     ],
     setupFiles: [
       `${SUPPORT_DIRECTORY}/setupEnvironment.js`,

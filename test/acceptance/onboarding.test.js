@@ -6,6 +6,25 @@ import { waitForMail } from '../support/inbox';
 import { createTestPlant } from '../support/plant';
 import { parseSignInMail } from '../support/signIn';
 
+it('takes a new address from sign-in to an empty Home as the manager', async () => {
+  const email = createTestEmail();
+  const app = await renderApp();
+
+  await typeText('E-mail address', email);
+  await pressControl('Send sign-in link');
+  await findText('Check your e-mail');
+  const { token } = parseSignInMail(await waitForMail(email));
+  app.services.links.openUrl(`rotaline://sign-in?token=${token}`);
+  await typeText('Your name', 'Paul Grant');
+  await typeText('Organisation name', 'Northfield Works');
+  await typeText('First site', 'Leeds');
+  await pressControl('Create organisation');
+
+  expect(await findText('No shifts yet')).toBeOnTheScreen();
+  await pressControl('More');
+  expect(await findText('Paul Grant · Manager')).toBeOnTheScreen();
+});
+
 it('activates an invited worker at sign-in, with a read-only roster', async () => {
   const email = createTestEmail();
   const plant = await createTestPlant();
