@@ -38,12 +38,12 @@ export function listAbsenceCandidates({ members, shifts, today, now }) {
 /**
  * Returns the periods to offer for an absence reported at `now`, as leave form values.
  * @param {{ shift: ?object, now: number, timeZone: string }} input `shift` is the person's today.
- * @returns {{ wholeDay: object, wentHome: ?object, initial: object }} `wentHome` needs a running shift.
+ * @returns {{ wholeDayPeriod: object, partialShiftPeriod: ?object, defaultPeriod: object }} `partialShiftPeriod` needs a running shift.
  */
 export function suggestAbsencePeriods({ shift, now, timeZone }) {
   const { date, time } = getLocalDateTime(now, timeZone);
   const shiftDate = shift?.startDate ?? date;
-  const wholeDay = {
+  const wholeDayPeriod = {
     isAllDay: true,
     fromDate: shiftDate,
     toDate: shiftDate,
@@ -51,10 +51,10 @@ export function suggestAbsencePeriods({ shift, now, timeZone }) {
     toTime: null,
   };
   if (!shift || now <= shift.start || now >= shift.end) {
-    return { wholeDay, wentHome: null, initial: wholeDay };
+    return { wholeDayPeriod, partialShiftPeriod: null, defaultPeriod: wholeDayPeriod };
   }
 
-  const wentHome = {
+  const partialShiftPeriod = {
     isAllDay: false,
     fromDate: date,
     toDate: date,
@@ -62,8 +62,8 @@ export function suggestAbsencePeriods({ shift, now, timeZone }) {
     toTime: shift.endTime,
   };
   return {
-    wholeDay,
-    wentHome,
-    initial: now - shift.start < NO_SHOW_WINDOW_MS ? wholeDay : wentHome,
+    wholeDayPeriod,
+    partialShiftPeriod,
+    defaultPeriod: now - shift.start < NO_SHOW_WINDOW_MS ? wholeDayPeriod : partialShiftPeriod,
   };
 }

@@ -38,12 +38,12 @@ describe('listAbsenceCandidates', () => {
 });
 
 describe('suggestAbsencePeriods', () => {
-  function getInitialPeriod(shiftFields) {
+  function getDefaultPeriod(shiftFields) {
     return suggestAbsencePeriods({
       shift: shiftFields && createTestShift(shiftFields),
       now,
       timeZone: TEST_TIME_ZONE,
-    }).initial;
+    }).defaultPeriod;
   }
 
   it.each([
@@ -51,7 +51,7 @@ describe('suggestAbsencePeriods', () => {
     ['a shift that has not started', { startDate: today }],
     ['a shift that has only just started', { startDate: today, startTime: '05:00' }],
   ])('suggests the whole of today for %s', (_description, shiftFields) => {
-    expect(getInitialPeriod(shiftFields)).toMatchObject({
+    expect(getDefaultPeriod(shiftFields)).toMatchObject({
       isAllDay: true,
       fromDate: today,
       toDate: today,
@@ -59,7 +59,7 @@ describe('suggestAbsencePeriods', () => {
   });
 
   it('suggests the rest of a shift that started hours ago', () => {
-    expect(getInitialPeriod({ startDate: '2027-03-08', ...NIGHT_TIMES })).toEqual({
+    expect(getDefaultPeriod({ startDate: '2027-03-08', ...NIGHT_TIMES })).toEqual({
       isAllDay: false,
       fromDate: today,
       toDate: today,

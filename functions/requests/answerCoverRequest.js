@@ -1,12 +1,8 @@
 import { DomainError } from '@rotaline/domain';
 
 import { runTransaction } from '../core/index.js';
-import {
-  applyRequestStatus,
-  notifyAboutRequest,
-  notifyApprovers,
-  writeRequestChange,
-} from './requestEvents.js';
+import { notifyAboutRequest, notifyApprovers } from './requestNotifications.js';
+import { applyRequestStatus, writeRequestChange } from './writeRequestChange.js';
 import { assertRequestPending } from './requestGuards.js';
 
 async function acceptCover(context, before) {

@@ -1,12 +1,8 @@
 import { canCancelRequest, DomainError, isLeaveRequest } from '@rotaline/domain';
 
 import { runTransaction } from '../core/index.js';
-import {
-  applyRequestStatus,
-  notifyAboutRequest,
-  notifyApprovers,
-  writeRequestChange,
-} from './requestEvents.js';
+import { notifyAboutRequest, notifyApprovers } from './requestNotifications.js';
+import { applyRequestStatus, writeRequestChange } from './writeRequestChange.js';
 
 /** Cancels a request. Approved leave keeps its `displacedShiftIds`, for a supervisor to restore. */
 export function cancelRequest(callContext, { requestId }) {

@@ -1,6 +1,7 @@
 import { runTransaction } from '../core/index.js';
 import { applyRequestToRoster, listOpenedShiftIds } from './applyRequestToRoster.js';
-import { applyRequestStatus, notifyAboutRequest, writeRequestChange } from './requestEvents.js';
+import { notifyAboutRequest } from './requestNotifications.js';
+import { applyRequestStatus, writeRequestChange } from './writeRequestChange.js';
 import { assertCanDecide, assertRequestPending } from './requestGuards.js';
 
 const OUTCOMES = {

@@ -1,7 +1,8 @@
 import { canEndLeaveEarly, DomainError, splitLeave } from '@rotaline/domain';
 
 import { runTransaction } from '../core/index.js';
-import { applyRequestStatus, notifyAboutRequest, writeRequestChange } from './requestEvents.js';
+import { notifyAboutRequest } from './requestNotifications.js';
+import { applyRequestStatus, writeRequestChange } from './writeRequestChange.js';
 import { findRetriedRequest, getReviewableRequest } from './requestGuards.js';
 
 /**

@@ -13,12 +13,9 @@ import {
   listSiteDepartments,
   MAX_DISJUNCTION_COUNT,
 } from '../core/index.js';
-import {
-  getEditableShift,
-  listDepartmentSchedules,
-  listMemberShifts,
-  MAX_FILTERED_MEMBER_COUNT,
-} from '../roster/index.js';
+import { getEditableShift, listDepartmentSchedules, listMemberShifts } from '../roster/index.js';
+
+const MAX_WHOLE_SITE_MEMBER_COUNT = 300;
 
 async function listSiteDepartmentIds({ store }, departmentId) {
   const { siteId } = await store.getDocument('departments', departmentId);
@@ -42,7 +39,7 @@ async function selectDepartments(context, shift, isWholeSite) {
   const siteDepartmentIds = await listSiteDepartmentIds(context, shift.departmentId);
   const includesAll =
     isWholeSite ||
-    (await countDepartmentMembers(context, siteDepartmentIds)) <= MAX_FILTERED_MEMBER_COUNT;
+    (await countDepartmentMembers(context, siteDepartmentIds)) <= MAX_WHOLE_SITE_MEMBER_COUNT;
   const departmentIds = includesAll
     ? siteDepartmentIds
     : intersection(siteDepartmentIds, [shift.departmentId, ...context.caller.departmentIds]);

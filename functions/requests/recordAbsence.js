@@ -10,7 +10,8 @@ import { union } from 'es-toolkit';
 import { runTransaction } from '../core/index.js';
 import { applyRequestToRoster, listOpenedShiftIds } from './applyRequestToRoster.js';
 import { loadLeaveShifts } from './loadLeaveShifts.js';
-import { applyRequestStatus, notifyAboutRequest, writeRequestChange } from './requestEvents.js';
+import { notifyAboutRequest } from './requestNotifications.js';
+import { applyRequestStatus, writeRequestChange } from './writeRequestChange.js';
 import { assertCanDecide, assertNotDuplicate, findRetriedRequest } from './requestGuards.js';
 
 // A borrowed worker calls the supervisor of the shift, who is outside the worker's own departments.

@@ -2,7 +2,8 @@ import { createRequest } from '@rotaline/domain';
 
 import { runTransaction } from '../core/index.js';
 import { buildRequestFields } from './buildRequestFields.js';
-import { notifyAboutRequest, notifyApprovers, writeRequestChange } from './requestEvents.js';
+import { notifyAboutRequest, notifyApprovers } from './requestNotifications.js';
+import { writeRequestChange } from './writeRequestChange.js';
 import { assertNotDuplicate, findRetriedRequest } from './requestGuards.js';
 
 /** Creates a pending request of the caller, and notifies whoever has to answer it first. */

@@ -1,7 +1,8 @@
 import { isLeaveRequest } from '@rotaline/domain';
 import { isEqual, partition, uniqBy, xor } from 'es-toolkit';
 
-import { notifyAboutRequest, writeRequestChange } from './requestEvents.js';
+import { notifyAboutRequest } from './requestNotifications.js';
+import { writeRequestChange } from './writeRequestChange.js';
 
 function affectsRequests({ before, after }) {
   if (!before) return false;

@@ -1,4 +1,4 @@
-import { hasErrors, isShiftOpenToMember } from '@rotaline/domain';
+import { hasErrors, isShiftOpenToMember, selectErrors } from '@rotaline/domain';
 import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
@@ -37,10 +37,7 @@ function WithdrawControls({ offer }) {
 
 function BlockedNotice({ violations }) {
   const { t } = useTranslation();
-  const errors = uniqBy(
-    violations.filter(({ severity }) => severity === 'error'),
-    ({ ruleName }) => ruleName,
-  );
+  const errors = uniqBy(selectErrors(violations), ({ ruleName }) => ruleName);
   const reasons = errors.map((error) =>
     t(`openShifts.reasons.${error.ruleName}`, {
       ...error,

@@ -18,15 +18,15 @@ export function describeWorkload(workload) {
   });
 }
 
-function describeShortShifts(shortShifts) {
-  const count = shortShifts.length;
+function describeUnderstaffedShifts(understaffedShifts) {
+  const count = understaffedShifts.length;
   if (count === 0) return null;
   const distinctShifts = uniqBy(
-    shortShifts,
+    understaffedShifts,
     ({ name, memberIds, requiredCount }) => `${memberIds.length}/${requiredCount} ${name}`,
   );
   if (distinctShifts.length > 1) return t('requests.effect.mixedShortShifts', { count });
-  const [{ name, startDate, memberIds, requiredCount }] = shortShifts;
+  const [{ name, startDate, memberIds, requiredCount }] = understaffedShifts;
   return t('requests.effect.shortShifts', {
     count,
     shiftName: name,
@@ -37,7 +37,7 @@ function describeShortShifts(shortShifts) {
 }
 
 function describeVacancies(request, { shifts, concurrentLeave }) {
-  const shortage = describeShortShifts(shifts.filter(isUnderstaffed));
+  const shortage = describeUnderstaffedShifts(shifts.filter(isUnderstaffed));
   const names = uniqBy(concurrentLeave, ({ memberId }) => memberId).map(
     ({ memberName }) => memberName,
   );

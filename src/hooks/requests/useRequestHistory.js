@@ -17,12 +17,12 @@ const PAGE_SIZE = 50;
  */
 export function useRequestHistory(selection) {
   const [isPaging, setIsPaging] = useState(false);
-  const latest = useLiveQuery({
+  const latestQuery = useLiveQuery({
     queryKey: ['requests', 'latestHistory', selection],
     createQueries: (scope) => createLatestHistoryQueries(scope, selection, LIVE_REQUEST_COUNT),
   });
-  const hasOlderRequests = latest.data?.length >= LIVE_REQUEST_COUNT;
-  const pages = usePagedQuery({
+  const hasOlderRequests = latestQuery.data?.length >= LIVE_REQUEST_COUNT;
+  const pagesQuery = usePagedQuery({
     queryKey: ['requests', 'history', selection],
     createQueries: (scope) => createRequestHistoryQueries(scope, selection),
     orderByField: 'decidedAt',
@@ -31,19 +31,19 @@ export function useRequestHistory(selection) {
   });
 
   const data = useMemo(() => {
-    if (!latest.data) return undefined;
-    const latestRequests = orderBy(latest.data, ['decidedAt', 'id'], ['desc']).slice(
+    if (!latestQuery.data) return undefined;
+    const latestRequests = orderBy(latestQuery.data, ['decidedAt', 'id'], ['desc']).slice(
       0,
       LIVE_REQUEST_COUNT,
     );
-    return uniqBy([...latestRequests, ...(pages.data ?? [])], ({ id }) => id);
-  }, [latest.data, pages.data]);
+    return uniqBy([...latestRequests, ...(pagesQuery.data ?? [])], ({ id }) => id);
+  }, [latestQuery.data, pagesQuery.data]);
 
   return {
-    ...latest,
+    ...latestQuery,
     data,
-    isLoadingMore: pages.isLoading || pages.isLoadingMore,
-    pagesQuery: pages,
-    loadMore: isPaging ? pages.loadMore : () => setIsPaging(hasOlderRequests),
+    isLoadingMore: pagesQuery.isLoading || pagesQuery.isLoadingMore,
+    pagesQuery,
+    loadMore: isPaging ? pagesQuery.loadMore : () => setIsPaging(hasOlderRequests),
   };
 }

@@ -30,7 +30,7 @@ export function AbsenceForm({ person }) {
   const { timeZone, departmentsById } = useSession();
   const now = useNow();
   const [requestId] = useState(createId);
-  const [{ wholeDay, wentHome, initial }] = useState(() =>
+  const [{ wholeDayPeriod, partialShiftPeriod, defaultPeriod }] = useState(() =>
     suggestAbsencePeriods({ shift: person.shift, now, timeZone }),
   );
   const { control, handleSubmit, formState, reset } = useSchemaForm(recordAbsenceSchema, {
@@ -38,18 +38,18 @@ export function AbsenceForm({ person }) {
     memberId: person.id,
     absenceKind: 'sickness',
     reason: '',
-    ...initial,
+    ...defaultPeriod,
   });
   const disableGuard = useDiscardGuard(formState.isDirty);
   const period = useFormPeriod(control);
   const shiftsQuery = useLeaveShifts(person.id, period);
-  const recording = useCallable('recordAbsence');
+  const recordMutation = useCallable('recordAbsence');
 
   function applyPeriod(periodValues) {
     reset((values) => ({ ...values, ...periodValues }), { keepDefaultValues: true });
   }
 
-  function leaveForm({ openShiftIds: [shiftId, ...nextShiftIds] }) {
+  function closeForm({ openShiftIds: [shiftId, ...nextShiftIds] }) {
     disableGuard();
     const routes = navigation.getState().routes.filter(({ name }) => name !== 'RecordAbsence');
     if (shiftId) routes.push({ name: 'FindCover', params: { shiftId, nextShiftIds } });
@@ -62,9 +62,9 @@ export function AbsenceForm({ person }) {
   );
   const footer = (
     <SubmitFooter
-      mutation={recording}
+      mutation={recordMutation}
       label={t(needsCover ? 'recordAbsence.submitAndCover' : 'recordAbsence.submit')}
-      onPress={handleSubmit((values) => recording.mutate(values, { onSuccess: leaveForm }))}
+      onPress={handleSubmit((values) => recordMutation.mutate(values, { onSuccess: closeForm }))}
     />
   );
 
@@ -77,17 +77,17 @@ export function AbsenceForm({ person }) {
           subtitle={describePerson(person, departmentsById)}
         />
         <AbsenceKindField control={control} />
-        {wentHome && (
+        {partialShiftPeriod && (
           <WrapRow>
             <Chip
               label={t('recordAbsence.wholeShift')}
               isSelected={period?.isAllDay === true}
-              onPress={() => applyPeriod(wholeDay)}
+              onPress={() => applyPeriod(wholeDayPeriod)}
             />
             <Chip
               label={t('recordAbsence.wentHome')}
               isSelected={period?.isAllDay === false}
-              onPress={() => applyPeriod(wentHome)}
+              onPress={() => applyPeriod(partialShiftPeriod)}
             />
           </WrapRow>
         )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, endLeaveEarlySchema } from '@rotaline/domain';
+import { addDays, endLeaveEarlySchema, isDateInRange } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,13 +14,15 @@ function EndLeaveSheet({ request, onDismiss }) {
   const today = useToday();
   const [remainderId] = useState(createId);
   const minDate = addDays(request.fromDate, 1);
-  const returnDate = today >= minDate && today <= request.toDate ? today : request.toDate;
+  const returnDate = isDateInRange(today, { fromDate: minDate, toDate: request.toDate })
+    ? today
+    : request.toDate;
   const { control, handleSubmit } = useSchemaForm(endLeaveEarlySchema, {
     requestId: request.id,
     remainderId,
     returnDate,
   });
-  const ending = useCallable('endLeaveEarly', {
+  const endLeaveMutation = useCallable('endLeaveEarly', {
     onSuccess() {
       onDismiss();
       showSnackbar(t('requests.endEarly.done'));
@@ -31,9 +33,9 @@ function EndLeaveSheet({ request, onDismiss }) {
   return (
     <FormSheet
       title={t('requests.endEarly.title', request)}
-      isBusy={ending.isPending}
-      error={ending.error}
-      onSubmit={handleSubmit((values) => ending.mutate(values))}
+      isBusy={endLeaveMutation.isPending}
+      error={endLeaveMutation.error}
+      onSubmit={handleSubmit((values) => endLeaveMutation.mutate(values))}
       onDismiss={onDismiss}
     >
       <DateField
