@@ -3,8 +3,9 @@ import { difference, uniq } from 'es-toolkit';
 
 import { getEditableDepartment, runTransaction } from '../core/index.js';
 import { chunkShifts } from '../roster/index.js';
+import { listConflictDigests } from './conflictDigests.js';
 import { createMemberLoader } from './memberLoader.js';
-import { listConflictDigests, planDrafts } from './planDrafts.js';
+import { planDrafts } from './planDrafts.js';
 import { writeDrafts } from './writeDrafts.js';
 
 function assertConflictsPreviewed(checkedDrafts, { conflictDigests }) {

@@ -1,11 +1,4 @@
-import {
-  checkDrafts,
-  createSchedule,
-  findClosure,
-  getShiftDateRange,
-  getViolationKey,
-  selectErrors,
-} from '@rotaline/domain';
+import { checkDrafts, createSchedule, findClosure, getShiftDateRange } from '@rotaline/domain';
 import { keyBy, partition } from 'es-toolkit';
 
 import { loadSchedules } from '../roster/index.js';
@@ -127,29 +120,4 @@ export async function planDrafts(
   );
   const checkedDrafts = checkDrafts({ drafts: newDrafts, schedulesByMemberId, overrides });
   return { checkedDrafts, existingDrafts, closedDrafts, schedules };
-}
-
-function listErrorKeys({ shift, positions }) {
-  return positions.flatMap(({ member, violations }) =>
-    selectErrors(violations).map((violation) =>
-      getViolationKey({
-        ...violation,
-        shiftId: shift.id,
-        memberId: member.id,
-        // The length of a long overridden run depends on how many earlier days were loaded.
-        ...(violation.ruleName === 'maxConsecutiveDays' && { actualValue: null }),
-      }),
-    ),
-  );
-}
-
-/**
- * Returns one digest per draft that has conflicts. The preview hands them out and the commit takes
- * them back, so the request's size depends on the number of shifts and not of people.
- */
-export function listConflictDigests(checkedDrafts) {
-  return checkedDrafts
-    .map(listErrorKeys)
-    .filter((errorKeys) => errorKeys.length > 0)
-    .map(createDigest);
 }

@@ -1,7 +1,8 @@
 import { projectOverriddenValues, summariseConflicts } from '@rotaline/domain';
 import { groupBy, pick, sortBy, uniq } from 'es-toolkit';
 
-import { listConflictDigests, planDrafts } from './planDrafts.js';
+import { listConflictDigests } from './conflictDigests.js';
+import { planDrafts } from './planDrafts.js';
 
 function createChartShift({ shift, positions }) {
   return {
