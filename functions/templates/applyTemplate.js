@@ -1,3 +1,5 @@
+import { DomainError } from '@rotaline/domain';
+
 import { commitDrafts } from './commitDrafts.js';
 import { loadTemplateRun } from './loadTemplateRun.js';
 import { previewDrafts } from './previewDrafts.js';
@@ -15,6 +17,10 @@ async function recordRunProgress({ store }, run, progress) {
     chunkIndex === 0 && run.committedShiftCount === 0
       ? ((await store.findDocument('templateRuns', run.id)) ?? run)
       : await store.getDocument('templateRuns', run.id);
+  if (currentRun.resumeDate === null) {
+    if (createdCount === 0) return;
+    throw new DomainError('runEnded', `runId ${run.id} was truncated during its commit`);
+  }
   const committedShiftCount = currentRun.committedShiftCount + createdCount;
   const plannedShiftCount = committedShiftCount + remainingCount;
   if (plannedShiftCount === 0) return;

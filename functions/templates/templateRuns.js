@@ -1,4 +1,10 @@
-import { DomainError, assertCanEditDepartment, isUnderstaffed } from '@rotaline/domain';
+import {
+  DomainError,
+  assertCanEditDepartment,
+  getShiftDateRange,
+  isUnderstaffed,
+} from '@rotaline/domain';
+import { isEqual } from 'es-toolkit';
 
 import { recordAuditEntry, runTransaction } from '../core/index.js';
 import { changeShiftsInChunks } from '../roster/index.js';
@@ -7,48 +13,81 @@ function isUneditedFutureDraft(shift, now) {
   return shift.status === 'draft' && !shift.isEdited && shift.start > now;
 }
 
-function listRunShifts({ store }, runId) {
-  return store.listDocuments(store.getCollection('shifts').where('templateRunId', '==', runId));
+function isCurrentShift({ status }) {
+  return status !== 'cancelled';
 }
 
-/** Counts a run's shifts as they are now. `deletableCount` is what `deleteTemplateRun` deletes. */
+function createRunShiftQuery(store, runId) {
+  return store.getCollection('shifts').where('templateRunId', '==', runId);
+}
+
+function listRunShifts({ store }, runId) {
+  return store.listDocuments(createRunShiftQuery(store, runId));
+}
+
+/**
+ * Counts a run's shifts as they are now. `deleteTemplateRun` would delete `deletableCount` of them
+ * and keep `keptCount`.
+ */
 export async function summariseTemplateRun(context, { runId }) {
   const shifts = await listRunShifts(context, runId);
   const countShifts = (predicate) => shifts.filter(predicate).length;
+  const deletableCount = countShifts((shift) => isUneditedFutureDraft(shift, context.now));
   return {
     draftCount: countShifts(({ status }) => status === 'draft'),
     publishedCount: countShifts(({ status }) => status === 'published'),
     understaffedCount: countShifts(isUnderstaffed),
-    deletableCount: countShifts((shift) => isUneditedFutureDraft(shift, context.now)),
+    deletableCount,
+    keptCount: countShifts(isCurrentShift) - deletableCount,
   };
 }
 
-async function deleteRunDocument(context, run) {
+function truncateRun(run, shifts) {
+  return {
+    ...run,
+    ...getShiftDateRange(shifts),
+    plannedShiftCount: shifts.length,
+    committedShiftCount: shifts.length,
+    resumeDate: null,
+  };
+}
+
+function getAuditFields({ template, fromDate, toDate }) {
+  return { templateName: template.name, fromDate, toDate };
+}
+
+async function truncateOrDeleteRun(context, run) {
   const { store } = context;
-  const [currentRun, department] = await Promise.all([
+  const [before, department, shifts] = await Promise.all([
     store.findDocument('templateRuns', run.id),
     store.getDocument('departments', run.departmentId),
+    store.listDocuments(createRunShiftQuery(store, run.id).select('status', 'startDate')),
   ]);
-  if (!currentRun) return;
-  if (currentRun.committedShiftCount !== run.committedShiftCount) {
+  if (!before) return;
+  if (before.committedShiftCount > run.committedShiftCount) {
     throw new DomainError('runInProgress', `runId ${run.id} committed shifts during its deletion`);
   }
-  const templateName = run.template.name;
-  store.deleteDocument('templateRuns', run.id);
+  const keptShifts = shifts.filter(isCurrentShift);
+  const after = keptShifts.length > 0 ? truncateRun(before, keptShifts) : null;
+  if (isEqual(before, after)) return;
+  if (after) store.setDocument('templateRuns', after);
+  else store.deleteDocument('templateRuns', run.id);
   recordAuditEntry(context, {
     entity: 'templateRun',
     entityId: run.id,
-    action: 'delete',
-    eventName: 'templateRunDeleted',
-    messageParams: { templateName, departmentName: department.name },
-    before: { templateName, fromDate: run.fromDate, toDate: run.toDate },
+    action: after ? 'update' : 'delete',
+    eventName: after ? 'templateRunEnded' : 'templateRunDeleted',
+    messageParams: { templateName: run.template.name, departmentName: department.name },
+    before: getAuditFields(before),
+    after: after && getAuditFields(after),
     departmentId: run.departmentId,
   });
 }
 
 /**
- * Deletes a run and its unedited future drafts. The run is deleted last, so that a repeated call
- * finishes an interrupted one.
+ * Deletes a run's unedited future drafts. If it has other shifts, the run is truncated to their
+ * dates and keeps its `anchorDate` for the next run; otherwise it is deleted. The run is written
+ * last, so that a repeated call finishes an interrupted one.
  * @returns {Promise<{ deletedShiftCount: number }>}
  */
 export async function deleteTemplateRun(context, { runId }) {
@@ -65,6 +104,8 @@ export async function deleteTemplateRun(context, { runId }) {
       eventName: 'templateDraftsDeleted',
     },
   });
-  await runTransaction(context, (transactionContext) => deleteRunDocument(transactionContext, run));
+  await runTransaction(context, (transactionContext) =>
+    truncateOrDeleteRun(transactionContext, run),
+  );
   return { deletedShiftCount };
 }

@@ -131,6 +131,24 @@ export const scenarios = [
     },
   },
   {
+    name: 'end-run',
+    member: 'supervisor',
+    plant: 'own',
+    async prepare({ callAs, supervisor }) {
+      const range = { fromDate: '2027-04-05', toDate: '2027-04-11' };
+      await callAs(supervisor, 'publishShifts', { departmentIds: ['packing'], ...range });
+    },
+    async run(app) {
+      await app.navigate('TemplateRun', { runId: RUN_ID });
+      await app.pressControl('End this run early');
+      await app.captureScreen('run-end');
+      await app.pressControl('End run');
+      await app.waitForText('Run ended and 14 draft shifts deleted');
+      await app.navigate('TemplateRun', { runId: RUN_ID });
+      await app.captureScreen('run-ended');
+    },
+  },
+  {
     name: 'copy',
     member: 'supervisor',
     async run(app) {

@@ -29,3 +29,8 @@ export function getEntrySymbol({ off, name, start, end }) {
   if (off) return { text: '', tone: 'neutral' };
   return getShiftSymbol({ name, startTime: start, endTime: end });
 }
+
+/** Returns the i18next `context` of a run's deletion texts: a run that keeps shifts only ends. */
+export function getDeletionTextContext({ keptCount }) {
+  return keptCount > 0 ? 'partial' : undefined;
+}

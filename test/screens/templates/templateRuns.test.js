@@ -41,14 +41,22 @@ describe('a template run', () => {
 
   it('is deleted after its count of unedited future drafts is shown', async () => {
     const { plant } = await createRun();
+    await openRun(plant);
+    await pressControl('Delete this run');
+    await findText('Delete this run and 28 draft shifts?');
+    await pressControl('Delete');
+    expect(await findText('Nothing applied yet')).toBeOnTheScreen();
+  });
+
+  it('stays listed with its edited shift after it is ended early', async () => {
+    const { plant } = await createRun();
     const [editedShift] = await listSortedShifts(plant);
     await plant.updateDocument('shifts', editedShift.id, { isEdited: true });
     await openRun(plant);
-    await pressControl('Delete this run');
-    await findText('Delete this run and 27 draft shifts?');
-    await pressControl('Delete');
-    await findText('Nothing applied yet');
-    expect(await listSortedShifts(plant)).toMatchObject([{ id: editedShift.id }]);
+    await pressControl('End this run early');
+    await findText('End this run and delete 27 draft shifts?');
+    await pressControl('End run');
+    expect(await findText(/^Assembly · .* · 1 shift$/)).toBeOnTheScreen();
   });
 
   it('is finished after an interruption', async () => {

@@ -3,21 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { CallableDialog } from '../../../components';
 import { BULK_CALL_TIMEOUT_MS } from '../../../constants/timeouts';
 import { showSnackbar } from '../../../stores/snackbarStore';
+import { getDeletionTextContext } from '../labels';
 
 export function DeleteRunDialog({ runId, summaryQuery, onDeleted, onDismiss }) {
   const { t } = useTranslation();
-  const { draftCount, publishedCount, deletableCount } = summaryQuery.data;
-  const keptCount = draftCount + publishedCount - deletableCount;
+  const { deletableCount, keptCount } = summaryQuery.data;
+  const context = getDeletionTextContext(summaryQuery.data);
 
   function reportDeletion({ deletedShiftCount }) {
-    showSnackbar(t('templates.runs.deleted', { count: deletedShiftCount }));
+    showSnackbar(t('templates.runs.deleted', { count: deletedShiftCount, context }));
     onDeleted();
   }
 
   return (
     <CallableDialog
-      title={t('templates.runs.deleteTitle', { count: deletableCount })}
+      title={t('templates.runs.deleteTitle', { count: deletableCount, context })}
       message={t('templates.runs.deleteMessage', { count: keptCount })}
+      confirmLabel={t('templates.runs.deleteConfirm', { context })}
       functionName="deleteTemplateRun"
       input={{ runId }}
       timeoutMs={BULK_CALL_TIMEOUT_MS}

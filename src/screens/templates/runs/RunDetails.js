@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { useSession } from '../../../hooks';
 import { CrewRow } from '../CrewRow';
+import { getDeletionTextContext } from '../labels';
 import { DeleteRunDialog } from './DeleteRunDialog';
 import { RunProgress } from './RunProgress';
 import { RunRow } from './RunRow';
@@ -39,12 +40,17 @@ function RunFigures({ draftCount, publishedCount, understaffedCount }) {
   );
 }
 
+function canDeleteRun(run, { deletableCount, keptCount }) {
+  return deletableCount > 0 || keptCount === 0 || run.resumeDate !== null;
+}
+
 export function RunDetails({ run, summaryQuery, isEditable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { departmentsById } = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { id: runId, templateId, departmentId } = run;
+  const summary = summaryQuery.data;
 
   function openDeleteDialog() {
     summaryQuery.retry();
@@ -71,7 +77,7 @@ export function RunDetails({ run, summaryQuery, isEditable }) {
         </Notice>
       )}
       <QueryState query={summaryQuery} skeleton={<CardSkeleton cardCount={1} />}>
-        {(summary) => <RunFigures {...summary} />}
+        {() => <RunFigures {...summary} />}
       </QueryState>
       <RowGroup>
         <ListRow
@@ -95,14 +101,13 @@ export function RunDetails({ run, summaryQuery, isEditable }) {
             }
           />
         )}
-        {isEditable && (
+        {isEditable && summary && canDeleteRun(run, summary) && (
           <ListRow
             icon="delete-outline"
             tone="danger"
             titleTone="danger"
-            title={t('templates.runs.delete')}
+            title={t('templates.runs.delete', { context: getDeletionTextContext(summary) })}
             right={null}
-            disabled={!summaryQuery.data}
             requiresNetwork
             onPress={openDeleteDialog}
           />
