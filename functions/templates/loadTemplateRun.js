@@ -1,25 +1,16 @@
-import {
-  DomainError,
-  assertShiftLength,
-  createShift,
-  expandTemplate,
-  getCrewKey,
-  getDefaultAnchorDate,
-} from '@rotaline/domain';
-import { keyBy, pick } from 'es-toolkit';
+import { DomainError, assertShiftLength, getDefaultAnchorDate } from '@rotaline/domain';
+import { pick } from 'es-toolkit';
 
 import { getEditableDepartment } from '../core/index.js';
-import { createDigest } from './digest.js';
+import { listRemainingDrafts } from './runDrafts.js';
 
-async function findPreviousRun({ store }, { templateId, departmentId }) {
+function listStoredRuns({ store }, { templateId, departmentId }) {
   const query = store
     .getCollection('templateRuns')
     .where('templateId', '==', templateId)
     .where('departmentId', '==', departmentId)
-    .orderBy('createdAt', 'desc')
-    .limit(1);
-  const [previousRun] = await store.listDocuments(query);
-  return previousRun;
+    .orderBy('createdAt', 'desc');
+  return store.listDocuments(query);
 }
 
 async function resolveCrew({ store }, crew, { template, departmentId }) {
@@ -41,12 +32,9 @@ async function resolveCrew({ store }, crew, { template, departmentId }) {
   return { ...crew, teamName: team.name, memberIds: team.memberIds };
 }
 
-async function createRun(context, input) {
+async function createRun(context, input, previousRun) {
   const { templateId, departmentId, fromDate } = input;
-  const [template, previousRun] = await Promise.all([
-    context.store.getDocument('templates', templateId),
-    findPreviousRun(context, input),
-  ]);
+  const template = await context.store.getDocument('templates', templateId);
   const crews = await Promise.all(
     input.crews.map((crew) => resolveCrew(context, crew, { template, departmentId })),
   );
@@ -66,28 +54,6 @@ async function createRun(context, input) {
   };
 }
 
-function createDraft(run, crew, shiftFields) {
-  const { templateId, departmentId, requiredSkills } = run;
-  const shift = createShift({
-    // The id excludes the run, so a second run over the same crew and day finds this shift.
-    id: createDigest([templateId, departmentId, getCrewKey(crew), shiftFields.startDate]),
-    departmentId,
-    ...shiftFields,
-    requiredCount: run.requiredCount ?? Math.max(1, crew.memberIds.length),
-    requiredSkills,
-    templateRunId: run.id,
-  });
-  return { shift, memberIds: crew.memberIds, row: { key: crew.teamIndex, name: crew.teamName } };
-}
-
-function listRemainingDrafts(run, timeZone) {
-  if (run.resumeDate === null) return [];
-  const crewsByTeamIndex = keyBy(run.crews, ({ teamIndex }) => teamIndex);
-  return expandTemplate({ ...run, fromDate: run.resumeDate, timeZone })
-    .filter(({ teamIndex }) => teamIndex in crewsByTeamIndex)
-    .map(({ teamIndex, ...fields }) => createDraft(run, crewsByTeamIndex[teamIndex], fields));
-}
-
 /**
  * Returns the stored run with `input.runId`, or else a new one built from `input`, together with
  * the drafts that it has yet to commit.
@@ -103,8 +69,9 @@ export async function loadTemplateRun(context, input) {
     store.getConstraints(),
   ]);
   await getEditableDepartment(context, (storedRun ?? input).departmentId);
-  const run = storedRun ?? (await createRun(context, input));
-  const drafts = listRemainingDrafts(run, timeZone);
+  const storedRuns = await listStoredRuns(context, storedRun ?? input);
+  const run = storedRun ?? (await createRun(context, input, storedRuns[0]));
+  const drafts = await listRemainingDrafts(context, { run, storedRuns, timeZone });
   for (const { shift } of drafts) assertShiftLength(shift, constraints);
   const fromDate = run.resumeDate ?? run.fromDate;
   return { run, draftSet: { drafts, fromDate, toDate: run.toDate, constraints } };

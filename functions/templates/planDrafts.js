@@ -1,9 +1,9 @@
 import { checkDrafts, createSchedule, findClosure, getShiftDateRange } from '@rotaline/domain';
-import { keyBy, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 
 import { loadSchedules } from '../roster/index.js';
-import { createDigest } from './digest.js';
 import { createMemberLoader } from './memberLoader.js';
+import { resolveShiftIds } from './shiftIds.js';
 
 /**
  * @typedef {object} DraftSet What a template run or a week copy proposes.
@@ -43,26 +43,6 @@ async function loadCurrentSchedules(context, { memberIds, loadMembers }, selecti
     loadSchedules(context, { members: memberIds.map((id) => ({ id })), ...selection }),
   ]);
   return new Map(members.map((member) => [member.id, { ...schedules.get(member.id), member }]));
-}
-
-// Sets `isStored` on each draft. One whose shift a closure cancelled takes a derived id, so that the
-// cancelled shift stays in the history and the day can be rostered again.
-async function resolveShiftIds(store, drafts) {
-  if (drafts.length === 0) return [];
-  const shiftIds = drafts.map(({ shift }) => shift.id);
-  const storedShiftsById = keyBy(await store.getDocuments('shifts', shiftIds), ({ id }) => id);
-  const [cancelledDrafts, otherDrafts] = partition(
-    drafts,
-    ({ shift }) => storedShiftsById[shift.id]?.isCancelledByClosure,
-  );
-  const replacementDrafts = cancelledDrafts.map((draft) => ({
-    ...draft,
-    shift: { ...draft.shift, id: createDigest([draft.shift.id]) },
-  }));
-  return [
-    ...otherDrafts.map((draft) => ({ ...draft, isStored: draft.shift.id in storedShiftsById })),
-    ...(await resolveShiftIds(store, replacementDrafts)),
-  ];
 }
 
 // Recognises a shift that exists under another id, as it does after its team was created again.

@@ -94,6 +94,52 @@ describe('applying a template twice', () => {
   });
 });
 
+describe('applying a template again after an individually selected crew has its shifts', () => {
+  let plant;
+  let input;
+  let memberIds;
+
+  function applyToCrew(crew, fields) {
+    const crews = [{ teamIndex: 0, ...crew }];
+    return previewAndApply(plant, { ...input, runId: createTestId(), crews, ...fields });
+  }
+
+  beforeEach(async () => {
+    const rotation = await createRotationPlant();
+    plant = rotation.plant;
+    input = { ...rotation.input, toDate: '2027-04-03' };
+    memberIds = rotation.teams[0].memberIds;
+    await applyToCrew({ memberIds });
+  });
+
+  it('creates only the new days when a member is added', async () => {
+    const crew = { memberIds: [...memberIds, plant.worker.id] };
+    expect(await applyToCrew(crew, { toDate: '2027-04-04' })).toEqual({ committedShiftCount: 1 });
+  });
+
+  it('creates no shift when a member is replaced', async () => {
+    const result = await applyToCrew({ memberIds: [memberIds[0], plant.worker.id] });
+    expect(result).toEqual({ committedShiftCount: 0 });
+  });
+
+  it('replaces a deleted draft when a member is added', async () => {
+    const [{ id, updatedAt }] = await listSortedShifts(plant);
+    await callAs(plant.supervisor, 'deleteShift', { shiftId: id, expectedUpdatedAt: updatedAt });
+    const result = await applyToCrew({ memberIds: [...memberIds, plant.worker.id] });
+    expect(result).toEqual({ committedShiftCount: 1 });
+  });
+
+  it('creates the shifts of a crew with no member in common', async () => {
+    expect(await applyToCrew({ memberIds: [plant.worker.id] })).toEqual({ committedShiftCount: 3 });
+  });
+
+  it('creates the shifts of a crew with a member in common at another teamIndex', async () => {
+    await plant.updateDocument('templates', input.templateId, { teamOffsets: [0, 1] });
+    const result = await applyToCrew({ teamIndex: 1, memberIds: [memberIds[0], plant.worker.id] });
+    expect(result).toEqual({ committedShiftCount: 2 });
+  });
+});
+
 describe('a run that failed halfway', () => {
   it('records its progress', async () => {
     const { plant, input } = await createInterruptedRun();
