@@ -1,5 +1,4 @@
 import { getLocalDate, removeShiftMember } from '@rotaline/domain';
-import { without } from 'es-toolkit';
 
 import { runTransaction } from '../core/index.js';
 import { changeShiftsInChunks, listMemberShifts } from '../roster/index.js';
@@ -24,15 +23,6 @@ function isFutureAssignment(shift, memberId, now) {
   return shift.status !== 'cancelled' && shift.start > now && shift.memberIds.includes(memberId);
 }
 
-async function removeFromTeams({ store }, memberId) {
-  const teams = await store.listDocuments(
-    store.getCollection('teams').where('memberIds', 'array-contains', memberId),
-  );
-  for (const team of teams) {
-    store.updateDocument('teams', team.id, { memberIds: without(team.memberIds, memberId) });
-  }
-}
-
 async function deletePersonalDocuments({ store }, memberId) {
   for (const collectionName of PERSONAL_COLLECTION_NAMES) {
     const query = store.getCollection(collectionName).where('memberId', '==', memberId);
@@ -47,7 +37,6 @@ async function revokeAccess(context, memberId) {
   await assertManagerRemains(context, changes);
   await Promise.all([
     writeMemberChanges(context, changes),
-    removeFromTeams(context, memberId),
     deletePersonalDocuments(context, memberId),
   ]);
   recordMemberEvent(context, member, {

@@ -1,5 +1,6 @@
 import { deleteMembership, needsMembership, saveMembership } from '../core/index.js';
 import { syncMemberRequests } from '../requests/syncMemberRequests.js';
+import { syncMemberTeams } from '../templates/syncMemberTeams.js';
 import { updateSkillCatalogue } from './skillCatalogue.js';
 
 /**
@@ -10,8 +11,8 @@ import { updateSkillCatalogue } from './skillCatalogue.js';
  */
 
 /**
- * Writes members together with what derives from them: the sign-in lookup, the skill catalogue and
- * the copies on their requests. Call it once per transaction.
+ * Writes members together with what derives from them: the sign-in lookup, the skill catalogue,
+ * their teams and the copies on their requests. Call it once per transaction.
  * @param {import('../core/runCallable.js').Context} context In a transaction.
  * @param {MemberChange[]} changes
  * @returns {Promise<MemberChange[]>} The changes with `after` as stored.
@@ -23,6 +24,9 @@ export async function writeMemberChanges(context, changes) {
     if (needsMembership(after)) saveMembership(context, after);
     else if (before && needsMembership(before)) deleteMembership(context, before);
   }
-  await syncMemberRequests(context, storedChanges);
+  await Promise.all([
+    syncMemberRequests(context, storedChanges),
+    syncMemberTeams(context, storedChanges),
+  ]);
   return storedChanges;
 }

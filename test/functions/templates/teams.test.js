@@ -81,3 +81,35 @@ describe('deleteTeam', () => {
     await expect(call).rejects.toMatchObject({ code: 'departmentForbidden' });
   });
 });
+
+describe('a change of a member’s departments', () => {
+  function setWorkerDepartments(plant, departmentIds) {
+    return callAs(plant.manager, 'updateMember', { memberId: plant.worker.id, departmentIds });
+  }
+
+  it('removes them from the teams of a removed department', async () => {
+    const plant = await createTestPlant();
+    await plant.addDocument('teams', createTeam(plant));
+    await setWorkerDepartments(plant, [plant.packing.id]);
+    expect(await plant.listDocuments('teams')).toMatchObject([{ memberIds: [] }]);
+  });
+
+  it('keeps them in a team of a department that they never belonged to', async () => {
+    const plant = await createTestPlant();
+    const team = await addPackingTeam(plant);
+    await setWorkerDepartments(plant, []);
+    expect(await plant.listDocuments('teams')).toEqual([team]);
+  });
+
+  it('removes every member of a team whom one import transfers', async () => {
+    const plant = await createTestPlant();
+    const { manager, supervisor, worker, assembly, site } = plant;
+    const colleague = await plant.addMember({ name: 'Tom Reid', departmentIds: [assembly.id] });
+    const memberIds = [worker.id, colleague.id, supervisor.id];
+    await plant.addDocument('teams', createTeam(plant, { memberIds }));
+    const rows = [worker, colleague].map(({ name, email }) => `${name},${email},Packing`);
+    const text = ['Name,Email,Department', ...rows].join('\n');
+    await callAs(manager, 'importStaff', { siteId: site.id, text });
+    expect(await plant.listDocuments('teams')).toMatchObject([{ memberIds: [supervisor.id] }]);
+  });
+});
