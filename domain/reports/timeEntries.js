@@ -121,7 +121,10 @@ export function indexTimeEntries({ shifts, members, requests, constraints, timeZ
       .get(memberId)
       .map((shift) => createAssignedEntry(shift, timedLeave));
     allocateOvertime(assignedEntries, constraints, epochWeeksByDate);
-    const displacedEntries = allLeave.flatMap((leave) => createDisplacedEntries(leave, shiftsById));
+    // `uniqBy` keeps the first entry, so a shift that both types of leave list counts as absence.
+    const displacedEntries = sortBy(allLeave, [({ type }) => type !== 'absence']).flatMap((leave) =>
+      createDisplacedEntries(leave, shiftsById),
+    );
     return [
       ...assignedEntries,
       ...uniqBy(displacedEntries, (entry) => entry.shift.id),

@@ -106,6 +106,15 @@ describe('displaced shifts', () => {
     ).toBe(7.5);
   });
 
+  it('count as absence when a holiday and an absence list the same shift', () => {
+    const requests = [leave, { ...leave, id: 'second', type: 'absence' }];
+
+    expect(buildRow({ shifts: [shift], requests })).toMatchObject({
+      holidayHours: 0,
+      absenceHours: 7.5,
+    });
+  });
+
   it('count as rostered when the member was assigned again', () => {
     const row = buildRow({ shifts: [{ ...shift, memberIds: [member.id] }], requests: [leave] });
 

@@ -1,6 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { getLocalDateTime, HOUR_MS } from '../time/index.js';
+import { addDays, getLocalDateTime, HOUR_MS } from '../time/index.js';
 
 // Someone reported absent this soon after their shift's start most likely never arrived.
 const NO_SHOW_WINDOW_MS = 2 * HOUR_MS;
@@ -35,6 +35,12 @@ export function listAbsenceCandidates({ members, shifts, today, now }) {
   return uniqBy([...rosteredMembers, ...members], ({ id }) => id);
 }
 
+// After a shift has ended, the absence starts on the day after its `startDate`: tomorrow for today's
+// 06:00–14:00, today for last night's 22:00–06:00.
+function getFirstAbsenceDate({ startDate, end }, now) {
+  return now < end ? startDate : addDays(startDate, 1);
+}
+
 /**
  * Returns the periods to offer for an absence reported at `now`, as leave form values.
  * @param {{ shift: ?object, now: number, timeZone: string }} input `shift` is the person's today.
@@ -42,11 +48,11 @@ export function listAbsenceCandidates({ members, shifts, today, now }) {
  */
 export function suggestAbsencePeriods({ shift, now, timeZone }) {
   const { date, time } = getLocalDateTime(now, timeZone);
-  const shiftDate = shift?.startDate ?? date;
+  const absenceDate = shift ? getFirstAbsenceDate(shift, now) : date;
   const wholeDayPeriod = {
     isAllDay: true,
-    fromDate: shiftDate,
-    toDate: shiftDate,
+    fromDate: absenceDate,
+    toDate: absenceDate,
     fromTime: null,
     toTime: null,
   };

@@ -58,6 +58,23 @@ describe('suggestAbsencePeriods', () => {
     });
   });
 
+  it.each([
+    ['tomorrow after an early shift', { startDate: today }, '2027-03-10'],
+    ['today after a night shift', { startDate: '2027-03-08', ...NIGHT_TIMES }, today],
+  ])('suggests the whole of %s that ended today', (_description, shiftFields, expectedDate) => {
+    const { defaultPeriod } = suggestAbsencePeriods({
+      shift: createTestShift(shiftFields),
+      now: Date.parse('2027-03-09T20:00:00Z'),
+      timeZone: TEST_TIME_ZONE,
+    });
+
+    expect(defaultPeriod).toMatchObject({
+      isAllDay: true,
+      fromDate: expectedDate,
+      toDate: expectedDate,
+    });
+  });
+
   it('suggests the rest of a shift that started hours ago', () => {
     expect(getDefaultPeriod({ startDate: '2027-03-08', ...NIGHT_TIMES })).toEqual({
       isAllDay: false,

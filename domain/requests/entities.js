@@ -24,7 +24,8 @@
  * @property {string} reason Never copied to a notification, an export or an audit entry.
  * @property {?('sickness' | 'other')} absenceKind Absence only. As confidential as `reason`.
  * @property {number} shiftCount Leave only: the number of published shifts that it affects.
- * @property {string[]} displacedShiftIds The shifts, drafts included, that the leave vacated.
+ * @property {string[]} displacedShiftIds The shifts, drafts included, that the leave vacated or
+ *   inherited from earlier leave. Restoring a shift removes its id.
  * @property {?string} shiftId Cover and offer.
  * @property {?string} shiftName
  * @property {?string} coverMemberId The colleague whom the requester named; may read the request.
@@ -33,7 +34,7 @@
  * @property {?string} swapShiftId The colleague's shift that the requester takes in return.
  * @property {?string} swapShiftName
  * @property {?string} swapShiftDate
- * @property {string} createdBy Differs from `memberId` when a supervisor recorded an absence.
+ * @property {string} createdBy Differs from `memberId` when a supervisor recorded the leave.
  * @property {number} createdAt
  * @property {?string} decidedBy The member who set the current status; null when `closeCause` is set.
  * @property {?string} decidedByName

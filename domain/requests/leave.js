@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { orderBy, partition } from 'es-toolkit';
 
 import { DomainError } from '../errors.js';
 import { doesLeaveAffectShift, doesLeaveCoverShift } from '../rules/index.js';
@@ -34,8 +34,15 @@ export function getLeaveShiftRange({ fromDate, toDate }) {
   return { fromDate: addDays(fromDate, -1), toDate };
 }
 
-function isPartlyWorked(leave, shift, now) {
-  return shift.start <= now && !leave.isAllDay && !doesLeaveCoverShift(leave, shift);
+/** Returns the `shiftCount` of leave that affects `shifts`. */
+export function countPublishedShifts(shifts) {
+  return shifts.filter(({ status }) => status === 'published').length;
+}
+
+function doesLeaveCoverPartOfShift(leave, shift) {
+  return (
+    !leave.isAllDay && doesLeaveAffectShift(leave, shift) && !doesLeaveCoverShift(leave, shift)
+  );
 }
 
 /**
@@ -43,23 +50,55 @@ function isPartlyWorked(leave, shift, now) {
  * @param {{ from: number, to: number, isAllDay: boolean }} leave
  * @param {import('../entities.js').Shift[]} memberShifts
  * @param {number} now
+ * @param {import('./entities.js').Request[]} [approvedLeave] The member's. A started shift that one
+ *   of them covers in part stays partly worked, even when `leave` covers all of it.
  * @returns {{ affectedShifts: object[], displacedShifts: object[], partlyWorkedShifts: object[], precedingShift: ?object }}
  *   The member leaves `displacedShifts` and stays on `partlyWorkedShifts`; `affectedShifts` is both.
  *   `precedingShift` is an unaffected night that runs into the first whole day.
  */
-export function classifyLeaveShifts(leave, memberShifts, now) {
+export function classifyLeaveShifts(leave, memberShifts, now, approvedLeave = []) {
   const shifts = memberShifts
     .filter((shift) => shift.status !== 'cancelled')
     .sort(compareShiftsByStart);
   const [affectedShifts, otherShifts] = partition(shifts, (shift) =>
     doesLeaveAffectShift(leave, shift),
   );
-  const [partlyWorkedShifts, displacedShifts] = partition(affectedShifts, (shift) =>
-    isPartlyWorked(leave, shift, now),
+  const [partlyWorkedShifts, displacedShifts] = partition(
+    affectedShifts,
+    (shift) =>
+      shift.start <= now &&
+      [leave, ...approvedLeave].some((period) => doesLeaveCoverPartOfShift(period, shift)),
   );
   const precedingShift =
     otherShifts.find((shift) => shift.start < leave.from && shift.end > leave.from) ?? null;
   return { affectedShifts, displacedShifts, partlyWorkedShifts, precedingShift };
+}
+
+/**
+ * Returns the shifts that `leave` would displace if `earlierLeave` had not already vacated them.
+ * Each date has one source, so that a reassignment does not count twice: `memberShifts` if any
+ * starts on it, otherwise the most recently decided leave that vacated a shift on it.
+ * @param {object} input
+ * @param {{ from: number, to: number, isAllDay: boolean }} input.leave
+ * @param {import('./entities.js').Request[]} input.earlierLeave The member's, approved or cancelled.
+ * @param {import('../entities.js').Shift[]} input.vacatedShifts Those that `earlierLeave` displaced.
+ * @param {import('../entities.js').Shift[]} input.memberShifts The member's that `leave` affects.
+ * @param {number} input.now
+ */
+export function selectInheritedShifts({ leave, earlierLeave, vacatedShifts, memberShifts, now }) {
+  const { displacedShifts } = classifyLeaveShifts(leave, vacatedShifts, now);
+  const inheritedShifts = [];
+  for (const { displacedShiftIds } of orderBy(earlierLeave, ['decidedAt'], ['desc'])) {
+    const countedDates = new Set(
+      [...memberShifts, ...inheritedShifts].map(({ startDate }) => startDate),
+    );
+    inheritedShifts.push(
+      ...displacedShifts.filter(
+        ({ id, startDate }) => displacedShiftIds.includes(id) && !countedDates.has(startDate),
+      ),
+    );
+  }
+  return inheritedShifts;
 }
 
 /**
@@ -85,7 +124,7 @@ export function splitLeave({ leave, returnDate, displacedShifts, timeZone }) {
       ...leave,
       ...period,
       displacedShiftIds: shifts.map(({ id }) => id),
-      shiftCount: shifts.filter(({ status }) => status === 'published').length,
+      shiftCount: countPublishedShifts(shifts),
     };
   }
   return [

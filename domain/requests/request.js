@@ -10,6 +10,11 @@ export function isLeaveRequest({ type }) {
   return LEAVE_TYPES.includes(type);
 }
 
+/** Returns the `absenceKind` to store for leave input: null for a holiday. */
+export function getAbsenceKind({ type, absenceKind }) {
+  return type === 'absence' ? absenceKind : null;
+}
+
 /** Returns true while a cover request waits for the colleague whom it names. */
 export function isAwaitingColleague({ status, coverMemberId, coverAcceptedAt }) {
   return status === 'pending' && Boolean(coverMemberId) && !coverAcceptedAt;

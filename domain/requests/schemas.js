@@ -74,6 +74,7 @@ export const submitRequestSchema = z.discriminatedUnion('type', [
 export const recordAbsenceSchema = leaveFormSchema.safeExtend({
   requestId: idSchema,
   memberId: idSchema,
+  type: z.enum(LEAVE_TYPES).default('absence'),
 });
 
 export const decideRequestSchema = requestIdSchema.extend({

@@ -2,6 +2,7 @@ import {
   assertNotOnShift,
   createRequestPeriod,
   DomainError,
+  getAbsenceKind,
   getRequestShiftFields,
   hasErrors,
 } from '@rotaline/domain';
@@ -21,7 +22,7 @@ async function buildLeaveFields(context, input) {
   return {
     ...period,
     shiftCount,
-    absenceKind: input.type === 'absence' ? input.absenceKind : null,
+    absenceKind: getAbsenceKind(input),
   };
 }
 

@@ -1,6 +1,13 @@
-import { buildAssignmentChange, buildVacancyChange, isLeaveRequest } from '@rotaline/domain';
+import {
+  buildAssignmentChange,
+  buildVacancyChange,
+  countPublishedShifts,
+  isLeaveRequest,
+  selectInheritedShifts,
+} from '@rotaline/domain';
 import { compact } from 'es-toolkit';
 
+import { listMemberRequests } from './listMemberRequests.js';
 import { loadLeaveShifts } from './loadLeaveShifts.js';
 
 function getRequester({ memberId, memberName }) {
@@ -8,12 +15,30 @@ function getRequester({ memberId, memberName }) {
 }
 
 async function planLeave(context, request) {
-  const { displacedShifts, shiftCount } = await loadLeaveShifts(context, request);
+  const { store, now } = context;
+  const memberRequests = await listMemberRequests(store, request, ['approved', 'cancelled']);
+  const earlierLeave = memberRequests.filter(isLeaveRequest);
+  const approvedLeave = earlierLeave.filter(({ status }) => status === 'approved');
+  const vacatedShiftIds = earlierLeave
+    .filter(({ from }) => from < request.to)
+    .flatMap(({ displacedShiftIds }) => displacedShiftIds);
+  const [{ affectedShifts, displacedShifts, shiftCount }, vacatedShifts] = await Promise.all([
+    loadLeaveShifts(context, request, approvedLeave),
+    store.getDocuments('shifts', vacatedShiftIds),
+  ]);
+  const inheritedShifts = selectInheritedShifts({
+    leave: request,
+    earlierLeave,
+    vacatedShifts,
+    memberShifts: affectedShifts,
+    now,
+  });
   return {
-    changes: displacedShifts.map((shift) =>
-      buildVacancyChange(shift, request.memberId, context.now),
-    ),
-    requestFields: { displacedShiftIds: displacedShifts.map(({ id }) => id), shiftCount },
+    changes: displacedShifts.map((shift) => buildVacancyChange(shift, request.memberId, now)),
+    requestFields: {
+      displacedShiftIds: [...displacedShifts, ...inheritedShifts].map(({ id }) => id),
+      shiftCount: shiftCount + countPublishedShifts(inheritedShifts),
+    },
   };
 }
 

@@ -3,6 +3,7 @@ import {
   canEditDepartment,
   createRequest,
   createRequestPeriod,
+  getAbsenceKind,
   hasRequestAuthority,
 } from '@rotaline/domain';
 import { union } from 'es-toolkit';
@@ -34,8 +35,8 @@ async function buildAbsence(context, input) {
   assertMemberNotRemoved(member);
   const request = createRequest(member, {
     id: input.requestId,
-    type: 'absence',
-    absenceKind: input.absenceKind,
+    type: input.type,
+    absenceKind: getAbsenceKind(input),
     reason: input.reason,
     createdBy: caller.id,
     createdAt: now,
@@ -64,7 +65,7 @@ async function commitAbsence(context, input) {
 }
 
 /**
- * Records an absence for someone, also backdated. It is approved at once.
+ * Records an absence or a holiday for someone, also backdated. It is approved at once.
  * @returns {Promise<{ openShiftIds: string[] }>} See `listOpenedShiftIds`.
  */
 export async function recordAbsence(callContext, input) {

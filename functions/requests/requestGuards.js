@@ -6,7 +6,8 @@ import {
   getRequestMessageParams,
 } from '@rotaline/domain';
 
-import { createActiveRoleQuery, createRequestStatusQuery, toTimestamp } from '../core/index.js';
+import { createActiveRoleQuery } from '../core/index.js';
+import { listMemberRequests } from './listMemberRequests.js';
 
 /** Returns the request if the caller supervises any of its departments; otherwise throws. */
 export async function getReviewableRequest({ store, caller }, requestId) {
@@ -64,17 +65,13 @@ export async function findRetriedRequest({ store, caller }, requestId) {
 /** Throws `duplicateRequest` when the member has a request in one of `statuses` that `request` repeats. */
 export async function assertNotDuplicate({ store }, request, statuses) {
   // A swap's period is that of its own shift only, so a search by shift cannot be bounded by time.
-  const earliestEnd = toTimestamp(request.shiftId ? 0 : request.from);
-  const memberRequests = await Promise.all(
-    statuses.map((status) =>
-      store.listDocuments(
-        createRequestStatusQuery(store, status)
-          .where('memberId', '==', request.memberId)
-          .where('to', '>', earliestEnd),
-      ),
-    ),
+  const from = request.shiftId ? 0 : request.from;
+  const memberRequests = await listMemberRequests(
+    store,
+    { memberId: request.memberId, from },
+    statuses,
   );
-  const duplicate = findDuplicateRequest(request, memberRequests.flat());
+  const duplicate = findDuplicateRequest(request, memberRequests);
   if (duplicate) {
     throw new DomainError(
       'duplicateRequest',

@@ -1,5 +1,5 @@
 import { buildAssignmentChange, canRestoreShift } from '@rotaline/domain';
-import { intersection } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
 
 import { runTransaction } from '../core/index.js';
 import {
@@ -12,7 +12,7 @@ import { getReviewableRequest } from './requestGuards.js';
 
 /**
  * Puts a member back on those of `shiftIds` that their cancelled leave displaced, after the
- * constraint check.
+ * constraint check. They leave its `displacedShiftIds`, so that later leave does not inherit them.
  * @returns {Promise<{ restoredCount: number }>}
  */
 export function restoreLeaveShifts(callContext, { requestId, shiftIds, override }) {
@@ -29,6 +29,10 @@ export function restoreLeaveShifts(callContext, { requestId, shiftIds, override 
 
     const { changes } = await checkAssignments(context, additions, override);
     await writeShiftChanges(context, changes);
+    const restoredShiftIds = changes.map(({ after }) => after.id);
+    store.updateDocument('requests', requestId, {
+      displacedShiftIds: difference(request.displacedShiftIds, restoredShiftIds),
+    });
     recordAssignmentChanges(context, changes);
     notifyShiftChanges(context, changes);
     return { restoredCount: changes.length };

@@ -28,9 +28,6 @@ export const scenarios = [
     async run(app) {
       await app.pressControl('Record absence');
       await app.captureScreen('absence-people');
-      await app.pressControl('Ola Nowak');
-      await app.captureScreen('absence-mid-shift');
-      await app.goBack();
       await app.pressControl('Tom Reid');
       await app.captureScreen('absence-form');
       await app.pressControl('Record and find cover');
@@ -44,6 +41,23 @@ export const scenarios = [
       await app.pressControl('Assign Kit Walsh');
       await app.waitForText('Shift covered');
       await app.captureScreen('find-cover-done');
+    },
+  },
+  {
+    name: 'recordLeave',
+    member: 'supervisor',
+    plant: 'own',
+    async run(app) {
+      await app.pressControl('Record absence');
+      await app.pressControl('Ola Nowak');
+      await app.pressControl('Holiday');
+      await app.captureScreen('record-holiday');
+      await app.pressControl('Absence');
+      await app.pressControl('Went home');
+      await app.captureScreen('absence-mid-shift');
+      await app.pressControl('Record and find cover');
+      await app.waitForText('Ola Nowak is off for part of the shift');
+      await app.captureScreen('find-cover-mid-shift');
     },
   },
   {

@@ -78,9 +78,17 @@ export function usePendingRequests() {
   return { ...state, data };
 }
 
-/** Returns the number of requests that wait for the member's decision or answer. */
-export function useRequestBadgeCount() {
+/** Returns the numbers of requests that wait for the member's decision and for their answer. */
+export function useRequestCounts() {
   const { data: pendingRequests = [] } = usePendingRequests();
   const { data: incomingRequests = [] } = useIncomingCoverRequests();
-  return pendingRequests.length + incomingRequests.filter(isAwaitingColleague).length;
+  return {
+    decisionCount: pendingRequests.length,
+    answerCount: incomingRequests.filter(isAwaitingColleague).length,
+  };
+}
+
+export function useRequestBadgeCount() {
+  const { decisionCount, answerCount } = useRequestCounts();
+  return decisionCount + answerCount;
 }

@@ -1,4 +1,4 @@
-import { classifyLeaveShifts, getLeaveShiftRange } from '@rotaline/domain';
+import { addDays, classifyLeaveShifts, getLeaveShiftRange } from '@rotaline/domain';
 
 import {
   createColleagueShiftQueries,
@@ -9,9 +9,13 @@ import { useLiveQuery } from '../useLiveQuery';
 import { useNow } from '../useNow';
 import { useShiftsWithDepartments } from '../useShiftsWithDepartments';
 import { useToday } from '../useToday';
+import { useLeave } from './useLeave';
 
-/** Returns `classifyLeaveShifts` of the member's published shifts for `period`, unless it is null. */
-export function useLeaveShifts(memberId, period) {
+/**
+ * Returns `classifyLeaveShifts` of the member's published shifts for `period`, unless it is null.
+ * `departmentIds` locates the approved leave of a member other than the signed-in one.
+ */
+export function useLeaveShifts(memberId, period, departmentIds) {
   const now = useNow();
   const selection = period && { memberId, ...getLeaveShiftRange(period) };
   const state = useShiftsWithDepartments(
@@ -21,7 +25,18 @@ export function useLeaveShifts(memberId, period) {
       enabled: period !== null,
     }),
   );
-  return { ...state, data: state.data && classifyLeaveShifts(period, state.data, now) };
+  // Approved leave matters only to a started shift, which may end on the day after `toDate`.
+  const leaveQuery = useLeave({
+    departmentIds,
+    fromDate: period?.fromDate,
+    toDate: period && addDays(period.toDate, 1),
+    enabled: Boolean(state.data?.some(({ start }) => start <= now)),
+  });
+  const approvedLeave = leaveQuery.data?.filter((leave) => leave.memberId === memberId);
+  return {
+    ...state,
+    data: state.data && classifyLeaveShifts(period, state.data, now, approvedLeave),
+  };
 }
 
 /** Returns a colleague's next published shifts in the member's departments. */

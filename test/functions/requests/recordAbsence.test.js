@@ -40,6 +40,14 @@ describe('recordAbsence', () => {
     ]);
   });
 
+  it('stores an approved holiday, with no absenceKind, for type holiday', async () => {
+    await recordAbsence({ type: 'holiday', absenceKind: 'sickness' });
+
+    expect(await plant.listDocuments('requests')).toMatchObject([
+      { type: 'holiday', status: 'approved', absenceKind: null },
+    ]);
+  });
+
   it('returns the opened shifts that the caller can edit, earliest first', async () => {
     const laterShift = await addWorkerShift({ startDate: '2027-03-11' });
     await addWorkerShift({ startDate: '2027-03-10', departmentId: plant.packing.id });

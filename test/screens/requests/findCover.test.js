@@ -9,7 +9,7 @@ import {
   typeText,
   waitForTextRemoval,
 } from '../../support/app';
-import { LATE_TIMES, NIGHT_TIMES } from '../../support/factories';
+import { createTimedAbsence, LATE_TIMES, NIGHT_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { submitOffer } from '../../support/requests';
 
@@ -25,7 +25,15 @@ beforeEach(async () => {
 });
 
 describe('Record absence', () => {
-  it('goes from Home to a recorded absence with legal cover in at most six taps', async () => {
+  function renderAbsenceForm() {
+    return renderApp({
+      member: plant.supervisor,
+      route: 'RecordAbsence',
+      params: { memberId: plant.worker.id },
+    });
+  }
+
+  it('goes from Home to a recorded absence with legal cover in four taps', async () => {
     const unrestedMember = await plant.addMember({ name: 'Ben Okafor' });
     const [shift] = await plant.addShifts([
       { startDate: TODAY, members: [plant.worker] },
@@ -41,7 +49,7 @@ describe('Record absence', () => {
     await countedPress(/^Assign /, { index: 0 });
     await findText('Shift covered');
 
-    expect(countedPress.mock.calls.length).toBeLessThanOrEqual(6);
+    expect(countedPress).toHaveBeenCalledTimes(4);
     expect(await plant.listDocuments('requests')).toMatchObject([
       { type: 'absence', status: 'approved', memberId: plant.worker.id },
     ]);
@@ -82,11 +90,7 @@ describe('Record absence', () => {
       ...NIGHT_TIMES,
       members: [plant.worker, colleague],
     });
-    await renderApp({
-      member: plant.supervisor,
-      route: 'RecordAbsence',
-      params: { memberId: plant.worker.id },
-    });
+    await renderAbsenceForm();
 
     await pressControl(label);
     await pressControl('Record absence');
@@ -95,6 +99,46 @@ describe('Record absence', () => {
     expect((await plant.findShift(night)).memberIds.includes(plant.worker.id)).toBe(
       isStillAssigned,
     );
+  });
+
+  it('leads to cover for the rest of a full shift', async () => {
+    const night = await plant.addShift({
+      startDate: YESTERDAY,
+      ...NIGHT_TIMES,
+      members: [plant.worker],
+    });
+    await renderAbsenceForm();
+
+    await pressControl('Record and find cover');
+    await findText('Asha Patel is off for part of the shift');
+    await pressControl('Assign Dev Nair');
+
+    await findText('On it: Dev Nair');
+    await findText('Dev Nair is on Night, Mon 8 March.');
+    expect((await plant.findShift(night)).memberIds).toEqual([plant.worker.id, colleague.id]);
+  });
+
+  it('shows that a whole day keeps a shift from which the person already went home', async () => {
+    await plant.addShift({ startDate: YESTERDAY, ...NIGHT_TIMES, members: [plant.worker] });
+    await plant.addDocument(
+      'requests',
+      createTimedAbsence({ member: plant.worker, date: TODAY, fromTime: '03:00', toTime: '06:00' }),
+    );
+    await renderAbsenceForm();
+
+    await pressControl('Didn’t come in');
+
+    expect(await findText('Part of it')).toBeOnTheScreen();
+  });
+
+  it('records a holiday', async () => {
+    await renderAbsenceForm();
+
+    await pressControl('Holiday');
+    await pressControl('Record holiday');
+
+    await findText('Asha Patel’s holiday is recorded.');
+    expect(await plant.listDocuments('requests')).toMatchObject([{ type: 'holiday' }]);
   });
 
   it('finds a person who is not rostered by name', async () => {

@@ -13,8 +13,8 @@ beforeEach(async () => {
   plant = await createTestPlant();
 });
 
-function renderTab(tabName) {
-  return renderApp({ member: plant.worker, route: 'Tabs', params: { screen: tabName } });
+function renderTab(tabName, member = plant.worker) {
+  return renderApp({ member, route: 'Tabs', params: { screen: tabName } });
 }
 
 describe('the requests of a worker', () => {
@@ -69,6 +69,19 @@ describe('the requests of a worker', () => {
     await renderApp({ member: plant.worker, route: 'RequestDetail', params: { requestId } });
 
     expect(await findText('This request isn’t available')).toBeOnTheScreen();
+  });
+});
+
+describe('a cover request that awaits a colleague', () => {
+  it('counts in neither the supervisor’s badge nor the Waiting tab', async () => {
+    const shift = await plant.addShift({ members: [plant.worker] });
+    await submitCover(plant.worker, shift, { colleague: await plant.addMember() });
+    await submitHoliday(plant.worker);
+
+    await renderTab('Requests', plant.supervisor);
+
+    expect(await findLabel(/^Requests, 1 /)).toBeOnTheScreen();
+    expect(await findText('Waiting (1)')).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { recordAbsenceSchema, suggestAbsencePeriods } from '@rotaline/domain';
+import {
+  canEditDepartment,
+  isUnderstaffed,
+  recordAbsenceSchema,
+  removeShiftMember,
+  suggestAbsencePeriods,
+} from '@rotaline/domain';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -18,7 +26,7 @@ import {
 import { useCallable, useNow, useServices, useSession } from '../../../hooks';
 import { useLeaveShifts } from '../../../hooks/requests';
 import { showSnackbar } from '../../../stores/snackbarStore';
-import { AbsenceKindField, LeavePeriodFields } from '../forms/leaveFields';
+import { AbsenceKindField, LeavePeriodFields, LeaveTypeField } from '../forms/leaveFields';
 import { useFormPeriod } from '../forms/useFormPeriod';
 import { LeaveShifts } from '../LeaveShifts';
 import { describePerson } from './describePerson';
@@ -27,7 +35,7 @@ export function AbsenceForm({ person }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { createId } = useServices();
-  const { timeZone, departmentsById } = useSession();
+  const { member, timeZone, departmentsById } = useSession();
   const now = useNow();
   const [requestId] = useState(createId);
   const [{ wholeDayPeriod, partialShiftPeriod, defaultPeriod }] = useState(() =>
@@ -36,58 +44,82 @@ export function AbsenceForm({ person }) {
   const { control, handleSubmit, formState, reset } = useSchemaForm(recordAbsenceSchema, {
     requestId,
     memberId: person.id,
+    type: 'absence',
     absenceKind: 'sickness',
     reason: '',
     ...defaultPeriod,
   });
   const disableGuard = useDiscardGuard(formState.isDirty);
+  const type = useWatch({ control, name: 'type' });
   const period = useFormPeriod(control);
-  const shiftsQuery = useLeaveShifts(person.id, period);
+  // A borrowed person is known only from their shift, and has no `departmentIds`.
+  const departmentIds = person.departmentIds ?? [person.shift.departmentId];
+  const shiftsQuery = useLeaveShifts(person.id, period, departmentIds);
   const recordMutation = useCallable('recordAbsence');
 
-  function applyPeriod(periodValues) {
-    reset((values) => ({ ...values, ...periodValues }), { keepDefaultValues: true });
+  function applyValues(changedValues) {
+    reset((values) => ({ ...values, ...changedValues }), { keepDefaultValues: true });
   }
 
-  function closeForm({ openShiftIds: [shiftId, ...nextShiftIds] }) {
+  function changeType(nextType) {
+    applyValues({ type: nextType, ...(nextType === 'holiday' && { isAllDay: true }) });
+  }
+
+  function doesShiftNeedCover(shift) {
+    return (
+      shift.end > now &&
+      canEditDepartment(member, shift.departmentId) &&
+      isUnderstaffed(removeShiftMember(shift, person.id))
+    );
+  }
+
+  const partlyWorkedShift = shiftsQuery.data?.partlyWorkedShifts.find(
+    (shift) => period.to > now && doesShiftNeedCover(shift),
+  );
+  const needsCover =
+    Boolean(partlyWorkedShift) || shiftsQuery.data?.displacedShifts.some(doesShiftNeedCover);
+
+  function closeForm({ openShiftIds }) {
     disableGuard();
+    const [shiftId, ...nextShiftIds] = compact([partlyWorkedShift?.id, ...openShiftIds]);
+    const params = { shiftId, nextShiftIds, absentMemberId: partlyWorkedShift && person.id };
     const routes = navigation.getState().routes.filter(({ name }) => name !== 'RecordAbsence');
-    if (shiftId) routes.push({ name: 'FindCover', params: { shiftId, nextShiftIds } });
-    else showSnackbar(t('recordAbsence.done', person));
+    if (shiftId) routes.push({ name: 'FindCover', params });
+    else showSnackbar(t('recordAbsence.done', { name: person.name, context: type }));
     navigation.reset({ index: routes.length - 1, routes });
   }
 
-  const needsCover = shiftsQuery.data?.displacedShifts.some(
-    (shift) => shift.end > now && shift.memberIds.length <= shift.requiredCount,
-  );
   const footer = (
     <SubmitFooter
       mutation={recordMutation}
-      label={t(needsCover ? 'recordAbsence.submitAndCover' : 'recordAbsence.submit')}
+      label={t(needsCover ? 'recordAbsence.submitAndCover' : 'recordAbsence.submit', {
+        context: type,
+      })}
       onPress={handleSubmit((values) => recordMutation.mutate(values, { onSuccess: closeForm }))}
     />
   );
 
   return (
-    <Screen title={t('recordAbsence.title')} footer={footer}>
+    <Screen title={t('recordAbsence.title', { context: type })} footer={footer}>
+      <LeaveTypeField control={control} onChange={changeType} />
       <Card>
         <CardHeading
           left={<Avatar name={person.name} />}
           title={person.name}
           subtitle={describePerson(person, departmentsById)}
         />
-        <AbsenceKindField control={control} />
-        {partialShiftPeriod && (
+        {type === 'absence' && <AbsenceKindField control={control} />}
+        {type === 'absence' && partialShiftPeriod && (
           <WrapRow>
             <Chip
               label={t('recordAbsence.wholeShift')}
               isSelected={period?.isAllDay === true}
-              onPress={() => applyPeriod(wholeDayPeriod)}
+              onPress={() => applyValues(wholeDayPeriod)}
             />
             <Chip
               label={t('recordAbsence.wentHome')}
               isSelected={period?.isAllDay === false}
-              onPress={() => applyPeriod(partialShiftPeriod)}
+              onPress={() => applyValues(partialShiftPeriod)}
             />
           </WrapRow>
         )}

@@ -5,11 +5,12 @@ import { ShiftStaffingPill } from '../../../components/shifts';
 import { ShiftHeading } from '../ShiftHeading';
 
 /** The shift that needs cover, and why. */
-export function CoverShiftCard({ shift, displacingLeave, coverRequest }) {
+export function CoverShiftCard({ shift, displacingLeave, absentMemberName, coverRequest }) {
   const { t } = useTranslation();
   const causes = displacingLeave.map(({ type, memberName }) =>
     t('findCover.off', { context: type, memberName }),
   );
+  if (absentMemberName) causes.push(t('findCover.partlyOff', { memberName: absentMemberName }));
   return (
     <Card>
       <ShiftHeading shift={shift} pill={<ShiftStaffingPill shift={shift} />} />

@@ -1,4 +1,4 @@
-import { isUnderstaffed } from '@rotaline/domain';
+import { isUnderstaffed, removeShiftMember } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +11,12 @@ import { CoveredShiftScreen } from './CoveredShiftScreen';
 import { CoverShiftCard } from './CoverShiftCard';
 import { useCoverAssignment } from './useCoverAssignment';
 
-/** With `requestId`, the chosen person replaces that cover request's requester, and `note` goes with the approval. */
+/**
+ * With `requestId`, the chosen person replaces that cover request's requester, and `note` goes with
+ * the approval. `absentMemberId` stays on a partly worked shift, and does not count as its staffing.
+ */
 export function FindCoverScreen({ route }) {
-  const { shiftId, nextShiftIds = [], requestId, note } = route.params;
+  const { shiftId, nextShiftIds = [], requestId, note, absentMemberId } = route.params;
   const { t } = useTranslation();
   const now = useNow();
   const { shift, candidates, displacingLeave, queries, isRefreshing, includeWholeSite } =
@@ -35,21 +38,29 @@ export function FindCoverScreen({ route }) {
     );
   }
 
+  const effectiveShift = shift && removeShiftMember(shift, absentMemberId);
   const shiftCard = shift && (
     <CoverShiftCard
-      shift={shift}
+      shift={effectiveShift}
+      absentMemberName={shift.memberNames[absentMemberId]}
       displacingLeave={displacingLeave}
       coverRequest={requestQuery.data}
     />
   );
-  if (shift && !isUnderstaffed(shift) && !requestId) {
-    return <CoveredShiftScreen shift={shift} nextShiftIds={nextShiftIds} header={shiftCard} />;
+  if (shift && !isUnderstaffed(effectiveShift) && !requestId) {
+    return (
+      <CoveredShiftScreen shift={effectiveShift} nextShiftIds={nextShiftIds} header={shiftCard} />
+    );
   }
 
   const isSearching = searchText !== null;
   const hasRecipients = candidates.some(({ canOffer }) => canOffer);
   const canAnnounce =
-    hasRecipients && !requestId && shift.status === 'published' && shift.end > now;
+    hasRecipients &&
+    !requestId &&
+    shift.status === 'published' &&
+    shift.end > now &&
+    isUnderstaffed(shift);
 
   return (
     <Screen

@@ -1,12 +1,11 @@
-import { LEAVE_TYPES } from '@rotaline/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, SegmentedField, TextField } from '../../../components';
+import { Card, TextField } from '../../../components';
 import { useSession, useToday } from '../../../hooks';
 import { useLeaveShifts } from '../../../hooks/requests';
 import { LeaveShifts } from '../LeaveShifts';
-import { AbsenceKindField, LeavePeriodFields } from './leaveFields';
+import { AbsenceKindField, LeavePeriodFields, LeaveTypeField } from './leaveFields';
 import { RequestFormFrame } from './RequestFormFrame';
 import { useFormPeriod } from './useFormPeriod';
 import { useRequestForm } from './useRequestForm';
@@ -32,12 +31,7 @@ export function LeaveForm({ type: initialType }) {
 
   return (
     <RequestFormFrame title={t('requests.form.leaveTitle')} form={form}>
-      <SegmentedField
-        control={control}
-        name="type"
-        label={t('requests.list.type')}
-        options={LEAVE_TYPES.map((type) => ({ value: type, label: t(`requests.kinds.${type}`) }))}
-      />
+      <LeaveTypeField control={control} />
       <Card>
         {isAbsence && <AbsenceKindField control={control} />}
         <LeavePeriodFields control={control} minDate={isAbsence ? undefined : today} />

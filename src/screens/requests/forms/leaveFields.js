@@ -1,4 +1,4 @@
-import { ABSENCE_KINDS } from '@rotaline/domain';
+import { ABSENCE_KINDS, LEAVE_TYPES } from '@rotaline/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,14 @@ import {
   SwitchField,
   TimeField,
 } from '../../../components';
+
+export function LeaveTypeField(fieldProps) {
+  const { t } = useTranslation();
+  const options = LEAVE_TYPES.map((type) => ({ value: type, label: t(`requests.kinds.${type}`) }));
+  return (
+    <SegmentedField name="type" label={t('requests.list.type')} options={options} {...fieldProps} />
+  );
+}
 
 export function AbsenceKindField({ control }) {
   const { t } = useTranslation();

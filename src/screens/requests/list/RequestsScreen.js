@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CreateFab, IconButton, Screen, SegmentedControl } from '../../../components';
 import { useSession } from '../../../hooks';
-import { useIncomingCoverRequests, useRequestQueue } from '../../../hooks/requests';
+import { useRequestCounts, useRequestQueue } from '../../../hooks/requests';
 import { NewRequestSheet } from './NewRequestSheet';
 import { RequestFilters } from './RequestFilters';
 import { DecidedRequestList, OwnRequestList } from './requestHistoryLists';
@@ -15,7 +15,7 @@ export function RequestsScreen({ navigation }) {
   const { t } = useTranslation();
   const { isSupervisor } = useSession();
   const queueQuery = useRequestQueue();
-  const incomingQuery = useIncomingCoverRequests();
+  const { decisionCount, answerCount } = useRequestCounts();
   const [viewName, setViewName] = useState(isSupervisor ? 'waiting' : 'mine');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [areFiltersVisible, setAreFiltersVisible] = useState(false);
@@ -33,21 +33,18 @@ export function RequestsScreen({ navigation }) {
     setFilters(NO_FILTERS);
   }
 
-  function createViewOption(value, requests = []) {
+  function createViewOption(value, count = 0) {
     const label = t(`requests.list.${value}`);
     return {
       value,
-      label:
-        requests.length > 0
-          ? t('requests.list.labelWithCount', { label, count: requests.length })
-          : label,
+      label: count > 0 ? t('requests.list.labelWithCount', { label, count }) : label,
     };
   }
 
   const viewOptions = [
-    createViewOption('waiting', queueQuery.data),
+    createViewOption('waiting', decisionCount),
     createViewOption('decided'),
-    createViewOption('mine', incomingQuery.data),
+    createViewOption('mine', answerCount),
   ];
 
   return (
