@@ -1,46 +1,17 @@
-import { countBy } from 'es-toolkit';
-
+import {
+  countShiftsByMember,
+  createEarlyShifts,
+  createMemberSchedule,
+  runAutoFill,
+} from '../../test/support/autoFill.js';
 import {
   LATE_TIMES,
+  NIGHT_TIMES,
   createTestLeave,
   createTestMember,
   createTestShift,
 } from '../../test/support/factories.js';
-import { DEFAULT_CONSTRAINTS } from '../rules/index.js';
-import { listDates } from '../time/index.js';
-import { assertVacanciesWithinLimit, autoFillShifts } from './index.js';
-
-const UNAVAILABLE_ON_WEDNESDAY = [
-  { weekday: 2, startTime: '00:00', endTime: '00:00', available: false },
-];
-
-function createMemberSchedule(id, { assignedShifts, leavePeriods, availability, ...fields } = {}) {
-  const member = createTestMember({
-    id,
-    departmentIds: ['assembly'],
-    contractHoursWeek: 40,
-    ...fields,
-  });
-  return { member, assignedShifts, leavePeriods, availability };
-}
-
-function createEarlyShifts(fromDate, toDate, fields) {
-  return listDates(fromDate, toDate).map((startDate) => createTestShift({ startDate, ...fields }));
-}
-
-function runAutoFill(shifts, memberSchedules, { constraints, ...options } = {}) {
-  return autoFillShifts({
-    shifts,
-    memberSchedules,
-    constraints: { ...DEFAULT_CONSTRAINTS, ...constraints },
-    clock: { now: () => 0 },
-    ...options,
-  });
-}
-
-function countShiftsByMember({ assignments }) {
-  return countBy(assignments, ({ memberId }) => memberId);
-}
+import { assertVacanciesWithinLimit } from './index.js';
 
 describe('filling', () => {
   it('fills both shifts where the first choice would block the second', () => {
@@ -66,6 +37,22 @@ describe('filling', () => {
     expect(countShiftsByMember(runAutoFill(shifts, [createMemberSchedule('asha')]))).toEqual({
       asha: 2,
     });
+  });
+
+  it('gives up two 12 h shifts to fit three 8 h shifts in the weekly limit', () => {
+    const shifts = [
+      createTestShift({ startDate: '2027-03-08', startTime: '19:00', endTime: '07:00' }),
+      createTestShift({ startDate: '2027-03-14', startTime: '07:00', endTime: '19:00' }),
+      ...['2027-03-08', '2027-03-10', '2027-03-14'].map((startDate) =>
+        createTestShift({ startDate, ...NIGHT_TIMES }),
+      ),
+    ];
+
+    const { assignments } = runAutoFill(shifts, [createMemberSchedule('asha')], {
+      constraints: { maxHoursWeek: 24 },
+    });
+
+    expect(assignments).toHaveLength(3);
   });
 
   it.each([
@@ -122,91 +109,6 @@ describe('filling', () => {
     const shifts = Array(201).fill(createTestShift({ requiredCount: 500 }));
 
     expect(() => assertVacanciesWithinLimit(shifts)).toThrow('at most 100000, received 100500');
-  });
-});
-
-describe('preferences', () => {
-  const earlierShifts = createEarlyShifts('2027-03-08', '2027-03-09');
-  const constraints = { overtimeAfterHoursWeek: 16 };
-
-  it('fills a position outside availability rather than leave it vacant', () => {
-    const members = [createMemberSchedule('asha', { availability: UNAVAILABLE_ON_WEDNESDAY })];
-
-    expect(runAutoFill([createTestShift()], members).assignments).toMatchObject([
-      { memberId: 'asha', isOutsideAvailability: true },
-    ]);
-  });
-
-  it('ranks availability above overtime', () => {
-    const members = [
-      createMemberSchedule('asha', { availability: UNAVAILABLE_ON_WEDNESDAY }),
-      createMemberSchedule('ben', { assignedShifts: earlierShifts }),
-    ];
-
-    const proposal = runAutoFill([createTestShift()], members, { constraints });
-
-    expect(countShiftsByMember(proposal)).toEqual({ ben: 1 });
-  });
-
-  it('ranks overtime above fairness', () => {
-    const members = [
-      createMemberSchedule('asha', { assignedShifts: earlierShifts }),
-      createMemberSchedule('ben', { contractHoursWeek: 0 }),
-    ];
-
-    const proposal = runAutoFill([createTestShift()], members, { constraints });
-
-    expect(countShiftsByMember(proposal)).toEqual({ ben: 1 });
-  });
-
-  it('spreads hours in proportion to contracts', () => {
-    const members = [
-      createMemberSchedule('asha', { contractHoursWeek: 20 }),
-      createMemberSchedule('ben'),
-    ];
-
-    const proposal = runAutoFill(createEarlyShifts('2027-03-08', '2027-03-13'), members);
-
-    expect(countShiftsByMember(proposal)).toEqual({ asha: 2, ben: 4 });
-  });
-
-  it('rotates a weekly shift between members', () => {
-    const shifts = ['2027-03-13', '2027-03-20'].map((startDate) => createTestShift({ startDate }));
-
-    const proposal = runAutoFill(shifts, [
-      createMemberSchedule('asha'),
-      createMemberSchedule('ben'),
-    ]);
-
-    expect(countShiftsByMember(proposal)).toEqual({ asha: 1, ben: 1 });
-  });
-
-  it('revises an earlier choice to avoid overtime later in the week', () => {
-    const skilledShifts = createEarlyShifts('2027-03-11', '2027-03-12', {
-      requiredSkills: ['CNC'],
-    });
-    const members = [
-      createMemberSchedule('asha', { skillTags: ['CNC'] }),
-      createMemberSchedule('ben'),
-    ];
-
-    const proposal = runAutoFill([createTestShift(), ...skilledShifts], members, { constraints });
-
-    expect(countShiftsByMember(proposal)).toEqual({ asha: 2, ben: 1 });
-  });
-
-  it('spreads a shortage over the shifts instead of leaving one empty', () => {
-    const shifts = [
-      createTestShift({ requiredCount: 2 }),
-      createTestShift({ ...LATE_TIMES, requiredCount: 2 }),
-    ];
-
-    const proposal = runAutoFill(shifts, [
-      createMemberSchedule('asha'),
-      createMemberSchedule('ben'),
-    ]);
-
-    expect(proposal.unfilledShifts).toMatchObject([{ vacancyCount: 1 }, { vacancyCount: 1 }]);
   });
 });
 

@@ -1,7 +1,7 @@
 // Local search with dynamic weights. A vacant position takes a candidate and ejects the position
 // that blocks it, so the vacancy moves between shifts until it reaches one that someone can take.
-// Each attempt raises its shift's weight, and only positions of lower weight can be ejected, which
-// moves vacancies from shifts that are hard to fill to easy ones.
+// Each attempt raises its shift's weight, and a position of much higher weight cannot be ejected,
+// which moves vacancies from shifts that are hard to fill to easy ones.
 
 import {
   findBlockingPosition,
@@ -57,19 +57,19 @@ function swapNearbyPositions(search, { demand, epochDay }) {
 export function moveVacancies(search, { stallLimitPerPosition, hasTimedOut }) {
   for (const demand of search.demands) demand.weight = 0;
   const vacantPositions = search.positions.filter((position) => !position.candidate);
-  let index = 0;
+  let vacancyIndex = 0;
 
   function tryImprovement(iteration) {
     if (vacantPositions.length === 0) return false;
-    if (iteration % ITERATIONS_PER_VACANCY === 0) index += 1;
-    if (index >= vacantPositions.length) index = 0;
+    if (iteration % ITERATIONS_PER_VACANCY === 0) vacancyIndex += 1;
+    if (vacancyIndex >= vacantPositions.length) vacancyIndex = 0;
     if (search.getRandom() < SWAP_PROBABILITY) {
-      swapNearbyPositions(search, vacantPositions[index]);
+      swapNearbyPositions(search, vacantPositions[vacancyIndex]);
       return false;
     }
-    const vacantPosition = moveVacancy(search, vacantPositions[index]);
-    if (vacantPosition) vacantPositions[index] = vacantPosition;
-    else vacantPositions.splice(index, 1);
+    const vacantPosition = moveVacancy(search, vacantPositions[vacancyIndex]);
+    if (vacantPosition) vacantPositions[vacancyIndex] = vacantPosition;
+    else vacantPositions.splice(vacancyIndex, 1);
     return vacantPosition === null;
   }
 

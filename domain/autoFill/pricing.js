@@ -9,12 +9,14 @@ import { buildScheduleGraph, findBestOptions } from './scheduleGraph.js';
 /**
  * @typedef {object} Plan
  * @property {Candidate} candidate
- * @property {object[]} options The candidate's demands, grouped by times.
+ * @property {(ShiftOption & { demands: Demand[], bestDemand: ?Demand })[]} options
  * @property {ScheduleNode[]} graph
  * @property {Demand[]} demands Those that the candidate currently plans to work.
  */
 
-// Large graphs get fewer sweeps, so that a round still ends within about half a second.
+export const INITIAL_PRICE = 0.5;
+
+// A sweep updates every plan and price once. Large graphs get fewer sweeps, which bounds the work.
 const MAX_SWEEP_COUNT = 500;
 const MAX_NODE_VISIT_COUNT = 30_000_000;
 
@@ -42,18 +44,19 @@ function createOptions(demands) {
 }
 
 /** Returns an empty Plan for `candidate`, who must hold no position and can work each of `demands`. */
-export function createPlan(search, candidate, demands) {
+export function createPlan(search, { candidate, demands, hasTimedOut }) {
   const options = createOptions(demands);
-  const graph = buildScheduleGraph(search.workingTimeRules, candidate.schedule, options);
+  const graph = buildScheduleGraph(
+    search.workingTimeRules,
+    candidate.schedule,
+    options,
+    hasTimedOut,
+  );
   return { candidate, options, graph, demands: [] };
 }
 
-/** Returns the most shifts that the plan's member could work if every position were free. */
-export function getPlanCapacity({ options, graph }) {
-  for (const option of options) option.value = 1;
-  return findBestOptions(graph).length;
-}
-
+// The value of one more member is the price plus the fall in penalty × shortageCount² ÷ 2. The noise
+// breaks ties between identical members.
 function getDemandValue(search, { price, positions, plannedCount }, penalty) {
   const value = price + (positions.length - plannedCount - 0.5) * penalty;
   return clamp(value, 0, 1) + (search.getRandom() - 0.5) * NOISE_RANGE * penalty;
@@ -79,6 +82,7 @@ function updatePlan(search, plan, penalty) {
 function updatePrice(demand, penalty) {
   const shortageCount = demand.positions.length - demand.plannedCount;
   const price = demand.price + shortageCount * PRICE_STEP * penalty;
+  // These bounds keep the last needed member more valuable than the first surplus one.
   demand.price = clamp(price, penalty / 2, 1 - penalty / 2);
 }
 
@@ -92,4 +96,19 @@ export function optimisePlans(search, plans, hasTimedOut) {
     for (const plan of plans) updatePlan(search, plan, penalty);
     for (const demand of search.demands) updatePrice(demand, penalty);
   }
+}
+
+/**
+ * Returns an upper bound on the filled positions: every position of the low-priced shifts, plus as
+ * many high-priced shifts as each member can work. Overwrites the values of the plans' options.
+ */
+export function computeMaxFilledCount(search, plans) {
+  const isHighPriced = ({ price }) => price >= INITIAL_PRICE;
+  for (const option of plans.flatMap(({ options }) => options)) {
+    option.value = option.demands.some(isHighPriced) ? 1 : 0;
+  }
+  return (
+    sumBy(search.demands, (demand) => (isHighPriced(demand) ? 0 : demand.positions.length)) +
+    sumBy(plans, ({ graph }) => findBestOptions(graph).length)
+  );
 }

@@ -2,11 +2,9 @@
 // positions need several of a member's days to change together. With the time that remains, whole
 // schedules are planned again by price, and each result is repaired by moveVacancies.
 
-import { sumBy } from 'es-toolkit';
-
 import { findPositionViolation, setCandidate } from './moves.js';
 import { moveVacancies } from './moveVacancies.js';
-import { createPlan, getPlanCapacity, optimisePlans } from './pricing.js';
+import { computeMaxFilledCount, createPlan, optimisePlans } from './pricing.js';
 
 const INITIAL_STALL_LIMIT_PER_POSITION = 500;
 const REPAIR_STALL_LIMIT_PER_POSITION = 50;
@@ -17,6 +15,10 @@ const STALLED_ROUND_LIMIT = 40;
 function getSolution({ positions }) {
   const candidates = positions.map((position) => position.candidate);
   return { candidates, filledCount: candidates.filter(Boolean).length };
+}
+
+function restoreSolution({ positions }, { candidates }) {
+  positions.forEach((position, index) => setCandidate(position, candidates[index]));
 }
 
 function clearPositions({ positions }) {
@@ -34,7 +36,7 @@ function createPlans(search, hasTimedOut) {
   const plans = [];
   for (const [candidate, demands] of demandsByCandidate) {
     if (hasTimedOut()) break;
-    plans.push(createPlan(search, candidate, demands));
+    plans.push(createPlan(search, { candidate, demands, hasTimedOut }));
   }
   return plans;
 }
@@ -55,14 +57,14 @@ function assignPlans(search, plans) {
 export function reduceVacancies(search, hasTimedOut) {
   moveVacancies(search, { stallLimitPerPosition: INITIAL_STALL_LIMIT_PER_POSITION, hasTimedOut });
   let bestSolution = getSolution(search);
-  if (bestSolution.filledCount === search.positions.length || hasTimedOut()) return;
+  const isFinished = () => bestSolution.filledCount === search.positions.length || hasTimedOut();
+  if (isFinished()) return;
 
   clearPositions(search);
   const plans = createPlans(search, hasTimedOut);
-  const maxFilledCount = Math.min(search.positions.length, sumBy(plans, getPlanCapacity));
   let stalledRoundCount = 0;
-  while (bestSolution.filledCount < maxFilledCount) {
-    if (stalledRoundCount === STALLED_ROUND_LIMIT || hasTimedOut()) break;
+  while (stalledRoundCount < STALLED_ROUND_LIMIT && !isFinished()) {
+    if (bestSolution.filledCount >= computeMaxFilledCount(search, plans)) break;
     optimisePlans(search, plans, hasTimedOut);
     assignPlans(search, plans);
     moveVacancies(search, { stallLimitPerPosition: REPAIR_STALL_LIMIT_PER_POSITION, hasTimedOut });
@@ -71,7 +73,5 @@ export function reduceVacancies(search, hasTimedOut) {
     if (isImprovement) bestSolution = solution;
     stalledRoundCount = isImprovement ? 0 : stalledRoundCount + 1;
   }
-  search.positions.forEach((position, index) =>
-    setCandidate(position, bestSolution.candidates[index]),
-  );
+  restoreSolution(search, bestSolution);
 }

@@ -5,11 +5,24 @@ import { findAllViolations, findFirstViolation } from '../rules/rules.js';
 import { cloneSchedule, insertEntry } from '../rules/schedule.js';
 
 /**
+ * @typedef {object} ShiftOption An interval that the member can work.
+ * @property {ScheduleEntry} entry
+ * @property {number} value The gain from working it, which the caller sets before each pass.
+ */
+
+/**
  * @typedef {object} ScheduleNode
- * @property {?{ entry: ScheduleEntry, value: number }} option Null on the terminal node.
+ * @property {?ShiftOption} option Null on the terminal node.
  * @property {?ScheduleNode} takeNode
  * @property {?ScheduleNode} skipNode
  * @property {number} value The value of the best path from this node.
+ */
+
+/**
+ * @typedef {object} OpenEdge A branch that has no target node yet.
+ * @property {ScheduleNode} sourceNode
+ * @property {'takeNode' | 'skipNode'} fieldName
+ * @property {Schedule} schedule The result of the first path that reached the branch.
  */
 
 // Many different shift lengths multiply the states. Beyond this width, the paths that hold the
@@ -23,11 +36,12 @@ function createNode(option) {
 }
 
 // Against limits of zero, the rules report the weekly hours and consecutive days that `entry` would
-// reach. Paths that agree on both share a node.
+// reach. Paths share a node when they agree on those, and on whether its day is already worked.
 function getStateKey(rules, schedule, entry) {
   const constraints = { ...schedule.constraints, maxHoursWeek: 0, maxConsecutiveDays: 0 };
   const violations = findAllViolations(rules, { ...schedule, constraints }, entry);
-  return violations.map(({ actualValue }) => actualValue).join();
+  const isWorkingDay = schedule.entries.some(({ epochDay }) => epochDay === entry.epochDay);
+  return `${isWorkingDay} ${violations.map(({ actualValue }) => actualValue)}`;
 }
 
 function createEdges(node, schedule) {
@@ -39,7 +53,8 @@ function createEdges(node, schedule) {
   ];
 }
 
-// Connects the `edges` on which `option` is legal to new nodes, and returns the edges left open.
+// Connects the `edges` on which `option` is legal to new nodes. Returns the edges left open, those
+// with the most shifts first.
 function addOption({ nodes, rules }, edges, option) {
   const nodesByStateKey = new Map();
   const openEdges = [];
@@ -68,15 +83,18 @@ function addOption({ nodes, rules }, edges, option) {
  * before it is assigned.
  * @param {Function[]} rules
  * @param {Schedule} schedule
- * @param {{ entry: ScheduleEntry, value: number }[]} options Sorted by `entry.start`, each legal
- *   on its own, and at least one.
+ * @param {ShiftOption[]} options At least one, each legal on its own, sorted by `entry.start`.
+ * @param {() => boolean} hasTimedOut When it returns true, the remaining options are omitted.
  * @returns {ScheduleNode[]} Each node precedes its parents, so the root is last.
  */
-export function buildScheduleGraph(rules, schedule, options) {
+export function buildScheduleGraph(rules, schedule, options, hasTimedOut) {
   const [firstOption, ...otherOptions] = options;
   const nodes = [createNode(firstOption)];
   let edges = createEdges(nodes[0], schedule);
-  for (const option of otherOptions) edges = addOption({ nodes, rules }, edges, option);
+  for (const option of otherOptions) {
+    if (hasTimedOut()) break;
+    edges = addOption({ nodes, rules }, edges, option);
+  }
   return nodes.reverse();
 }
 

@@ -14,20 +14,24 @@ import { buildScheduleGraph, findBestOptions } from './scheduleGraph.js';
 
 const TIMES = ['06:00–14:00', '07:00–19:00', '14:00–22:00', '19:00–07:00', '22:00–06:00'];
 
+function createOption({ dayOffset, times, value }) {
+  const [startTime, endTime] = times.split('–');
+  const startDate = addDays('2027-03-23', dayOffset);
+  return { entry: createScheduleEntry(createTestShift({ startDate, startTime, endTime })), value };
+}
+
+function findBestValue(schedule, options) {
+  const graph = buildScheduleGraph(WORKING_TIME_RULES, schedule, options, () => false);
+  return sumBy(findBestOptions(graph), ({ value }) => value);
+}
+
 const optionArbitrary = fc
   .record({
     dayOffset: fc.nat(9),
     times: fc.constantFrom(...TIMES),
     value: fc.integer({ min: -2, max: 9 }),
   })
-  .map(({ dayOffset, times, value }) => {
-    const [startTime, endTime] = times.split('–');
-    const startDate = addDays('2027-03-23', dayOffset);
-    return {
-      entry: createScheduleEntry(createTestShift({ startDate, startTime, endTime })),
-      value,
-    };
-  });
+  .map(createOption);
 
 const optionsArbitrary = fc
   .array(optionArbitrary, { minLength: 1, maxLength: 14, size: 'max' })
@@ -55,14 +59,20 @@ describe('findBestOptions', () => {
     const property = fc.property(optionsArbitrary, constraintsArbitrary, (options, constraints) => {
       const schedule = createSchedule({ member: createTestMember(), constraints });
 
-      const bestOptions = findBestOptions(
-        buildScheduleGraph(WORKING_TIME_RULES, schedule, options),
-      );
-
-      expect(sumBy(bestOptions, ({ value }) => value)).toBe(
-        findBestValueExhaustively(schedule, options),
-      );
+      expect(findBestValue(schedule, options)).toBe(findBestValueExhaustively(schedule, options));
     });
     fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+
+  it('counts a day as worked after skipping its second shift', () => {
+    const constraints = { minRestHours: 8, maxConsecutiveDays: 1 };
+    const schedule = createSchedule({ member: createTestMember(), constraints });
+    const options = [
+      { dayOffset: 0, times: '06:00–14:00', value: 2 },
+      { dayOffset: 0, times: '22:00–06:00', value: 4 },
+      { dayOffset: 1, times: '19:00–07:00', value: 8 },
+    ].map(createOption);
+
+    expect(findBestValue(schedule, options)).toBe(8);
   });
 });

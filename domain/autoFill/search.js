@@ -4,6 +4,7 @@ import { RULES, WORKING_TIME_RULES, findFirstViolation } from '../rules/rules.js
 import { createSchedule, createScheduleEntry, getWeekMinutes } from '../rules/schedule.js';
 import { getVacancyCount } from '../shifts/index.js';
 import { checkOvertime } from './overtime.js';
+import { INITIAL_PRICE } from './pricing.js';
 import { createRandomGenerator } from './random.js';
 
 /**
@@ -63,7 +64,7 @@ function createDemand({ entry, departmentCandidates, excludedMemberIds = [], rul
     positions: [],
     vacancyCount: getVacancyCount(entry.shift),
     weight: 0,
-    price: 0.5,
+    price: INITIAL_PRICE,
     plannedCount: 0,
   };
   for (const candidate of departmentCandidates) {
