@@ -40,8 +40,9 @@ export async function getIdentity(user, storage) {
   try {
     const { claims } = await user.getIdTokenResult();
     return createIdentity(user, claims);
-  } catch {
+  } catch (error) {
     // An expired token cannot be renewed offline. Auth itself signs out a user that it rejects.
+    if (!error.code?.startsWith('auth/')) console.warn('Reading the ID token failed', error);
     const storedIdentity = await readStoredIdentity(storage);
     return createIdentity(user, storedIdentity?.userId === user.uid ? storedIdentity : {});
   }

@@ -5,6 +5,12 @@ function toNativeEvent({ title, location, notes, start, end, timeZone }) {
   return { title, location, notes, timeZone, startDate: new Date(start), endDate: new Date(end) };
 }
 
+// Android writes the ISO text in the locale's digits, such as ٢٠٢٧. Its first digit is always a 2.
+function parseNativeInstant(text) {
+  const zeroCode = text.charCodeAt(0) - 2;
+  return Date.parse(text.replace(/[^ -~]/g, (digit) => digit.charCodeAt(0) - zeroCode));
+}
+
 // An event is changed through its native object, not by id: on iOS `id` is the
 // `calendarItemIdentifier`, whereas `ExpoCalendarEvent.get` expects the `eventIdentifier`.
 function fromNativeEvent(nativeEvent) {
@@ -13,8 +19,8 @@ function fromNativeEvent(nativeEvent) {
     title: nativeEvent.title,
     location: nativeEvent.location ?? '',
     notes: nativeEvent.notes ?? '',
-    start: new Date(nativeEvent.startDate).getTime(),
-    end: new Date(nativeEvent.endDate).getTime(),
+    start: parseNativeInstant(nativeEvent.startDate),
+    end: parseNativeInstant(nativeEvent.endDate),
     update: (event) => nativeEvent.update(toNativeEvent(event)),
     delete: () => nativeEvent.delete(),
   };

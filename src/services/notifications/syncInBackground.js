@@ -1,5 +1,5 @@
 import { getLocalDate, HOUR_MS } from '@rotaline/domain';
-import { doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { doc, getDocFromServer, getDocsFromServer, waitForPendingWrites } from 'firebase/firestore';
 
 import { createQueryScope, parseDocument } from '../documents';
 import { getIdentity } from '../identity';
@@ -43,7 +43,7 @@ function getSyncKey({ id, reminderLeadMinutes }, now) {
  * per FULL_SYNC_INTERVAL_MS. With no connection it rejects, and leaves the reminders as they are.
  */
 export async function syncInBackground(services) {
-  const { pushGateway, storage, clock } = services;
+  const { backend, pushGateway, storage, clock } = services;
   if ((await pushGateway.permissionStatus()) !== 'granted') return;
   const member = await fetchActiveMember(services);
   if (!member) {
@@ -62,6 +62,8 @@ export async function syncInBackground(services) {
   await pushGateway.register(member.id);
   const messages = await pushGateway.fetchMessages();
   for (const message of messages) await displayPushMessage(services, message, shifts);
+  // The process may end with this task, and a message whose deletion is lost would show again.
+  await waitForPendingWrites(backend.firestore);
   // A message can be newer than `shifts`, so the next run reads them again.
   if (messages.length === 0) await storage.setItem(STORAGE_KEY, syncKey);
 }
