@@ -7,25 +7,30 @@ import { useSession } from '../useSession';
 import { useMemberShifts } from './useMemberShifts';
 
 /**
- * Returns what `findViolations` needs to check one member in the week of `date`, or undefined while
- * it loads. Leave that the caller may not read is absent, so only the server's check is final.
+ * `data` is what `findViolations` needs to check one member in the week of `date`. Leave that the
+ * caller may not read is absent, so only the server's check is final.
  */
 export function useMemberSchedule(memberId, date) {
   const { constraints } = useSession();
   const { fromDate, toDate } = getWeekRange(date);
-  const { data: member } = useMember(memberId);
-  const { data: assignedShifts } = useMemberShifts({
+  const { data: member, error: memberError } = useMember(memberId);
+  const { data: assignedShifts, error: shiftsError } = useMemberShifts({
     memberIds: [memberId],
     ...getScheduleRange({ fromDate, toDate, constraints }),
   });
-  const { data: availability } = useAvailability(memberId);
-  const { data: leave } = useLeave({
+  const { data: availability, error: availabilityError } = useAvailability(memberId);
+  const { data: leave, error: leaveError } = useLeave({
     departmentIds: member?.departmentIds ?? [],
     fromDate,
     toDate: addDays(toDate, 1),
   });
 
-  if (!member || !assignedShifts || !availability || !leave) return undefined;
+  if (!member || !assignedShifts || !availability || !leave) {
+    return {
+      data: undefined,
+      error: memberError ?? shiftsError ?? availabilityError ?? leaveError,
+    };
+  }
   const leavePeriods = leave.filter((request) => request.memberId === memberId);
-  return { member, assignedShifts, availability, leavePeriods, constraints };
+  return { data: { member, assignedShifts, availability, leavePeriods, constraints }, error: null };
 }

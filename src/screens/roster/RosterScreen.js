@@ -2,8 +2,15 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CardSkeleton, CreateFab, IconButton, QueryState, Screen } from '../../components';
-import { sizes } from '../../constants/theme';
+import {
+  CardSkeleton,
+  CreateFab,
+  IconButton,
+  QueryErrorNotice,
+  QueryState,
+  Screen,
+} from '../../components';
+import { sizes, spacing } from '../../constants/theme';
 import { useBackButton, useIsOffline, useSession } from '../../hooks';
 import { useRosterFilter } from '../../hooks/roster/useRosterFilter';
 import { DraftBar } from './DraftBar';
@@ -83,6 +90,14 @@ export function RosterScreen({ navigation, route }) {
         />
       }
     >
+      {roster.failedSecondaryQuery && !query.error && (
+        <View style={styles.notice}>
+          <QueryErrorNotice
+            title={t('roster.leaveLoadFailed')}
+            query={roster.failedSecondaryQuery}
+          />
+        </View>
+      )}
       <View style={styles.body}>
         <View style={[styles.body, (!isWeek || isEmptyWeek) && styles.centredColumn]}>
           <QueryState
@@ -140,5 +155,6 @@ export function RosterScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   centredColumn: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
 });

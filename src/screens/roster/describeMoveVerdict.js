@@ -4,9 +4,11 @@ import { t } from 'i18next';
 import { describeViolation } from '../../components/shifts';
 
 /** Returns the `{ tone, icon, label }` that says whether `member` fits on `shift`. */
-export function describeMoveVerdict(schedule, shift, { member, fromShift }) {
+export function describeMoveVerdict({ data: schedule, error }, shift, { member, fromShift }) {
   if (shift.memberIds.includes(member.id))
     return { tone: 'neutral', label: t('roster.verdict.alreadyAssigned') };
+  if (error)
+    return { tone: 'neutral', icon: 'help-circle-outline', label: t('roster.verdict.unchecked') };
   if (!schedule) return { tone: 'neutral', label: t('roster.verdict.checking') };
 
   const { violations, weeklyHours } = getMoveVerdict(schedule, shift, fromShift?.id);

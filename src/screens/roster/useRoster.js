@@ -13,8 +13,8 @@ export function useRoster(filteredDepartments, { fromDate, toDate }) {
     [filteredDepartments],
   );
   const query = useRosterShifts({ departmentIds, fromDate, toDate });
-  const { data: closures } = useClosures({ fromDate, toDate });
-  const { data: leave } = useLeave({ departmentIds, fromDate, toDate });
+  const closuresQuery = useClosures({ fromDate, toDate });
+  const leaveQuery = useLeave({ departmentIds, fromDate, toDate });
   const { shifts, moveMember, overrideSheet } = useAssignmentMoves(query.data);
 
   const days = useMemo(
@@ -25,10 +25,10 @@ export function useRoster(filteredDepartments, { fromDate, toDate }) {
         departmentIds,
         viewerId: member.id,
         shifts,
-        closures,
-        leave,
+        closures: closuresQuery.data,
+        leave: leaveQuery.data,
       }),
-    [fromDate, toDate, departmentIds, member.id, shifts, closures, leave],
+    [fromDate, toDate, departmentIds, member.id, shifts, closuresQuery.data, leaveQuery.data],
   );
   // An archived department keeps its column in the weeks that hold its history.
   const departments = filteredDepartments.filter(
@@ -43,6 +43,8 @@ export function useRoster(filteredDepartments, { fromDate, toDate }) {
 
   return {
     query,
+    // The shifts can be shown without the data of these queries.
+    failedSecondaryQuery: [closuresQuery, leaveQuery].find(({ error }) => error),
     days,
     departments,
     editableDepartmentIds,

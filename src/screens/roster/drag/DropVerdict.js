@@ -11,9 +11,9 @@ import { describeMoveVerdict } from '../describeMoveVerdict';
 function VerdictOverlay({ shift, item, isEditable }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const schedule = useMemberSchedule(item.member.id, shift.startDate);
+  const scheduleQuery = useMemberSchedule(item.member.id, shift.startDate);
   const verdict = isEditable
-    ? describeMoveVerdict(schedule, shift, item)
+    ? describeMoveVerdict(scheduleQuery, shift, item)
     : { tone: 'neutral', icon: 'lock-outline', label: t('roster.verdict.readOnly') };
   const { accent, fill } = tones[verdict.tone];
 

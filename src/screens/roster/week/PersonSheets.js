@@ -14,7 +14,7 @@ function TargetShiftSheet({ item, date, shifts, onMove, onDismiss }) {
   const { t } = useTranslation();
   const { departmentsById } = useSession();
   const now = useNow();
-  const schedule = useMemberSchedule(item.member.id, date);
+  const scheduleQuery = useMemberSchedule(item.member.id, date);
   const candidates = shifts.filter((shift) => !shift.memberIds.includes(item.member.id));
   const rankedShifts = sortBy(candidates, [
     (shift) => shift.end <= now,
@@ -22,7 +22,7 @@ function TargetShiftSheet({ item, date, shifts, onMove, onDismiss }) {
   ]);
 
   const options = rankedShifts.map((shift) => {
-    const { tone, icon = 'timer-sand', label } = describeMoveVerdict(schedule, shift, item);
+    const { tone, icon = 'timer-sand', label } = describeMoveVerdict(scheduleQuery, shift, item);
     return {
       value: shift.id,
       label: t('shifts.nameAndDate', shift),
