@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
-import { radii, sizes, spacing } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '../../constants/theme';
 import { IconButton } from './IconButton';
 
 const DEBOUNCE_MS = 200;
@@ -37,6 +37,7 @@ export function SearchField({ label, onSearch, style, ...inputProps }) {
         accessibilityLabel={label ?? t('common.search')}
         placeholder={label ?? t('common.search')}
         placeholderTextColor={colors.onSurfaceVariant}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

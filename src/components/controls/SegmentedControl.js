@@ -1,10 +1,12 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { opacities, radii, spacing } from '../../constants/theme';
 import { Text } from '../display/Text';
 
 const SEGMENT_HIT_SLOP = { top: 6, bottom: 6 };
+// VoiceOver has no trait for the role `tab`.
+const SEGMENT_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 /** `options` is `[{ value, label }]`. With `isCompact`, segments are as wide as their labels. */
 export function SegmentedControl({ options, value, onChange, label, isCompact = false }) {
@@ -21,7 +23,7 @@ export function SegmentedControl({ options, value, onChange, label, isCompact = 
         return (
           <Pressable
             key={option.value}
-            accessibilityRole="tab"
+            accessibilityRole={SEGMENT_ROLE}
             accessibilityLabel={option.label}
             aria-selected={isSelected}
             hitSlop={SEGMENT_HIT_SLOP}

@@ -14,7 +14,7 @@ export function ThemeProvider({ children }) {
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
 
   useEffect(() => {
-    loadAppearance(storage);
+    loadAppearance(storage).catch((error) => console.warn('Loading the appearance failed', error));
   }, [storage]);
 
   // Native dialogs and the share sheet do not read Paper's theme.

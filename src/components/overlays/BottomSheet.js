@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, useTheme } from 'react-native-paper';
@@ -14,6 +14,9 @@ import { Overlay, OverlayTitle } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
 import { useOverlayBounds } from './useOverlayBounds';
 import { useSwipeDismissal } from './useSwipeDismissal';
+
+// Above this scale, a fixed header would leave no room for an input above the keyboard.
+const MAX_FIXED_HEADER_FONT_SCALE = 1.2;
 
 /** As tall as the keyboard while it is open, and otherwise as the bottom safe area. */
 function BottomSpacer() {
@@ -90,9 +93,21 @@ export function BottomSheet({
 }) {
   const { t } = useTranslation();
   const bounds = useOverlayBounds({ maxWidth: sizes.sheetMaxWidth, verticalMargin: spacing.xs });
+  const { fontScale } = useWindowDimensions();
 
   if (!isVisible) return null;
   const heightStyle = isScrollable ? styles.shrink : styles.fill;
+  const isHeaderFixed = !isScrollable || fontScale <= MAX_FIXED_HEADER_FONT_SCALE;
+  const header = title ? (
+    <SheetHeader
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      tone={tone}
+      right={headerRight}
+      onClose={isScrollable ? undefined : onDismiss}
+    />
+  ) : null;
 
   return (
     <Overlay>
@@ -109,24 +124,14 @@ export function BottomSheet({
         ]}
       >
         <SheetSurface
-          header={
-            title ? (
-              <SheetHeader
-                title={title}
-                subtitle={subtitle}
-                icon={icon}
-                tone={tone}
-                right={headerRight}
-                onClose={isScrollable ? undefined : onDismiss}
-              />
-            ) : null
-          }
+          header={isHeaderFixed && header}
           heightStyle={heightStyle}
           onDismiss={onDismiss}
         >
           {isScrollable ? (
-            <SheetScrollView contentStyle={[styles.content, isPadded && styles.padded]}>
-              {children}
+            <SheetScrollView>
+              {!isHeaderFixed && header}
+              <View style={[styles.content, isPadded && styles.padded]}>{children}</View>
             </SheetScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>

@@ -40,7 +40,8 @@ export function ConfirmDialog({
       <Dialog
         visible
         dismissable={!isBusy}
-        onDismiss={onDismiss}
+        // VoiceOver's escape gesture ignores `dismissable`.
+        onDismiss={isBusy ? undefined : onDismiss}
         testID="confirm-dialog"
         style={[styles.dialog, bounds, { backgroundColor: colors.surface }]}
       >

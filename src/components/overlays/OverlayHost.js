@@ -5,7 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, sizes } from '../../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { resolveConfirmation, useConfirmationStore } from '../../stores/confirmationStore';
@@ -39,6 +39,7 @@ function CurrentSnackbar() {
         onDismiss={hideSnackbar}
         onIconPress={snackbar.action && hideSnackbar}
         iconAccessibilityLabel={t('common.dismiss')}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         accessibilityLiveRegion="none"
         testID="snackbar"
         wrapperStyle={styles.snackbarWrapper}

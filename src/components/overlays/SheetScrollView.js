@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 const INPUT_BOTTOM_MARGIN = 32;
 
 /** Keeps the focused input in view while the keyboard shrinks the sheet, which iOS does not do. */
-export function SheetScrollView({ contentStyle, children }) {
+export function SheetScrollView({ children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const focusedInputRef = useRef(null);
@@ -33,7 +33,6 @@ export function SheetScrollView({ contentStyle, children }) {
         collapsable={false}
         onFocus={(event) => setFocusedInput(event.target)}
         onBlur={() => setFocusedInput(null)}
-        style={contentStyle}
       >
         {children}
       </View>

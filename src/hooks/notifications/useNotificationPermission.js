@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { showErrorSnackbar } from '../../stores/snackbarStore';
 import { useServices } from '../useServices';
 
 /**
@@ -16,6 +17,7 @@ export function useNotificationPermission() {
   });
   const { mutate: requestPermission } = useMutation({
     mutationFn: () => notifier.requestPermission(),
+    onError: showErrorSnackbar,
     onSettled: () => refetch(),
   });
 
