@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection, xor } from 'es-toolkit';
 
 import { normaliseSearchText } from '../../text.js';
 import { groupByName } from '../namesakes.js';
@@ -29,20 +29,20 @@ export function matchMembers({ rows, members, isUnchanged }) {
 
 function matchByIdentifier(rows, members) {
   const membersByEmail = new Map(members.map((member) => [member.email, member]));
-  const membersByNumber = new Map(members.map((member) => [member.employeeNumber, member]));
+  const membersByNumber = groupByEmployeeNumber(members);
   const rowNumbersByMember = new Map();
   const matches = new Map();
 
   for (const row of rows) {
     const emailMatch = row.email && membersByEmail.get(row.email);
-    const numberMatch = row.employeeNumber && membersByNumber.get(row.employeeNumber);
+    const numberMatch = row.employeeNumber && findNumberMatch(row, membersByNumber);
     const member = emailMatch ?? numberMatch;
     if (!member) continue;
 
     if (numberMatch && numberMatch !== member) {
       const names = { name: member.name, otherName: numberMatch.name };
       matches.set(row, { error: { code: 'identifierConflict', ...names } });
-    } else if (!emailMatch && !haveCommonWord(row.name, member.name)) {
+    } else if (!emailMatch && !isSamePerson(row, member)) {
       matches.set(row, {
         error: { code: 'numberTaken', name: member.name, value: row.employeeNumber },
       });
@@ -57,10 +57,37 @@ function matchByIdentifier(rows, members) {
   return matches;
 }
 
-// A reused or mistyped employee number must not overwrite another person's profile.
-function haveCommonWord(rowName, memberName) {
-  const splitWords = (name) => normaliseSearchText(name).split(/[ ,-]+/);
-  return intersection(splitWords(rowName), splitWords(memberName)).length > 0;
+// The key omits leading zeros, because a spreadsheet saves "0042" as "42".
+function groupByEmployeeNumber(members) {
+  const membersByNumber = new Map();
+  for (const member of members.filter(({ employeeNumber }) => employeeNumber)) {
+    const key = stripNumberPrefix(member.employeeNumber);
+    membersByNumber.set(key, [...(membersByNumber.get(key) ?? []), member]);
+  }
+  return membersByNumber;
+}
+
+// Members share a key when their numbers differ only in leading zeros, or when they are removed.
+function findNumberMatch(row, membersByNumber) {
+  const members = membersByNumber.get(stripNumberPrefix(row.employeeNumber)) ?? [];
+  const exactMatches = members.filter((member) => member.employeeNumber === row.employeeNumber);
+  const candidates = exactMatches.length > 0 ? exactMatches : members;
+  return candidates.find((member) => isSamePerson(row, member)) ?? candidates[0];
+}
+
+// A reused or mistyped employee number must not overwrite another person's profile. The names must
+// share one word, or every word when the e-mail addresses differ.
+function isSamePerson(row, member) {
+  const [rowWords, memberWords] = [row, member].map(({ name }) =>
+    normaliseSearchText(name).split(/[ ,-]+/),
+  );
+  return haveDifferentEmails(row, member)
+    ? xor(rowWords, memberWords).length === 0
+    : intersection(rowWords, memberWords).length > 0;
+}
+
+function haveDifferentEmails(row, member) {
+  return Boolean(row.email && member.email) && row.email !== member.email;
 }
 
 function matchNamesakes(rows, members, isUnchanged) {
@@ -91,7 +118,7 @@ function matchNamesakes(rows, members, isUnchanged) {
 }
 
 function canMatch(row, member) {
-  if (row.email && member.email && row.email !== member.email) return false;
+  if (haveDifferentEmails(row, member)) return false;
   if (!row.employeeNumber || !member.employeeNumber) return true;
   return stripNumberPrefix(row.employeeNumber) === stripNumberPrefix(member.employeeNumber);
 }

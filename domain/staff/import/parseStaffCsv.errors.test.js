@@ -46,18 +46,26 @@ describe('parseStaffCsv errors', () => {
     expect(errors).toMatchObject([{ code: 'duplicateValue', rowNumber: 3, otherRowNumber: 2 }]);
   });
 
-  it('reports an identical row, and accepts a namesake whose row differs', () => {
-    const { rows, errors } = parseStaffCsv(
-      'Name,Dept\nTom Reid,Assembly\nTom Reid,Packing\nTom Reid,Assembly',
-    );
+  it('reports an identical row', () => {
+    const { errors } = parseStaffCsv('Name,Dept\nTom Reid,Assembly\nTom Reid,Assembly');
+
+    expect(errors).toEqual([{ code: 'duplicateRow', rowNumber: 3, otherRowNumber: 2 }]);
+  });
+
+  it('accepts a namesake whose row differs', () => {
+    const { rows } = parseStaffCsv('Name,Dept\nTom Reid,Assembly\nTom Reid,Packing');
 
     expect(rows).toHaveLength(2);
-    expect(errors).toEqual([{ code: 'duplicateRow', rowNumber: 4, otherRowNumber: 2 }]);
   });
 
   it.each([
     ['missingHeader', ''],
     ['missingHeader', 'Asha Patel,asha@example.com'],
+    ['missingHeader', 'Asha Patel,Worker\nTom Reid,Supervisor'],
+    ['missingHeader', 'Worker,Asha Patel\nSupervisor,Tom Reid'],
+    ['missingHeader', 'Asha Patel,Team member\nTom Reid,Welder'],
+    ['missingHeader', 'Who,Site,Role\nAsha Patel,Factory,Worker\nTom Reid,Factory,Supervisor'],
+    ['missingHeader', 'Employee,Email\n1042,asha@example.com'],
     ['noRows', 'Name,Email\n'],
     ['duplicateColumn', 'Name,Email,E-mail\nAsha Patel,a@example.com,b@example.com'],
     ['tooManyRows', createNameCsv(LIMITS.importRowCount + 1)],

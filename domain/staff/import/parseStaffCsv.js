@@ -1,10 +1,11 @@
-import { compact, isEqual, omit } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 
 import { LIMITS } from '../../limits.js';
 import { UNIQUE_FIELD_NAMES } from '../members.js';
 import { parseCell, ROW_FIELD_NAMES } from './cells.js';
-import { findColumnIndexes, getHeaderKey } from './columns.js';
+import { findColumnIndexes, getHeaderKey, hasNameColumn } from './columns.js';
 import { readTable } from './readTable.js';
+import { selectPersonRecords } from './selectPersonRecords.js';
 
 /**
  * @typedef {object} StaffRow A blank or missing cell is null, or an empty list.
@@ -31,10 +32,6 @@ import { readTable } from './readTable.js';
  * @property {number} [otherRowNumber]
  */
 
-const TOTAL_PATTERN = /^(grand |sub-?)?totals?\b/i;
-const FOOTNOTE_PATTERN =
-  /^([#*]|(exported|generated|printed|end of|confidential)\b|page \d|\d+ \w+$)|: /i;
-
 /**
  * Reads a staff list as a spreadsheet saves or copies it. A row with an error is not in `rows`.
  * @param {string} text
@@ -48,13 +45,14 @@ export function parseStaffCsv(text) {
   if (!table) return rejectFile('missingHeader');
 
   const { headers } = table;
-  const records = table.records.filter(({ cells }) => isPersonRecord(cells, headers));
+  const records = selectPersonRecords(table);
   if (records.length === 0) return rejectFile('noRows');
   if (records.length > LIMITS.importRowCount) {
     return rejectFile('tooManyRows', { limit: LIMITS.importRowCount });
   }
 
   const columnIndexes = findColumnIndexes(headers, records);
+  if (!hasNameColumn(columnIndexes)) return rejectFile('missingHeader');
   const usedIndexes = Object.values(columnIndexes);
   const ignoredColumnNames = compact(headers.filter((_, index) => !usedIndexes.includes(index)));
   const usedKeys = usedIndexes.map((index) => getHeaderKey(headers[index]));
@@ -72,14 +70,6 @@ export function exceedsImportByteLimit(text) {
 
 function rejectFile(code, details) {
   return { rows: [], errors: [{ code, rowNumber: null, ...details }], ignoredColumnNames: [] };
-}
-
-// A report repeats its header on each page, and ends with totals or a footnote.
-function isPersonRecord(cells, headers) {
-  const [firstValue, ...otherValues] = compact(cells);
-  const isTotal = TOTAL_PATTERN.test(firstValue) && !/[a-z]/i.test(otherValues.join(''));
-  const isFootnote = otherValues.length === 0 && FOOTNOTE_PATTERN.test(firstValue);
-  return !isTotal && !isFootnote && !isEqual(cells, headers);
 }
 
 function parseRecords(records, columns) {

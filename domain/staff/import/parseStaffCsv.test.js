@@ -73,8 +73,63 @@ Asha Patel,Asha@Example.com,07700 900123,"Lead, nights",0042,Supervisor,Leeds,As
     ['Name,First name', 'Patel,Asha'],
     ['Name,Surname', 'Asha Patel,Patel'],
     ['Name,First name,Last name', ',Asha,Patel'],
+    ['Employee,First name,Surname', '1042,Asha,Patel'],
+    ['Employee,First name,Surname', 'APATEL,Asha,Patel'],
+    ['Preferred name,First name,Surname', 'Ash,Asha,Patel'],
   ])('joins the name from the columns %s with the cells %s', (header, cells) => {
     expect(parseFirstRow(`${header}\n${cells}`).name).toBe('Asha Patel');
+  });
+
+  it.each([
+    'Employee',
+    'Legal name',
+    'Operator name',
+    'Team member',
+    'Preferred name',
+    '"Surname, Forename"',
+    '"Name (Last, First)"',
+  ])('parses the column %s as name', (header) => {
+    expect(parseFirstRow(`ID,${header},Role\n1042,Asha Patel,Worker`).name).toBe('Asha Patel');
+  });
+
+  it('parses a leading Employee column as name when no other header is recognised', () => {
+    expect(parseFirstRow('Employee,Locker\nAsha Patel,12').name).toBe('Asha Patel');
+  });
+
+  it.each([
+    ['Employee,First name,Surname', 'E1042,Asha,Patel'],
+    ['Worker #,First name,Surname', 'E1042,Asha,Patel'],
+    ['Employee,Name', 'E1042,Asha Patel'],
+    ['Employee,Payroll name', 'E1042,Asha Patel'],
+  ])('parses the first of the columns %s as employeeNumber in the row %s', (header, cells) => {
+    expect(parseFirstRow(`${header}\n${cells}`).employeeNumber).toBe('E1042');
+  });
+
+  it.each(['Assembly Total', 'ASSEMBLY - subtotal:', 'Total Assembly', 'Total for Assembly'])(
+    'skips a group header and its total row %s',
+    (label) => {
+      const { rows } = parseStaffCsv(`Name,Hours\nAssembly,\nAsha Patel,40\n${label},40`);
+
+      expect(rows).toMatchObject([{ name: 'Asha Patel' }]);
+    },
+  );
+
+  it('skips a group header and its total row beside an ignored column', () => {
+    const { rows } = parseStaffCsv(
+      'Month,Hours,Name\nMarch,,Assembly\nMarch,40,Asha Patel\nMarch,40,Assembly Total',
+    );
+
+    expect(rows).toMatchObject([{ name: 'Asha Patel' }]);
+  });
+
+  it('keeps a person who has a total row of their own', () => {
+    const { rows } = parseStaffCsv('Name,Hours\nAsha Patel,40\nAsha Patel Total,40');
+
+    expect(rows).toMatchObject([{ name: 'Asha Patel' }]);
+  });
+
+  it('keeps a row with only a name that no total row repeats', () => {
+    expect(parseFirstRow('Name,Hours\nTom Reid,\nAsha Patel,40\nTotal,40').name).toBe('Tom Reid');
   });
 
   it.each(['37,5', '37.50', '37.5 hrs', '37:30', '37:30:00', '37h30', '3.75E+01'])(

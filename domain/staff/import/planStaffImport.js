@@ -59,7 +59,8 @@ export function planStaffImport({ rows, members, sites, departments, siteId, imp
   const nameKeys = new Set(staff.map((member) => normaliseSearchText(member.name)));
   const outcomes = rows.map((row) => {
     const { rowNumber, name } = row;
-    if (removedMatches.has(row)) return { rowNumber, error: { code: 'removedMember', name } };
+    const removedName = getRemovedMemberName(row, removedMatches.get(row));
+    if (removedName) return { rowNumber, error: { code: 'removedMember', name: removedName } };
     const match = matches.get(row);
     if (match?.error) return { rowNumber, error: match.error };
     const id = `${importId}-${rowNumber}`;
@@ -73,6 +74,12 @@ export function planStaffImport({ rows, members, sites, departments, siteId, imp
   assertWithinLimit('siteCount', sites.length + plan.newSites.length);
   assertWithinLimit('departmentCount', departments.length + plan.newDepartments.length);
   return plan;
+}
+
+// Returns null for `numberTaken`, because a removed member's employee number can be reused.
+function getRemovedMemberName(row, match) {
+  if (!match || match.error?.code === 'numberTaken') return null;
+  return match.member?.name ?? match.error.name ?? row.name;
 }
 
 function getChanges(member, fields) {

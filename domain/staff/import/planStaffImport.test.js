@@ -65,6 +65,24 @@ describe('planStaffImport matching', () => {
     ]);
   });
 
+  it('adds a person who reuses the employeeNumber of a removed member', () => {
+    const { additions } = planImport('Name,ID\nMei Lin,7', {
+      members: [{ employeeNumber: '7', status: 'removed' }],
+    });
+
+    expect(additions).toMatchObject([{ member: { name: 'Mei Lin', employeeNumber: '7' } }]);
+  });
+
+  it('reports removedMember with the stored name of the matching holder of an employeeNumber', () => {
+    const removedFields = { employeeNumber: '7', status: 'removed' };
+
+    const { errors } = planImport('Name,ID\nThomas Reid,7', {
+      members: [removedFields, { ...removedFields, id: 'mei', name: 'Mei Lin' }],
+    });
+
+    expect(errors).toEqual([{ code: 'removedMember', name: 'Tom Reid', rowNumber: 2 }]);
+  });
+
   it('adds and flags a namesake whose employeeNumber differs', () => {
     const { additions } = planImport('Name,Employee number\nTom Reid,2', {
       members: [{ employeeNumber: '1' }],
@@ -94,6 +112,11 @@ describe('planStaffImport matching', () => {
       [{ email: 'tom@example.com', employeeNumber: '7' }],
     ],
     ['numberTaken', 'Name,ID\nMei Lin,7', [{ employeeNumber: '7' }]],
+    [
+      'numberTaken',
+      'Name,ID,Email\nAnna Reid,7,anna@example.com',
+      [{ employeeNumber: '7', email: 'tom@example.com' }],
+    ],
     ['removedMember', 'Name,ID\nTom Reid,7', [{ employeeNumber: '7', status: 'removed' }]],
     [
       'emailLocked',

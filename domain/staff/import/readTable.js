@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { cleanCell } from './cells.js';
-import { matchHeaders } from './columns.js';
+import { isHeaderRow, matchHeaders } from './columns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -34,7 +34,7 @@ export function readTable(text) {
       hasQuoteError: quoteErrorIndexes.has(rowIndex),
     });
   }
-  return { headers: data[header.rowIndex].map(cleanCell), records };
+  return { headers: header.cells, records };
 }
 
 // Papa Parse infers a delimiter from cell counts, which a title row or a list of skills skews.
@@ -46,13 +46,10 @@ function findHeader(csv) {
       newline: '\n',
       preview: HEADER_SEARCH_ROW_COUNT,
     });
-    return data.map((cells, rowIndex) => ({
-      delimiter,
-      rowIndex,
-      fieldNames: Object.keys(matchHeaders(cells)),
-    }));
+    const rows = data.map((cells) => cells.map(cleanCell));
+    return rows
+      .map((cells, rowIndex) => ({ delimiter, rowIndex, cells }))
+      .filter(({ cells, rowIndex }) => isHeaderRow(cells, rows.slice(rowIndex + 1)));
   });
-  const hasNameColumn = ({ fieldNames }) =>
-    fieldNames.includes('name') || fieldNames.includes('firstName');
-  return maxBy(candidates.filter(hasNameColumn), ({ fieldNames }) => fieldNames.length);
+  return maxBy(candidates, ({ cells }) => Object.keys(matchHeaders(cells)).length);
 }
