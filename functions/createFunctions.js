@@ -7,7 +7,10 @@ import { serveSignInPage } from './auth/signInPage.js';
 import { callables } from './callables.js';
 import { toHttpsError } from './core/httpsErrors.js';
 import { BULK_RUNTIME_OPTIONS, runCallable } from './core/index.js';
-import { deliverNotification } from './notifications/deliverNotification.js';
+import {
+  deliverNotification,
+  DELIVERY_RUNTIME_OPTIONS,
+} from './notifications/deliverNotification.js';
 import { sendDueReminders } from './notifications/sendDueReminders.js';
 import { finishOrganisationDeletions } from './settings/deleteOrganisation.js';
 
@@ -43,7 +46,7 @@ export function createFunctions(getDependencies) {
     ),
     signInPage: onRequest(serveSignInPage),
     deliverNotification: onDocumentCreated(
-      'orgs/{orgId}/notifications/{notificationId}',
+      { document: 'orgs/{orgId}/notifications/{notificationId}', ...DELIVERY_RUNTIME_OPTIONS },
       ({ params }) => deliverNotification(getDependencies(), params),
     ),
     sendDueReminders: onSchedule({ schedule: '* * * * *', memory: '1GiB' }, () =>

@@ -1,4 +1,8 @@
+import { limitAsync } from 'es-toolkit';
 import nodemailer from 'nodemailer';
+
+/** Microsoft 365 allows a sender three simultaneous SMTP connections. */
+export const MAX_SMTP_CONNECTION_COUNT = 3;
 
 // Nodemailer's defaults run to minutes. These let a callable report a stalled SMTP server itself.
 const DEFAULT_TIMEOUTS_MS = {
@@ -10,7 +14,7 @@ const DEFAULT_TIMEOUTS_MS = {
 /**
  * @typedef {{ to: string, subject: string, text: string, html: string }} Mail
  * @typedef {{ sendMail: (mail: Mail) => Promise<void> }} Mailer `sendMail` rejects unless the SMTP
- *   server accepts the message.
+ *   server accepts the message. Calls beyond `MAX_SMTP_CONNECTION_COUNT` are queued.
  */
 
 /**
@@ -25,11 +29,12 @@ export function createMailer({ smtpUrl, fromAddress }) {
   for (const [name, timeoutMs] of Object.entries(DEFAULT_TIMEOUTS_MS)) {
     if (!transportUrl.searchParams.has(name)) transportUrl.searchParams.set(name, timeoutMs);
   }
+  // Not pooled: an idle connection would count against the limit that all functions share.
   const transport = nodemailer.createTransport(transportUrl.href, { from: fromAddress });
 
-  return {
-    async sendMail({ to, subject, text, html }) {
-      await transport.sendMail({ to, subject, text, html });
-    },
-  };
+  async function sendMail({ to, subject, text, html }) {
+    await transport.sendMail({ to, subject, text, html });
+  }
+
+  return { sendMail: limitAsync(sendMail, MAX_SMTP_CONNECTION_COUNT) };
 }

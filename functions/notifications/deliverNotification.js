@@ -6,6 +6,16 @@ import { createStore } from '../core/index.js';
 import { listDeviceTokens } from './deviceTokens.js';
 import { sendShortNoticeMail } from './shortNoticeMail.js';
 
+// The mailer limits SMTP connections per instance, so one instance delivers every notification.
+// `timeoutSeconds` covers a full mail queue, and `retry` redelivers the events beyond `concurrency`.
+export const DELIVERY_RUNTIME_OPTIONS = {
+  maxInstances: 1,
+  concurrency: 500,
+  memory: '1GiB',
+  timeoutSeconds: 540,
+  retry: true,
+};
+
 const RETRY_COUNT = 2;
 const FIRST_RETRY_DELAY_MS = 250;
 
@@ -55,12 +65,12 @@ export async function deliverNotification(dependencies, { orgId, notificationId 
   if (notification?.deliveryStatus !== 'pending') return;
 
   const context = { ...dependencies, orgId, store, now: dependencies.clock.now() };
-  const [deliveryStatus] = await Promise.all([
-    pushToDevices(context, notification),
-    notification.isShortNotice &&
-      sendWithRetries(`E-mail of notificationId ${notificationId}`, () =>
-        sendShortNoticeMail(context, notification),
-      ),
-  ]);
+  // The e-mail follows the push, so that a redelivery after a push error does not repeat it.
+  const deliveryStatus = await pushToDevices(context, notification);
+  if (notification.isShortNotice) {
+    await sendWithRetries(`E-mail of notificationId ${notificationId}`, () =>
+      sendShortNoticeMail(context, notification),
+    );
+  }
   await store.getCollection('notifications').doc(notificationId).update({ deliveryStatus });
 }
