@@ -1,13 +1,11 @@
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 
-import { runTransaction } from '../core/index.js';
+import { enforceRateLimit, runTransaction } from '../core/index.js';
+import { MAX_SMTP_CONNECTION_COUNT } from '../mail/createMailer.js';
 import { renderInviteMail } from './inviteMail.js';
 import { recordMemberEvent } from './memberAudit.js';
 import { writeMemberChanges } from './writeMemberChanges.js';
-
-// Microsoft 365 allows a sender three simultaneous SMTP connections.
-const MAIL_CONCURRENCY = 3;
 
 async function trySendInviteMail(context, member, organisation) {
   try {
@@ -38,17 +36,21 @@ async function markInvited(context, recipients) {
 
 /**
  * Mails the invitations, then sets `invitedAt` on those that the SMTP server accepted. A failure
- * therefore leaves the member as they were, ready for another attempt.
+ * therefore leaves the member as they were, ready for another attempt. Throws `rateLimited`, and
+ * mails nobody, when `members` would exceed the organisation's daily limit.
  * @param {import('../core/runCallable.js').Context} callContext Not in a transaction.
  * @param {import('@rotaline/domain/entities.js').Member[]} members
  * @returns {Promise<{ sentCount: number, failedCount: number }>}
  */
 export async function deliverInvites(callContext, members) {
+  if (members.length === 0) return { sentCount: 0, failedCount: 0 };
+  await enforceRateLimit(callContext, 'invitePerOrganisation', callContext.orgId, members.length);
+
   const organisation = await callContext.store.getOrganisation();
   const sentFlags = await pMap(
     members,
     (member) => trySendInviteMail(callContext, member, organisation),
-    { concurrency: MAIL_CONCURRENCY },
+    { concurrency: MAX_SMTP_CONNECTION_COUNT },
   );
   const recipients = members.filter((_, index) => sentFlags[index]);
   await runTransaction(callContext, (context) => markInvited(context, recipients));

@@ -96,7 +96,7 @@ describe('requestSignIn', () => {
   });
 
   it('rejects a request past the limit of its IP address', async () => {
-    jest.replaceProperty(RATE_LIMITS, 'signInPerIpAddress', 1);
+    jest.replaceProperty(RATE_LIMITS.signInPerIpAddress, 'maxCount', 1);
     const ipAddress = createTestId();
     await requestCredential(createTestEmail(), { ipAddress });
 
