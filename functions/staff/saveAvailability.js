@@ -15,15 +15,8 @@ const WEEKDAY_FIELD_NAMES = [
   'sunday',
 ];
 
-function describeDay({ mode, periods }) {
-  if (mode === 'any') return 'Any time';
-  if (mode === 'none') return 'Not available';
-  const times = periods.map(({ startTime, endTime }) => `${startTime}–${endTime}`).join(', ');
-  return mode === 'only' ? `Only ${times}` : `Not ${times}`;
-}
-
-function describeWeek(rows) {
-  return zipObject(WEEKDAY_FIELD_NAMES, toAvailabilityDays(rows).map(describeDay));
+function getDaysByWeekday(rows) {
+  return zipObject(WEEKDAY_FIELD_NAMES, toAvailabilityDays(rows));
 }
 
 /** Replaces a member's weekly availability. */
@@ -39,7 +32,7 @@ export function saveAvailability(callContext, { memberId, days }) {
       id: `${memberId}_${index}`,
       memberId,
     }));
-    const [before, after] = [storedRows, rows].map(describeWeek);
+    const [before, after] = [storedRows, rows].map(getDaysByWeekday);
     if (isEqual(before, after)) return;
 
     for (const row of rows) store.setDocument('availability', row);

@@ -1,5 +1,6 @@
 export * from './dateSections';
 export * from './departmentFilter';
+export * from './formatAvailabilityDay';
 export * from './formatDates';
 export * from './formatNames';
 export * from './formatNumbers';

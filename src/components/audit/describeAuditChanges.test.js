@@ -48,6 +48,12 @@ it.each([
   ['requiredSkills', ['Forklift', 'Welding'], 'Forklift, Welding'],
   ['status', 'pending', 'Waiting'],
   ['appRole', 'supervisor', 'Supervisor'],
+  ['monday', { mode: 'none', periods: [] }, 'Not available'],
+  [
+    'friday',
+    { mode: 'only', periods: [{ startTime: '06:00', endTime: '14:00' }] },
+    'Only 06:00–14:00',
+  ],
   ['notes', '$t(common.save) {{name}}', '$t(common.save) {{name}}'],
 ])('formats %s %j', (fieldName, value, afterText) => {
   expect(describeChanges({}, { [fieldName]: value })).toMatchObject([

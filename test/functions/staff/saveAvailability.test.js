@@ -41,7 +41,7 @@ describe('saveAvailability', () => {
     await saveWednesday({ mode: 'none' });
 
     expect(await plant.listDocuments('auditEntries')).toMatchObject([
-      { before: { wednesday: 'Any time' }, after: { wednesday: 'Not available' } },
+      { before: { wednesday: { mode: 'any' } }, after: { wednesday: { mode: 'none' } } },
     ]);
   });
 

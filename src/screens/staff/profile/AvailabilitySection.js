@@ -15,18 +15,17 @@ import {
 import { spacing } from '../../../constants/theme';
 import { useIsOffline } from '../../../hooks';
 import { useAvailability } from '../../../hooks/staff/useAvailability';
-import { formatList, formatTimeRange } from '../../../utils';
+import { formatAvailabilityDay } from '../../../utils';
 
 const MODE_TONES = { only: 'info', except: 'warning', none: 'danger' };
 
-function DaySummary({ weekday, day: { mode, periods } }) {
+function DaySummary({ weekday, day }) {
   const { t } = useTranslation();
-  const times = formatList(periods.map(formatTimeRange));
   return (
     <View accessible style={styles.day}>
       <Text variant="labelLarge">{t(`common.weekdays.${weekday}`)}</Text>
-      <Text tone={MODE_TONES[mode]} isMuted={mode === 'any'} style={styles.summary}>
-        {t(`staff.availability.summaries.${mode}`, { times })}
+      <Text tone={MODE_TONES[day.mode]} isMuted={day.mode === 'any'} style={styles.summary}>
+        {formatAvailabilityDay(day)}
       </Text>
     </View>
   );
