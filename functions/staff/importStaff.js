@@ -2,9 +2,9 @@ import { applyProfileChanges, DomainError } from '@rotaline/domain';
 import { chunk } from 'es-toolkit';
 
 import { recordAuditEntry, runTransaction } from '../core/index.js';
+import { loadImportPlan } from './loadImportPlan.js';
 import { recordProfileChanges } from './memberAudit.js';
 import { assertEmailEditable, assertManagerRemains } from './memberGuards.js';
-import { loadImportPlan } from './previewStaffImport.js';
 import { syncShiftMemberNames } from './syncShiftMemberNames.js';
 import { writeMemberChanges } from './writeMemberChanges.js';
 

@@ -49,7 +49,6 @@ export function ImportPreviewStep({ source: { fileName, text }, onBack, onImport
   const input = { text, siteId };
   const query = useCallableQuery('previewStaffImport', input, {
     timeoutMs: BULK_CALL_TIMEOUT_MS,
-    gcTime: 0,
     staleTime: Infinity,
   });
   const importMutation = useCallable('importStaff', {
