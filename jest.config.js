@@ -56,9 +56,9 @@ function createAppProject(platform, directories) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
-  // A worker often waits for the emulators, so no core is left spare.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 240_000,
+  // A worker often waits for the emulators, so there is one more than there are cores.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
   // A worker retains about 300 MB per app test file, and a large heap slows it and its exit.
   workerIdleMemoryLimit: '900MB',
   projects: [

@@ -52,3 +52,8 @@ export function addDateRangeFields(objectSchema, maxDayCount = LIMITS.rangeDayCo
       params: { code: 'rangeTooLong', maxDayCount },
     });
 }
+
+/** Returns true when the entity field `fieldName` holds an instant. */
+export function isInstantField(fieldName) {
+  return /^(start|end|from|to|at|\w+At)$/.test(fieldName);
+}

@@ -13,6 +13,12 @@ export const LIMITS = {
   skillTagCount: 50,
 };
 
+/** Firestore's limit on the values of one `in` or `array-contains-any` filter. */
+export const MAX_DISJUNCTION_COUNT = 30;
+
+/** Above this many members, one unfiltered query costs less than a query per 30 members. */
+export const MAX_FILTERED_MEMBER_COUNT = 10 * MAX_DISJUNCTION_COUNT;
+
 /**
  * Throws `limitExceeded` when `count` is above the limit.
  * @param {keyof LIMITS} limitName

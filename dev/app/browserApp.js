@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
+import { Dimensions } from 'react-native';
 
 import { App } from '../../App';
 import { createNetwork } from '../../src/services/device/network';
@@ -41,7 +42,15 @@ function createPreviewServices() {
   });
 }
 
-function createScreenshotServices({ backendOptions, now, customToken, permissionStatus }) {
+function createScreenshotServices({
+  backendOptions,
+  now,
+  customToken,
+  permissionStatus,
+  textScale,
+}) {
+  // A browser has no text size setting, so its fontScale is always 1.
+  Dimensions.get('window').fontScale = textScale;
   const backend = createEmulatorBackend(backendOptions);
   if (customToken) signInWithCustomToken(backend.auth, customToken);
   return createStandInServices({

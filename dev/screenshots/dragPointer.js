@@ -5,8 +5,8 @@ async function getCentre(locator) {
   return [x + width / 2, y + height / 2];
 }
 
-/** Presses `locator` with the real pointer until its chip lifts. */
-export async function liftElement(page, locator) {
+/** Presses `locator` with the real pointer until its drag starts. */
+export async function startElementDrag(page, locator) {
   await locator.hover();
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_MS);

@@ -29,7 +29,7 @@ function collectErrors(page) {
   return errorMessages;
 }
 
-async function openApp(page, scenario, { demo, appUrl, functionsPort }) {
+async function openApp(page, scenario, { demo, appUrl, functionsPort, textScale }) {
   const member = scenario.member && (demo[scenario.member] ?? demo.getMember(scenario.member));
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
@@ -42,6 +42,7 @@ async function openApp(page, scenario, { demo, appUrl, functionsPort }) {
     now: TEST_ENVIRONMENT.frozenNow,
     customToken: member && createEmulatorToken(member),
     permissionStatus: scenario.permissionStatus,
+    textScale,
   });
   await page.goto(appUrl);
   if (member) await page.getByTestId('tab-Home').waitFor();
@@ -61,7 +62,12 @@ export async function runScenario(
     await loadRules(demo.projectId);
     await scenario.prepare?.(demo);
     const app = createDriver(page, { projectId: demo.projectId, getImagePath, ...driverOptions });
-    await openApp(page, scenario, { demo, appUrl, functionsPort });
+    await openApp(page, scenario, {
+      demo,
+      appUrl,
+      functionsPort,
+      textScale: driverOptions.textScale,
+    });
     await scenario.run(app, demo);
     await app.abortStalledRequests();
   } catch (error) {

@@ -1,9 +1,9 @@
-import { compact, pick, sortBy } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 
 import { indexTimeEntries, sumTimeEntries } from '../reports/timeEntries.js';
 import { isShiftWorker } from '../rules/eligibility.js';
 import { findViolations, selectErrors } from '../rules/index.js';
-import { getNamesakeLabels } from '../staff/index.js';
+import { getDistinctNames } from '../staff/index.js';
 import { addDays, getWeekStartDate } from '../time/index.js';
 import { getWorkload } from './workload.js';
 
@@ -49,7 +49,7 @@ export function assessShift(shift, schedule) {
  * @returns {CoverCandidate[]}
  */
 export function buildCoverCandidates(shift, schedules) {
-  const namesakeLabels = getNamesakeLabels(schedules.map(({ member }) => member));
+  const namesById = getDistinctNames(schedules.map(({ member }) => member));
   return schedules
     .filter((schedule) => isShiftWorker(schedule) && !shift.memberIds.includes(schedule.member.id))
     .map((schedule) => {
@@ -60,7 +60,7 @@ export function buildCoverCandidates(shift, schedules) {
       return {
         ...pick(member, ['id', 'name', 'phone', 'departmentIds']),
         ...workload,
-        distinctName: compact([member.name, namesakeLabels.get(member.id)]).join(' '),
+        distinctName: namesById[member.id],
         isOwnDepartment,
         isAvailable: !violations.some(({ ruleName }) => ruleName === 'availability'),
         canOffer: isOwnDepartment && errors.length === 0 && member.status === 'active',

@@ -3,7 +3,7 @@ import { orderBy, partition } from 'es-toolkit';
 import { DomainError } from '../errors.js';
 import { doesLeaveAffectShift, doesLeaveCoverShift } from '../rules/index.js';
 import { compareShiftsByStart } from '../shifts/index.js';
-import { addDays, getInstant } from '../time/index.js';
+import { addDays, getDayStart, getInstant } from '../time/index.js';
 
 /**
  * Converts local dates and times to a request's period. On a single date, a `toTime` before
@@ -13,8 +13,8 @@ import { addDays, getInstant } from '../time/index.js';
  */
 export function createRequestPeriod({ fromDate, toDate, isAllDay, fromTime, toTime }, timeZone) {
   if (isAllDay) {
-    const from = getInstant({ date: fromDate, time: '00:00', timeZone });
-    const to = getInstant({ date: addDays(toDate, 1), time: '00:00', timeZone });
+    const from = getDayStart(fromDate, timeZone);
+    const to = getDayStart(addDays(toDate, 1), timeZone);
     return { isAllDay, from, to, fromDate, toDate, fromTime: null, toTime: null };
   }
   const endDate = fromDate === toDate && toTime < fromTime ? addDays(toDate, 1) : toDate;

@@ -29,3 +29,11 @@ export function getNamesakeLabels(members) {
   }
   return labels;
 }
+
+/** Returns full names by id. A namesake's name has a suffix, as in "Tom Reid (1042)". */
+export function getDistinctNames(people) {
+  const labels = getNamesakeLabels(people);
+  return Object.fromEntries(
+    people.map(({ id, name }) => [id, labels.has(id) ? `${name} ${labels.get(id)}` : name]),
+  );
+}

@@ -37,6 +37,11 @@ export function getInstant({ date, time, timeZone }) {
   return wallClockMs - (validOffsetMs ?? previousOffsetMs);
 }
 
+/** Returns the first instant of `date` in `timeZone`. */
+export function getDayStart(date, timeZone) {
+  return getInstant({ date, time: '00:00', timeZone });
+}
+
 /**
  * Returns the wall-clock date and time of `instant` in `timeZone`.
  * @returns {{ date: string, time: string }}

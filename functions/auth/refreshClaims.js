@@ -22,31 +22,31 @@ function acceptInvite(context, member, userId) {
 
 /**
  * Returns a custom token for `user` in the organisation, accepting their invitation if they have one.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ userId: string, email: string }} user The address must be verified.
  * @param {string} orgId
  */
-export async function enterOrganisation(context, { userId, email }, orgId) {
-  const member = await runTransaction({ ...context, orgId }, async (transactionContext) => {
-    const storedMember = await findMemberByEmail(transactionContext, email);
+export async function enterOrganisation(callContext, { userId, email }, orgId) {
+  const member = await runTransaction({ ...callContext, orgId }, async (context) => {
+    const storedMember = await findMemberByEmail(context, email);
     if (!storedMember) {
       throw new DomainError('memberInactive', `userId ${userId} has no member in orgId ${orgId}`);
     }
-    if (isInviteExpired(storedMember, context.now)) {
+    if (isInviteExpired(storedMember, callContext.now)) {
       throw new DomainError(
         'inviteExpired',
         `invitation of memberId ${storedMember.id} has expired`,
       );
     }
     if (storedMember.status === 'invited') {
-      acceptInvite(transactionContext, storedMember, userId);
+      acceptInvite(context, storedMember, userId);
     } else if (storedMember.userId !== userId) {
       // The Auth user was deleted, and signing in created a new one for the same address.
-      transactionContext.store.updateDocument('members', storedMember.id, { userId });
+      context.store.updateDocument('members', storedMember.id, { userId });
     }
     return storedMember;
   });
-  return createMemberToken(context.auth, { ...member, userId });
+  return createMemberToken(callContext.auth, { ...member, userId });
 }
 
 /**

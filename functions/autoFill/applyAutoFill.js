@@ -33,11 +33,11 @@ async function loadLegalAdditions(context, { shifts, getMemberIds, allowOvertime
  * repeated call with the same `runId` finishes an interrupted one.
  * @returns {Promise<{ appliedCount: number, skippedCount: number }>}
  */
-export async function applyAutoFill(context, { runId, assignments, allowOvertime }) {
+export async function applyAutoFill(callContext, { runId, assignments, allowOvertime }) {
   const assignmentsByShiftId = groupBy(assignments, ({ shiftId }) => shiftId);
   // This first check keeps skipped assignments out of the members' summary notifications.
-  const plannedAdditions = await loadLegalAdditions(context, {
-    shifts: await context.store.getDocuments('shifts', Object.keys(assignmentsByShiftId)),
+  const plannedAdditions = await loadLegalAdditions(callContext, {
+    shifts: await callContext.store.getDocuments('shifts', Object.keys(assignmentsByShiftId)),
     getMemberIds: (shift) => assignmentsByShiftId[shift.id].map(({ memberId }) => memberId),
     allowOvertime,
   });
@@ -45,25 +45,25 @@ export async function applyAutoFill(context, { runId, assignments, allowOvertime
     plannedAdditions.map(({ shift, members }) => [shift.id, members]),
   );
 
-  async function reviseChanges(transactionContext, changes) {
-    const additions = await loadLegalAdditions(transactionContext, {
+  async function reviseChanges(context, changes) {
+    const additions = await loadLegalAdditions(context, {
       shifts: changes.map(({ before }) => before),
       getMemberIds: (shift) => membersByShiftId.get(shift.id).map(({ id }) => id),
       allowOvertime,
     });
-    if (additions.length > 0) await recordRunChunk(transactionContext, runId, additions);
+    if (additions.length > 0) await recordRunChunk(context, runId, additions);
     return additions.map(({ shift, members }) => ({
       before: shift,
       after: members.reduce(addShiftMember, shift),
     }));
   }
 
-  await changeShiftsInChunks(context, {
+  await changeShiftsInChunks(callContext, {
     shifts: plannedAdditions.map(({ shift }) => shift),
     changeShift: (shift) => membersByShiftId.get(shift.id).reduce(addShiftMember, shift),
     reviseChanges,
     auditEntry: { action: 'assign', eventName: 'autoFillApplied' },
   });
-  const appliedCount = (await findRun(context, runId))?.assignmentCount ?? 0;
+  const appliedCount = (await findRun(callContext, runId))?.assignmentCount ?? 0;
   return { appliedCount, skippedCount: assignments.length - appliedCount };
 }

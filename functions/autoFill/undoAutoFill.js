@@ -19,22 +19,22 @@ function revertShift({ caller, now }, shift, additions) {
  * reopens those that were open. Does nothing when `runId` is not that run or is already undone.
  * @returns {Promise<{ revertedShiftCount: number }>}
  */
-export async function undoAutoFill(context, { runId }) {
-  const run = await findRun(context, runId);
+export async function undoAutoFill(callContext, { runId }) {
+  const run = await findRun(callContext, runId);
   if (!run) return { revertedShiftCount: 0 };
 
   const additionsByShiftId = groupBy(
-    await listRunAdditions(context, run),
+    await listRunAdditions(callContext, run),
     ({ shiftId }) => shiftId,
   );
-  const revertedShiftCount = await changeShiftsInChunks(context, {
-    shifts: await context.store.getDocuments('shifts', Object.keys(additionsByShiftId)),
-    changeShift: (shift) => revertShift(context, shift, additionsByShiftId[shift.id]),
+  const revertedShiftCount = await changeShiftsInChunks(callContext, {
+    shifts: await callContext.store.getDocuments('shifts', Object.keys(additionsByShiftId)),
+    changeShift: (shift) => revertShift(callContext, shift, additionsByShiftId[shift.id]),
     auditEntry: { action: 'unassign', eventName: 'autoFillUndone' },
   });
-  await runTransaction(context, async (transactionContext) => {
-    if (await findRun(transactionContext, runId)) {
-      transactionContext.store.deleteDocument('autoFillRuns', run.id);
+  await runTransaction(callContext, async (context) => {
+    if (await findRun(context, runId)) {
+      context.store.deleteDocument('autoFillRuns', run.id);
     }
   });
   return { revertedShiftCount };

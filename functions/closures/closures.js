@@ -28,34 +28,34 @@ async function writeClosure(context, closure) {
 
 /**
  * Creates a closure and discards the shifts that start on its dates and have not started.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ closureId: string, name: string, departmentIds: string[], fromDate: string, toDate: string }} input
  * @returns {Promise<{ discardedShiftCount: number }>}
  */
-export async function createClosure(context, { closureId, ...fields }) {
-  const storedClosure = await context.store.findDocument('departmentClosures', closureId);
+export async function createClosure(callContext, { closureId, ...fields }) {
+  const storedClosure = await callContext.store.findDocument('departmentClosures', closureId);
   const closure = storedClosure ?? { id: closureId, ...fields };
-  await Promise.all(closure.departmentIds.map((id) => getEditableDepartment(context, id)));
-  return closeDepartments(context, {
+  await Promise.all(closure.departmentIds.map((id) => getEditableDepartment(callContext, id)));
+  return closeDepartments(callContext, {
     selection: closure,
     auditEntry: { eventName: 'closureShiftsCancelled', messageParams: { name: closure.name } },
-    markClosed: (transactionContext) => writeClosure(transactionContext, closure),
+    markClosed: (context) => writeClosure(context, closure),
   });
 }
 
 /**
  * Deletes a closure. The shifts that it discarded are not restored.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ closureId: string }} input
  */
-export function deleteClosure(context, { closureId }) {
-  return runTransaction(context, async (transactionContext) => {
-    const { store, caller } = transactionContext;
+export function deleteClosure(callContext, { closureId }) {
+  return runTransaction(callContext, async (context) => {
+    const { store, caller } = context;
     const closure = await store.findDocument('departmentClosures', closureId);
     if (!closure) return;
     assertCanEditDepartments(caller, closure.departmentIds);
     store.deleteDocument('departmentClosures', closureId);
-    await recordClosureChange(transactionContext, closure, {
+    await recordClosureChange(context, closure, {
       action: 'delete',
       eventName: 'closureDeleted',
     });

@@ -1,6 +1,5 @@
+import { isInstantField } from '@rotaline/domain';
 import { Timestamp } from 'firebase-admin/firestore';
-
-const INSTANT_FIELD_PATTERN = /^(start|end|from|to|at|\w+At)$/;
 
 /** Converts epoch milliseconds for a query filter on an instant field. */
 export function toTimestamp(instant) {
@@ -12,7 +11,7 @@ export function toDocumentData(fields) {
   const data = {};
   for (const [name, value] of Object.entries(fields)) {
     if (name === 'id') continue;
-    const isInstant = typeof value === 'number' && INSTANT_FIELD_PATTERN.test(name);
+    const isInstant = typeof value === 'number' && isInstantField(name);
     data[name] = isInstant ? toTimestamp(value) : value;
   }
   return data;

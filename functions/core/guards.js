@@ -37,7 +37,7 @@ async function authoriseMember(firestore, { uid, token }, minimumRole) {
 export async function authoriseRequest(firestore, authData, access) {
   if (access === 'public') return {};
   if (!authData) throw new DomainError('unauthenticated', 'request has no ID token');
-  const user = { userId: authData.uid, email: authData.token.email };
+  const user = { userId: authData.uid };
   if (access === 'signedIn') return { user };
   return { user, ...(await authoriseMember(firestore, authData, access)) };
 }

@@ -17,7 +17,7 @@ import { authoriseRequest } from './guards.js';
  * @typedef {Dependencies & {
  *   now: number,
  *   ipAddress: string,
- *   user?: { userId: string, email: string },
+ *   user?: { userId: string },
  *   orgId?: string,
  *   caller?: import('@rotaline/domain/entities.js').Member,
  *   store?: ReturnType<import('./store.js').createStore>,

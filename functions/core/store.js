@@ -1,10 +1,7 @@
-import { DomainError } from '@rotaline/domain';
+import { DomainError, MAX_DISJUNCTION_COUNT } from '@rotaline/domain';
 import { chunk, uniq, uniqBy } from 'es-toolkit';
 
 import { entityConverter } from './converter.js';
-
-/** Firestore's limit on the values of one `in` or `array-contains-any` filter. */
-export const MAX_DISJUNCTION_COUNT = 30;
 
 /**
  * Returns the readers for the entities under `orgs/{orgId}`.

@@ -43,16 +43,16 @@ async function writeOrganisation(context, user, input) {
 
 /**
  * Creates an organisation with its first site, and returns a custom token for the caller as its manager.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ creationId: string, managerName: string, organisationName: string, firstSiteName: string,
  *   timeZone: string }} input
  */
-export async function createOrganisation(context, input) {
-  const user = await getVerifiedUser(context);
+export async function createOrganisation(callContext, input) {
+  const user = await getVerifiedUser(callContext);
   // Derived from the caller, so that nobody can claim the id of another's half-deleted organisation.
   const orgId = hashText(`${user.userId}:${input.creationId}`).slice(0, ORG_ID_LENGTH);
-  await runTransaction({ ...context, orgId }, (transactionContext) =>
-    writeOrganisation(transactionContext, user, input),
+  await runTransaction({ ...callContext, orgId }, (context) =>
+    writeOrganisation(context, user, input),
   );
-  return { customToken: await enterOrganisation(context, user, orgId) };
+  return { customToken: await enterOrganisation(callContext, user, orgId) };
 }

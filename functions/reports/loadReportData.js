@@ -1,4 +1,4 @@
-import { addDays, getInstant, getWeekStartDate } from '@rotaline/domain';
+import { addDays, getDayStart, getWeekStartDate } from '@rotaline/domain';
 import { difference, uniqBy } from 'es-toolkit';
 import pMap from 'p-map';
 
@@ -39,7 +39,7 @@ function mergeEntities(entityLists) {
 
 /** Returns the query for the approved requests that can touch a shift starting in the range. */
 export function createApprovedRequestQuery(store, { fromDate, toDate, timeZone }) {
-  const getMidnight = (date) => toTimestamp(getInstant({ date, time: '00:00', timeZone }));
+  const getMidnight = (date) => toTimestamp(getDayStart(date, timeZone));
   return createRequestStatusQuery(store, 'approved')
     .where('to', '>', getMidnight(fromDate))
     .where('from', '<', getMidnight(addDays(toDate, 2)))

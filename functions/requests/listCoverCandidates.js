@@ -3,6 +3,7 @@ import {
   getRecentOvertimeRange,
   getScheduleRange,
   getShiftDateRange,
+  MAX_DISJUNCTION_COUNT,
   rankCoverCandidates,
 } from '@rotaline/domain';
 import { chunk, intersection, pick, sum, uniqBy } from 'es-toolkit';
@@ -11,7 +12,6 @@ import {
   createRequestStatusQuery,
   listApprovedRequests,
   listSiteDepartments,
-  MAX_DISJUNCTION_COUNT,
 } from '../core/index.js';
 import { getEditableShift, listDepartmentSchedules, listMemberShifts } from '../roster/index.js';
 

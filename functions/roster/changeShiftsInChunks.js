@@ -20,7 +20,7 @@ function buildChanges(shifts, changeShift) {
  * Applies `changeShift` to many shifts, one transaction per chunk, each with its audit entries. A
  * repeated call finishes an interrupted one, provided that `changeShift` skips finished shifts.
  * Each member gets one summary of the whole operation, with the first chunk that affects them.
- * @param {import('../core/runCallable.js').Context} context Not in a transaction.
+ * @param {import('../core/runCallable.js').Context} callContext Not in a transaction.
  * @param {object} operation
  * @param {object[]} operation.shifts The candidates. Each is read again in its transaction.
  * @param {(shift: object) => ?object} operation.changeShift Returns the new shift, null to delete a
@@ -32,37 +32,34 @@ function buildChanges(shifts, changeShift) {
  * @returns {Promise<number>} The number of shifts changed.
  */
 export async function changeShiftsInChunks(
-  context,
+  callContext,
   { shifts, changeShift, reviseChanges, auditEntry, excludedMemberIds = [] },
 ) {
   // In department order a chunk involves few members, which keeps its reads small.
   const plannedChanges = buildChanges(sortBy(shifts, ['departmentId', 'start', 'id']), changeShift);
   const summariesByMemberId = new Map(
-    buildShiftNotifications(plannedChanges, context.now).map((summary) => [
+    buildShiftNotifications(plannedChanges, callContext.now).map((summary) => [
       summary.memberId,
       summary,
     ]),
   );
   const notifiedMemberIds = new Set(excludedMemberIds);
 
-  async function commitChunk(transactionContext, shiftIds) {
+  async function commitChunk(context, shiftIds) {
     const builtChanges = buildChanges(
-      await transactionContext.store.getDocuments('shifts', shiftIds),
+      await context.store.getDocuments('shifts', shiftIds),
       changeShift,
     );
-    const changes = (await reviseChanges?.(transactionContext, builtChanges)) ?? builtChanges;
+    const changes = (await reviseChanges?.(context, builtChanges)) ?? builtChanges;
     await Promise.all([
-      writeShiftChanges(transactionContext, changes),
-      recordBulkShiftChange(transactionContext, changes, auditEntry),
+      writeShiftChanges(context, changes),
+      recordBulkShiftChange(context, changes, auditEntry),
     ]);
-    const notifications = buildShiftNotifications(changes, context.now).filter(
+    const notifications = buildShiftNotifications(changes, callContext.now).filter(
       ({ memberId }) => !notifiedMemberIds.has(memberId),
     );
     for (const notification of notifications) {
-      createNotification(
-        transactionContext,
-        summariesByMemberId.get(notification.memberId) ?? notification,
-      );
+      createNotification(context, summariesByMemberId.get(notification.memberId) ?? notification);
     }
     return { changes, notifications };
   }
@@ -70,8 +67,8 @@ export async function changeShiftsInChunks(
   let changedShiftCount = 0;
   for (const chunk of chunkShifts(plannedChanges.map(getLargerVersion))) {
     const shiftIds = chunk.map((shift) => shift.id);
-    const { changes, notifications } = await runTransaction(context, (transactionContext) =>
-      commitChunk(transactionContext, shiftIds),
+    const { changes, notifications } = await runTransaction(callContext, (context) =>
+      commitChunk(context, shiftIds),
     );
     for (const { memberId } of notifications) notifiedMemberIds.add(memberId);
     changedShiftCount += changes.length;

@@ -1,8 +1,4 @@
-import { MAX_DISJUNCTION_COUNT } from '../core/index.js';
-
-// Above this many members one unfiltered query replaces the filtered ones, which bounds the query
-// count. Below it the read count depends on those members only, not on the size of the plant.
-export const MAX_FILTERED_MEMBER_COUNT = 10 * MAX_DISJUNCTION_COUNT;
+import { MAX_DISJUNCTION_COUNT, MAX_FILTERED_MEMBER_COUNT } from '@rotaline/domain';
 
 const MAX_UNFILTERED_READS_PER_MEMBER = 5;
 

@@ -93,7 +93,7 @@ function writeDiff({ store, caller, now }, diff, membersById) {
 }
 
 /**
- * Brings the assignment documents in line with each change's `after`.
+ * Updates the assignment documents to match each change's `after`.
  * @param {import('../core/runCallable.js').Context} context In a transaction.
  * @param {import('./writeShiftChanges.js').ShiftChange[]} changes
  * @returns {Promise<number[]>} Each shift's new `overrideCount`, in the order of `changes`.

@@ -57,50 +57,47 @@ async function setSiteArchived(context, siteId, archived) {
 
 /**
  * Archives a department and discards its shifts that have not started.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ departmentId: string }} input
  */
-export function archiveDepartment(context, { departmentId }) {
-  return closeDepartments(context, {
+export function archiveDepartment(callContext, { departmentId }) {
+  return closeDepartments(callContext, {
     selection: { departmentIds: [departmentId] },
     auditEntry: SHIFT_AUDIT_ENTRY,
-    markClosed: (transactionContext) =>
-      setDepartmentArchived(transactionContext, departmentId, true),
+    markClosed: (context) => setDepartmentArchived(context, departmentId, true),
   });
 }
 
 /**
  * Restores a department of a site that is not archived.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ departmentId: string }} input
  */
-export function restoreDepartment(context, { departmentId }) {
-  return runTransaction(context, (transactionContext) =>
-    setDepartmentArchived(transactionContext, departmentId, false),
+export function restoreDepartment(callContext, { departmentId }) {
+  return runTransaction(callContext, (context) =>
+    setDepartmentArchived(context, departmentId, false),
   );
 }
 
 /**
  * Archives a site with its departments, and discards their shifts that have not started.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ siteId: string }} input
  */
-export async function archiveSite(context, { siteId }) {
-  const departments = await listSiteDepartments(context.store, siteId);
-  return closeDepartments(context, {
+export async function archiveSite(callContext, { siteId }) {
+  const departments = await listSiteDepartments(callContext.store, siteId);
+  return closeDepartments(callContext, {
     selection: { departmentIds: departments.map(({ id }) => id) },
     auditEntry: SHIFT_AUDIT_ENTRY,
-    markClosed: (transactionContext) => setSiteArchived(transactionContext, siteId, true),
+    markClosed: (context) => setSiteArchived(context, siteId, true),
   });
 }
 
 /**
  * Restores a site and the departments that were archived with it.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ siteId: string }} input
  */
-export function restoreSite(context, { siteId }) {
-  return runTransaction(context, (transactionContext) =>
-    setSiteArchived(transactionContext, siteId, false),
-  );
+export function restoreSite(callContext, { siteId }) {
+  return runTransaction(callContext, (context) => setSiteArchived(context, siteId, false));
 }

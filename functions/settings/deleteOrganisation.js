@@ -1,14 +1,8 @@
-import { areNamesEquivalent, DomainError } from '@rotaline/domain';
+import { areNamesEquivalent, DomainError, MAX_DISJUNCTION_COUNT } from '@rotaline/domain';
 import { chunk, difference, retry } from 'es-toolkit';
 import pMap from 'p-map';
 
-import {
-  BULK_RUNTIME_OPTIONS,
-  createStore,
-  MAX_DISJUNCTION_COUNT,
-  runTransaction,
-  toTimestamp,
-} from '../core/index.js';
+import { BULK_RUNTIME_OPTIONS, createStore, runTransaction, toTimestamp } from '../core/index.js';
 
 // `orgDeletions/{orgId}` marks an unfinished deletion. It is outside `orgs/`, and is deleted last.
 const MARKER_COLLECTION_NAME = 'orgDeletions';

@@ -25,12 +25,12 @@ async function convertRequestInstants(store, previousTimeZone, timeZone) {
 
 /**
  * Saves the organisation's name and time zone. The time zone can change only while there are no shifts.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ organisationName: string, timeZone: string }} settings
  */
-export function updateOrganisation(context, settings) {
-  return runTransaction(context, async (transactionContext) => {
-    const { store, orgId } = transactionContext;
+export function updateOrganisation(callContext, settings) {
+  return runTransaction(callContext, async (context) => {
+    const { store, orgId } = context;
     const { name, timeZone } = await store.getOrganisation();
     const before = { organisationName: name, timeZone };
     if (isEqual(before, settings)) return;
@@ -43,7 +43,7 @@ export function updateOrganisation(context, settings) {
       name: settings.organisationName,
       timeZone: settings.timeZone,
     });
-    recordAuditEntry(transactionContext, {
+    recordAuditEntry(context, {
       entity: 'organisation',
       entityId: orgId,
       action: 'update',
@@ -57,19 +57,19 @@ export function updateOrganisation(context, settings) {
 
 /**
  * Saves the working-time limits. Existing assignments are not checked again.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {Omit<import('@rotaline/domain/entities.js').Constraints, 'orgId'>} limits
  */
-export function updateConstraints(context, limits) {
-  return runTransaction(context, async (transactionContext) => {
-    const { store } = transactionContext;
+export function updateConstraints(callContext, limits) {
+  return runTransaction(callContext, async (context) => {
+    const { store } = context;
     const constraints = await store.getConstraints();
     const before = pick(constraints, Object.keys(limits));
     const changedCount = Object.keys(limits).filter((name) => limits[name] !== before[name]).length;
     if (changedCount === 0) return;
 
     store.updateDocument('constraints', constraints.id, limits);
-    recordAuditEntry(transactionContext, {
+    recordAuditEntry(context, {
       entity: 'constraints',
       entityId: constraints.id,
       action: 'update',

@@ -30,12 +30,12 @@ function getNamingAuditFields(storedEntity, name) {
 
 /**
  * Creates or renames a site.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ siteId: string, name: string }} input
  */
-export function saveSite(context, { siteId, name }) {
-  return runTransaction(context, async (transactionContext) => {
-    const { store, orgId } = transactionContext;
+export function saveSite(callContext, { siteId, name }) {
+  return runTransaction(callContext, async (context) => {
+    const { store, orgId } = context;
     const sites = await store.listDocuments(store.getCollection('sites'));
     const storedSite = sites.find(({ id }) => id === siteId);
     if (storedSite?.name === name) return;
@@ -44,7 +44,7 @@ export function saveSite(context, { siteId, name }) {
     const site = { id: siteId, orgId, archived: false, ...storedSite, name };
     assertNameUnique(sites, site);
     store.setDocument('sites', site);
-    recordAuditEntry(transactionContext, {
+    recordAuditEntry(context, {
       entity: 'site',
       entityId: siteId,
       eventName: storedSite ? 'siteRenamed' : 'siteCreated',
@@ -56,12 +56,12 @@ export function saveSite(context, { siteId, name }) {
 
 /**
  * Creates a department in a site, or renames one of that site's departments.
- * @param {import('../core/runCallable.js').Context} context
+ * @param {import('../core/runCallable.js').Context} callContext
  * @param {{ departmentId: string, siteId: string, name: string }} input
  */
-export function saveDepartment(context, { departmentId, siteId, name }) {
-  return runTransaction(context, async (transactionContext) => {
-    const { store } = transactionContext;
+export function saveDepartment(callContext, { departmentId, siteId, name }) {
+  return runTransaction(callContext, async (context) => {
+    const { store } = context;
     const [site, storedDepartment, siblings] = await Promise.all([
       store.getDocument('sites', siteId),
       store.findDocument('departments', departmentId),
@@ -79,7 +79,7 @@ export function saveDepartment(context, { departmentId, siteId, name }) {
     const department = { id: departmentId, siteId, archived: false, ...storedDepartment, name };
     assertNameUnique(siblings, department);
     store.setDocument('departments', department);
-    recordAuditEntry(transactionContext, {
+    recordAuditEntry(context, {
       entity: 'department',
       entityId: departmentId,
       eventName: storedDepartment ? 'departmentRenamed' : 'departmentCreated',

@@ -33,9 +33,9 @@ async function recordRunProgress({ store }, run, progress) {
  * that would create no shift is not stored.
  * @returns {Promise<{ committedShiftCount: number }>} The total of the run.
  */
-export async function applyTemplate(context, input) {
-  const { run, draftSet } = await loadTemplateRun(context, input);
-  const createdShiftCount = await commitDrafts(context, {
+export async function applyTemplate(callContext, input) {
+  const { run, draftSet } = await loadTemplateRun(callContext, input);
+  const createdShiftCount = await commitDrafts(callContext, {
     draftSet,
     decisions: input,
     auditEntry: {
@@ -45,8 +45,7 @@ export async function applyTemplate(context, input) {
       messageParams: { templateName: run.template.name },
       after: { templateName: run.template.name, fromDate: run.fromDate, toDate: run.toDate },
     },
-    recordProgress: (transactionContext, progress) =>
-      recordRunProgress(transactionContext, run, progress),
+    recordProgress: (context, progress) => recordRunProgress(context, run, progress),
   });
   return { committedShiftCount: run.committedShiftCount + createdShiftCount };
 }

@@ -41,7 +41,7 @@ function getStaffedShift({ shift, memberIds }) {
  * Creates the missing drafts of `draftSet` in time order, one transaction per chunk. The whole set
  * is checked before the first write, and each chunk again in its transaction, so a concurrent
  * assignment, leave or archiving is not missed. A repeated call finishes an interrupted one.
- * @param {import('../core/runCallable.js').Context} context Not in a transaction.
+ * @param {import('../core/runCallable.js').Context} callContext Not in a transaction.
  * @param {object} operation
  * @param {import('./planDrafts.js').DraftSet} operation.draftSet
  * @param {{ overrides, conflictDigests, acceptsEmptiedShifts }} operation.decisions
@@ -50,21 +50,24 @@ function getStaffedShift({ shift, memberIds }) {
  *   with `{ chunkIndex, createdCount, remainingCount, resumeDate }`.
  * @returns {Promise<number>} The number of shifts created.
  */
-export async function commitDrafts(context, { draftSet, decisions, auditEntry, recordProgress }) {
+export async function commitDrafts(
+  callContext,
+  { draftSet, decisions, auditEntry, recordProgress },
+) {
   const { overrides } = decisions;
   const options = { memberLoader: createMemberLoader(draftSet.drafts) };
-  const { checkedDrafts } = await planDrafts(context, draftSet, overrides, options);
+  const { checkedDrafts } = await planDrafts(callContext, draftSet, overrides, options);
   assertConflictsPreviewed(checkedDrafts, decisions);
   assertEmptiedShiftsAccepted(checkedDrafts, decisions);
 
-  async function commitChunk(transactionContext, drafts, progress) {
-    const plan = await planDrafts(transactionContext, { ...draftSet, drafts }, overrides, options);
+  async function commitChunk(context, drafts, progress) {
+    const plan = await planDrafts(context, { ...draftSet, drafts }, overrides, options);
     assertConflictsPreviewed(plan.checkedDrafts, decisions);
     const createdCount = plan.checkedDrafts.length;
     await Promise.all([
-      assertDepartmentsEditable(transactionContext, drafts),
-      writeDrafts(transactionContext, plan, auditEntry),
-      recordProgress?.(transactionContext, { ...progress, createdCount }),
+      assertDepartmentsEditable(context, drafts),
+      writeDrafts(context, plan, auditEntry),
+      recordProgress?.(context, { ...progress, createdCount }),
     ]);
     return createdCount;
   }
@@ -83,8 +86,8 @@ export async function commitDrafts(context, { draftSet, decisions, auditEntry, r
       remainingCount: checkedDrafts.length - nextDraftIndex,
       resumeDate: checkedDrafts[nextDraftIndex]?.shift.startDate ?? null,
     };
-    createdShiftCount += await runTransaction(context, (transactionContext) =>
-      commitChunk(transactionContext, drafts, progress),
+    createdShiftCount += await runTransaction(callContext, (context) =>
+      commitChunk(context, drafts, progress),
     );
   }
   return createdShiftCount;

@@ -64,25 +64,25 @@ async function saveTeam(context, team) {
 }
 
 /** Creates or replaces teams, all or none. Removed members are left out. */
-export function saveTeams(context, { teams }) {
-  return runTransaction(context, async (transactionContext) => {
+export function saveTeams(callContext, { teams }) {
+  return runTransaction(callContext, async (context) => {
     for (const { departmentId } of uniqBy(teams, (team) => team.departmentId)) {
-      await getEditableDepartment(transactionContext, departmentId);
+      await getEditableDepartment(context, departmentId);
     }
-    await assertNamesUnique(transactionContext, teams);
-    await Promise.all(teams.map((team) => saveTeam(transactionContext, team)));
+    await assertNamesUnique(context, teams);
+    await Promise.all(teams.map((team) => saveTeam(context, team)));
   });
 }
 
 /** Deletes a team. Its people keep their shifts. */
-export function deleteTeam(context, { teamId }) {
-  return runTransaction(context, async (transactionContext) => {
-    const { store, caller } = transactionContext;
+export function deleteTeam(callContext, { teamId }) {
+  return runTransaction(callContext, async (context) => {
+    const { store, caller } = context;
     const before = await store.findDocument('teams', teamId);
     if (!before) return;
     assertCanEditDepartment(caller, before.departmentId);
     store.deleteDocument('teams', teamId);
     const change = { before, after: null, action: 'delete', eventName: 'teamDeleted' };
-    await recordTeamChange(transactionContext, change);
+    await recordTeamChange(context, change);
   });
 }

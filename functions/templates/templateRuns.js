@@ -90,13 +90,13 @@ async function truncateOrDeleteRun(context, run) {
  * last, so that a repeated call finishes an interrupted one.
  * @returns {Promise<{ deletedShiftCount: number }>}
  */
-export async function deleteTemplateRun(context, { runId }) {
-  const run = await context.store.findDocument('templateRuns', runId);
+export async function deleteTemplateRun(callContext, { runId }) {
+  const run = await callContext.store.findDocument('templateRuns', runId);
   if (!run) return { deletedShiftCount: 0 };
-  assertCanEditDepartment(context.caller, run.departmentId);
-  const deletedShiftCount = await changeShiftsInChunks(context, {
-    shifts: await listRunShifts(context, runId),
-    changeShift: (shift) => (isUneditedFutureDraft(shift, context.now) ? null : shift),
+  assertCanEditDepartment(callContext.caller, run.departmentId);
+  const deletedShiftCount = await changeShiftsInChunks(callContext, {
+    shifts: await listRunShifts(callContext, runId),
+    changeShift: (shift) => (isUneditedFutureDraft(shift, callContext.now) ? null : shift),
     auditEntry: {
       entity: 'templateRun',
       entityId: runId,
@@ -104,8 +104,6 @@ export async function deleteTemplateRun(context, { runId }) {
       eventName: 'templateDraftsDeleted',
     },
   });
-  await runTransaction(context, (transactionContext) =>
-    truncateOrDeleteRun(transactionContext, run),
-  );
+  await runTransaction(callContext, (context) => truncateOrDeleteRun(context, run));
   return { deletedShiftCount };
 }

@@ -16,14 +16,14 @@ function getAuditFields({ name, cycleDays, pattern, teamOffsets }) {
 }
 
 /** Creates or replaces a template. The shifts of its earlier runs do not change. */
-export function saveTemplate(context, input) {
-  return runTransaction(context, async (transactionContext) => {
-    const { store, orgId } = transactionContext;
+export function saveTemplate(callContext, input) {
+  return runTransaction(callContext, async (context) => {
+    const { store, orgId } = context;
     const before = await store.findDocument('templates', input.id);
     const after = { ...input, orgId };
     if (isEqual(before, after)) return;
     store.setDocument('templates', after);
-    recordAuditEntry(transactionContext, {
+    recordAuditEntry(context, {
       entity: 'template',
       entityId: after.id,
       action: before ? 'update' : 'create',
@@ -36,13 +36,13 @@ export function saveTemplate(context, input) {
 }
 
 /** Deletes a template. Its runs and their shifts stay. */
-export function deleteTemplate(context, { templateId }) {
-  return runTransaction(context, async (transactionContext) => {
-    const { store } = transactionContext;
+export function deleteTemplate(callContext, { templateId }) {
+  return runTransaction(callContext, async (context) => {
+    const { store } = context;
     const template = await store.findDocument('templates', templateId);
     if (!template) return;
     store.deleteDocument('templates', templateId);
-    recordAuditEntry(transactionContext, {
+    recordAuditEntry(context, {
       entity: 'template',
       entityId: templateId,
       action: 'delete',

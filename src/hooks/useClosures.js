@@ -1,4 +1,4 @@
-import { addDays, getWeekStartDate } from '@rotaline/domain';
+import { addDays, getEarlierDate, getWeekStartDate } from '@rotaline/domain';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
@@ -12,7 +12,7 @@ const SHARED_HISTORY_DAY_COUNT = 56;
 /** Returns the closures that intersect [fromDate, toDate] in date order. `toDate` is optional. */
 export function useClosures({ fromDate, toDate, enabled }) {
   const sharedFromDate = addDays(getWeekStartDate(useToday()), -SHARED_HISTORY_DAY_COUNT);
-  const queryFromDate = fromDate < sharedFromDate ? fromDate : sharedFromDate;
+  const queryFromDate = getEarlierDate(fromDate, sharedFromDate);
   const state = useLiveQuery({
     queryKey: ['closures', queryFromDate],
     createQueries: (scope) => [createClosuresQuery(scope, queryFromDate)],

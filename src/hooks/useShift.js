@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useIdentity } from './useIdentity';
 import { useLiveDocument } from './useLiveDocument';
+import { OWN_SHIFTS_ENTRY_NAME } from './useOwnShifts';
 import { useShiftsWithDepartments } from './useShiftsWithDepartments';
 import { useStableArray } from './useStableArray';
 
@@ -14,7 +15,7 @@ export function useShift(shiftId) {
   const { offlineCache } = useIdentity();
 
   async function readCache() {
-    const ownShifts = (await offlineCache.readEntries(['ownShifts'])) ?? [];
+    const ownShifts = (await offlineCache.readEntries([OWN_SHIFTS_ENTRY_NAME])) ?? [];
     const loadedShifts = queryClient
       .getQueriesData({ queryKey: ['cachedShifts'] })
       .flatMap(([, shifts]) => shifts ?? []);

@@ -7,7 +7,7 @@ import { useSession } from './useSession';
 
 /**
  * Returns `queryState` with its shifts in time order, each with its department in the session. A
- * worker's session loads another department on demand; its shifts are held back until then.
+ * worker's session loads another department on demand; its shifts are omitted until then.
  */
 export function useShiftsWithDepartments({ data: shifts, ...queryState }) {
   const { departmentsById, loadDepartments, isSupervisor } = useSession();

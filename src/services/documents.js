@@ -1,7 +1,6 @@
+import { MAX_DISJUNCTION_COUNT } from '@rotaline/domain';
 import { chunk, mapValues } from 'es-toolkit';
 import { collection, Timestamp } from 'firebase/firestore';
-
-const MAX_DISJUNCTION_COUNT = 30;
 
 /** Returns the argument of every query builder: the organisation's collections and the reader. */
 export function createQueryScope(firestore, member) {

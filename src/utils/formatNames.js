@@ -1,5 +1,5 @@
-import { getNamesakeLabels } from '@rotaline/domain';
-import { mapValues } from 'es-toolkit';
+import { getDistinctNames } from '@rotaline/domain';
+import { mapValues, uniqBy } from 'es-toolkit';
 import { t } from 'i18next';
 
 function splitName(name) {
@@ -28,23 +28,21 @@ export function getShortName(name) {
   return `${firstName} ${getInitial(lastName)}`.trim();
 }
 
-/** Returns full names by id. A namesake's name has a suffix, as in "Tom Reid (1042)". */
-export function getDistinctNames(people) {
-  const labels = getNamesakeLabels(people);
-  return Object.fromEntries(
-    people.map(({ id, name }) => [id, labels.has(id) ? `${name} ${labels.get(id)}` : name]),
-  );
+/** Returns `getDistinctNames` for the members of `items`, each `{ memberId, memberName }`. */
+export function getDistinctMemberNames(items) {
+  const members = items.map(({ memberId, memberName }) => ({ id: memberId, name: memberName }));
+  return getDistinctNames(uniqBy(members, ({ id }) => id));
 }
 
 /** Returns short names by id. People who share a short name get their distinct full name. */
 export function getDistinctShortNames(namesById) {
   const shortNamesById = mapValues(namesById, getShortName);
-  const useCounts = new Map();
+  const countsByShortName = new Map();
   for (const shortName of Object.values(shortNamesById)) {
-    useCounts.set(shortName, (useCounts.get(shortName) ?? 0) + 1);
+    countsByShortName.set(shortName, (countsByShortName.get(shortName) ?? 0) + 1);
   }
   const ambiguousPeople = Object.entries(namesById)
-    .filter(([id]) => useCounts.get(shortNamesById[id]) > 1)
+    .filter(([id]) => countsByShortName.get(shortNamesById[id]) > 1)
     .map(([id, name]) => ({ id, name }));
   return { ...shortNamesById, ...getDistinctNames(ambiguousPeople) };
 }

@@ -17,8 +17,8 @@ export const TEST_PORTS = {
 // The SDK logs every refused or interrupted stream, which several tests cause on purpose.
 setLogLevel('silent');
 
-// On the emulator, a listener can miss a write that arrives while it starts. A test that uses
-// listeners therefore gets one retry, and the failure of its first attempt is printed.
+// When a write arrives while a listener starts, the emulator can drop the update or corrupt the
+// stream. A test that uses listeners therefore gets one retry, and its first failure is printed.
 jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 export async function signInAs({ auth }, member) {

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-export const WAIT_TIMEOUT_MS = 20_000;
+export const WAIT_TIMEOUT_MS = 40_000;
 const POLL_INTERVAL_MS = 50;
 
 /** Polls `getValue` and resolves to its first truthy result. */

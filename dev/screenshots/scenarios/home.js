@@ -26,13 +26,16 @@ export const scenarios = [
     },
   },
   {
-    name: 'error',
+    name: 'error-and-loading',
     member: 'supervisor',
     async run(app) {
       await app.failQueries('shifts');
       await app.page.goto(new URL(app.page.url()).origin);
       await app.waitForText('Retry');
       await app.captureScreen('error');
+      await app.stallQueries();
+      await app.pressControl('Retry');
+      await app.captureScreen('loading');
     },
   },
   { name: 'empty', member: 'manager', plant: 'empty', run: (app) => app.captureScreen('empty') },

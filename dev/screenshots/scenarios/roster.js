@@ -1,4 +1,4 @@
-import { liftElement, movePointerTo } from '../dragPointer.js';
+import { startElementDrag, movePointerTo } from '../dragPointer.js';
 
 function locateCard(app, demo, date, shiftName) {
   return app.page.getByTestId(`shift-card-${demo.getShiftId('assembly', date, shiftName)}`);
@@ -44,7 +44,7 @@ export const scenarios = [
       await earlyCard.waitFor();
       if (await page.getByLabel('Show staff list').isVisible())
         await app.pressControl('Show staff list');
-      await liftElement(page, page.getByLabel(/^Dev Nair, /));
+      await startElementDrag(page, page.getByLabel(/^Dev Nair, /));
       await movePointerTo(page, locateCard(app, demo, '2027-03-10', 'Late'));
       await app.waitForText(/^Fits/);
       await app.captureScreen('dragging', { isPointerKept: true });
@@ -52,7 +52,10 @@ export const scenarios = [
       await app.waitForText('Undo');
       await app.captureScreen('dropped');
 
-      await liftElement(page, locateCard(app, demo, '2027-03-10', 'Late').getByLabel('Ben Okafor'));
+      await startElementDrag(
+        page,
+        locateCard(app, demo, '2027-03-10', 'Late').getByLabel('Ben Okafor'),
+      );
       await movePointerTo(page, earlyCard);
       await app.waitForText('Only 8 h rest');
       await app.captureScreen('dragging-violation', { isPointerKept: true });
@@ -67,7 +70,7 @@ export const scenarios = [
     async run(app, demo) {
       const { page } = app;
       await app.openTab('Roster', { date: '2027-03-08' });
-      await liftElement(
+      await startElementDrag(
         page,
         locateCard(app, demo, '2027-03-08', 'Early').getByLabel('Asha Patel'),
       );

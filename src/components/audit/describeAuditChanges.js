@@ -1,9 +1,9 @@
+import { isInstantField } from '@rotaline/domain';
 import { difference, isEqual, isString, union, uniq } from 'es-toolkit';
 import { exists, t } from 'i18next';
 
 import { formatAvailabilityDay, formatDateWithYear, formatInstant, formatList } from '../../utils';
 
-const INSTANT_FIELD_PATTERN = /^(start|end|from|to|\w+At)$/;
 const WEEKDAY_FIELD_PATTERN = /^(mon|tues|wednes|thurs|fri|satur|sun)day$/;
 const MAX_SHORT_LIST_LENGTH = 4;
 
@@ -16,7 +16,7 @@ function formatValue(fieldName, value, timeZone) {
   if (Array.isArray(value)) return formatList(value);
   if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
   if (WEEKDAY_FIELD_PATTERN.test(fieldName)) return formatAvailabilityDay(value);
-  if (INSTANT_FIELD_PATTERN.test(fieldName)) return formatInstant(value, timeZone);
+  if (isInstantField(fieldName)) return formatInstant(value, timeZone);
   if (typeof value === 'number')
     return t([`audit.quantities.${fieldName}`, 'audit.quantity'], { count: value });
   if (fieldName.endsWith('Date')) return formatDateWithYear(value);

@@ -15,6 +15,11 @@ export function createCountFigure(labelKey, count, tone) {
   return { value: formatNumber(count), label: t(labelKey, { count }), tone };
 }
 
+/** Returns a count figure that has `tone` only while `count` is above 0. */
+export function createAlertFigure(labelKey, count, tone = 'danger') {
+  return createCountFigure(labelKey, count, count > 0 ? tone : undefined);
+}
+
 /** `figures` is `[{ value, label, tone }]`. Three share a line; four form a 2×2 grid on a phone. */
 export function FigureTiles({ figures }) {
   const isNarrow = useIsNarrow();

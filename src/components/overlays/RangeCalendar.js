@@ -1,4 +1,4 @@
-import { getMonthRange, getWeekRange, listDates } from '@rotaline/domain';
+import { getMonthRange, getWeekRange, isDateInRange, listDates } from '@rotaline/domain';
 import { chunk } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ function DayCell({ date, range, isToday, disabled, onPress }) {
   const { colors } = useTheme();
   const isFirst = date === range?.fromDate;
   const isLast = date === range?.toDate;
-  const isInRange = range !== null && date >= range.fromDate && date <= range.toDate;
+  const isInRange = range !== null && isDateInRange(date, range);
   const isEndpoint = isFirst || isLast;
   return (
     <Pressable
@@ -65,8 +65,7 @@ export function RangeCalendar({ range, isDateDisabled, onPressDate }) {
   );
 
   function renderDay(date) {
-    if (date < month.fromDate || date > month.toDate)
-      return <View key={date} style={styles.cell} />;
+    if (!isDateInRange(date, month)) return <View key={date} style={styles.cell} />;
     return (
       <DayCell
         key={date}

@@ -1,7 +1,8 @@
+import { getDistinctNames } from '@rotaline/domain';
 import { useMemo } from 'react';
 
 import { useSession } from '../../hooks/useSession';
-import { formatList, getDistinctNames, joinDetails } from '../../utils';
+import { formatList, joinDetails } from '../../utils';
 
 /** Returns picker options for `departments`, described by site when there are several sites. */
 export function useDepartmentOptions(departments) {

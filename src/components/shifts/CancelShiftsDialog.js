@@ -7,18 +7,18 @@ import { Text } from '../display/Text';
 import { CallableDialog } from '../overlays/CallableDialog';
 import { NoticePlaceholder } from '../states/queryNotices';
 
-function ShiftCounts({ preview }) {
+function ShiftCounts({ previewQuery }) {
   const { t } = useTranslation();
-  if (preview.error || !preview.data)
+  if (previewQuery.error || !previewQuery.data)
     return (
       <NoticePlaceholder
-        query={preview}
+        query={previewQuery}
         unavailableMessage={t('states.unavailableTitle')}
         height={60}
       />
     );
 
-  const { publishedCount, draftCount, memberCount } = preview.data;
+  const { publishedCount, draftCount, memberCount } = previewQuery.data;
   if (publishedCount + draftCount === 0)
     return <Notice tone="success" message={t('shiftCancellation.none')} />;
   const counts = { published: publishedCount, drafts: draftCount, members: memberCount };
@@ -37,17 +37,16 @@ function ShiftCounts({ preview }) {
 
 /** A `CallableDialog` that is disabled until `previewFunctionName` has counted the affected shifts. */
 export function CancelShiftsDialog({ previewFunctionName, previewInput, ...dialogProps }) {
-  // `gcTime: 0` prevents a reopened dialog from showing the previous counts.
-  const preview = useCallableQuery(previewFunctionName, previewInput, { gcTime: 0 });
-  const { publishedCount = 0, draftCount = 0 } = preview.data ?? {};
+  const previewQuery = useCallableQuery(previewFunctionName, previewInput);
+  const { publishedCount = 0, draftCount = 0 } = previewQuery.data ?? {};
   return (
     <CallableDialog
       timeoutMs={BULK_CALL_TIMEOUT_MS}
       isDestructive={publishedCount + draftCount > 0}
-      isConfirmDisabled={!preview.data}
+      isConfirmDisabled={!previewQuery.data}
       {...dialogProps}
     >
-      <ShiftCounts preview={preview} />
+      <ShiftCounts previewQuery={previewQuery} />
     </CallableDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { getViolationKey, overrideSchema } from '@rotaline/domain';
+import { getViolationKey, overrideSchema, selectErrors } from '@rotaline/domain';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export function OverrideSheet({ initialViolations, sendCall, onSuccess, onFailur
   const { control, handleSubmit, formState } = useSchemaForm(reasonSchema, { reason: '' });
   const [violations, setViolations] = useState(initialViolations);
   const [error, setError] = useState(null);
-  const blockingViolations = violations.filter(({ severity }) => severity === 'error');
+  const blockingViolations = selectErrors(violations);
 
   async function submitOverride({ reason }) {
     setError(null);

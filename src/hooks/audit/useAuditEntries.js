@@ -1,4 +1,4 @@
-import { addDays, getInstant } from '@rotaline/domain';
+import { addDays, getDayStart } from '@rotaline/domain';
 import { groupBy, isEqual, omit } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 
@@ -24,8 +24,8 @@ function removeDepartmentCopies(entries) {
 /** Returns the audit entries that match every given filter, newest first, a page at a time. */
 export function useAuditEntries({ fromDate, toDate, memberId, shiftId }) {
   const { timeZone } = useSession();
-  const from = fromDate && getInstant({ date: fromDate, time: '00:00', timeZone });
-  const to = toDate && getInstant({ date: addDays(toDate, 1), time: '00:00', timeZone });
+  const from = fromDate && getDayStart(fromDate, timeZone);
+  const to = toDate && getDayStart(addDays(toDate, 1), timeZone);
   const filters = { from, to, memberId, shiftId };
   const state = usePagedQuery({
     queryKey: ['auditEntries', filters],

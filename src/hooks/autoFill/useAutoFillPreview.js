@@ -9,12 +9,11 @@ import { useSession } from '../useSession';
 export function useAutoFillPreview(selection) {
   const { constraints } = useSession();
   const [droppedIds, setDroppedIds] = useState(() => new Set());
-  // A proposal must not change while it is reviewed, nor be reused on a later visit.
+  // A proposal must not change while it is reviewed.
   const proposalQuery = useCallableQuery('proposeAutoFill', selection, {
     enabled: selection.departmentIds.length > 0,
     timeoutMs: BULK_CALL_TIMEOUT_MS,
     staleTime: Infinity,
-    gcTime: 0,
   });
   const proposal = proposalQuery.data;
   const preview = useMemo(

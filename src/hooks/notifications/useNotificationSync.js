@@ -81,7 +81,7 @@ function useSignOutCleanup() {
   return isSigningOut;
 }
 
-/** Keeps the phone's notifications in step with the signed-in member's shifts and messages. */
+/** Synchronises the phone's notifications with the signed-in member's shifts and messages. */
 export function useNotificationSync() {
   const services = useServices();
   const isSigningOut = useSignOutCleanup();

@@ -1,6 +1,6 @@
+import { getDistinctNames } from '@rotaline/domain';
 import { useMemo } from 'react';
 
-import { getDistinctNames } from '../../utils';
 import { useCallableQuery } from '../useCallableQuery';
 
 const REPORT_TIMEOUT_MS = 300_000;

@@ -1,8 +1,12 @@
-import { getWeeklyHours, getWeekRange, groupShiftsByMember } from '@rotaline/domain';
+import {
+  getDistinctNames,
+  getWeeklyHours,
+  getWeekRange,
+  groupShiftsByMember,
+} from '@rotaline/domain';
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { getDistinctNames } from '../../utils';
 import { useMembers } from '../useMembers';
 import { useMemberShifts } from './useMemberShifts';
 
@@ -11,15 +15,18 @@ import { useMemberShifts } from './useMemberShifts';
  * of `date`, workers furthest below their contract first. Hours count every department.
  */
 export function useStaffHours({ departmentIds, date }) {
-  const members = useMembers({ departmentIds });
-  const memberIds = useMemo(() => members.data?.map(({ id }) => id) ?? [], [members.data]);
-  const shifts = useMemberShifts({ memberIds, ...getWeekRange(date) });
+  const membersQuery = useMembers({ departmentIds });
+  const memberIds = useMemo(
+    () => membersQuery.data?.map(({ id }) => id) ?? [],
+    [membersQuery.data],
+  );
+  const shiftsQuery = useMemberShifts({ memberIds, ...getWeekRange(date) });
 
   const data = useMemo(() => {
-    if (!members.data || !shifts.data) return undefined;
-    const shiftsByMemberId = groupShiftsByMember(shifts.data, memberIds);
-    const namesById = getDistinctNames(members.data);
-    const rows = members.data.map((member) => ({
+    if (!membersQuery.data || !shiftsQuery.data) return undefined;
+    const shiftsByMemberId = groupShiftsByMember(shiftsQuery.data, memberIds);
+    const namesById = getDistinctNames(membersQuery.data);
+    const rows = membersQuery.data.map((member) => ({
       id: member.id,
       member,
       displayName: namesById[member.id],
@@ -29,7 +36,7 @@ export function useStaffHours({ departmentIds, date }) {
       ({ member }) => member.appRole !== 'worker',
       ({ member, hours }) => hours - member.contractHoursWeek,
     ]);
-  }, [members.data, shifts.data, memberIds, date]);
+  }, [membersQuery.data, shiftsQuery.data, memberIds, date]);
 
-  return { ...(members.data ? shifts : members), data };
+  return { ...(membersQuery.data ? shiftsQuery : membersQuery), data };
 }

@@ -5,7 +5,7 @@ import { useIdentity } from '../useIdentity';
 import { useIsOffline } from '../useIsOffline';
 
 /**
- * Keeps the token in step with the member document: a role change refreshes the claims, and a
+ * Synchronises the token with the member document: a role change refreshes the claims, and a
  * removal or a deleted organisation signs out. `member` is undefined until it has loaded.
  */
 export function useMembershipGuard(member) {

@@ -1,7 +1,7 @@
-import { filterMembers, needsInvite } from '@rotaline/domain';
+import { filterMembers, getDistinctNames, needsInvite } from '@rotaline/domain';
 import { useMemo, useState } from 'react';
 
-import { createSearch, getDistinctNames } from '../../utils';
+import { createSearch } from '../../utils';
 import { useMembers } from '../useMembers';
 import { useNow } from '../useNow';
 import { useSession } from '../useSession';

@@ -1,9 +1,10 @@
+import { getDistinctNames } from '@rotaline/domain';
 import { keyBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, Notice, SegmentedControl, Text } from '../../components';
-import { getDistinctNames, sortByName } from '../../utils';
+import { sortByName } from '../../utils';
 import { FilledShiftRow, SuggestionRow, UnfilledShiftRow } from './proposalRows';
 import { ProposalSummary } from './ProposalSummary';
 

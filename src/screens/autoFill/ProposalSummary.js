@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { createCountFigure, FigureTiles } from '../../components';
+import { createAlertFigure, createCountFigure, FigureTiles } from '../../components';
 import { formatHours } from '../../utils';
 
 export function ProposalSummary({ preview }) {
@@ -10,11 +10,7 @@ export function ProposalSummary({ preview }) {
     <FigureTiles
       figures={[
         createCountFigure('autoFill.figures.filled', assignments.length),
-        createCountFigure(
-          'autoFill.figures.vacant',
-          vacancyCount,
-          vacancyCount > 0 ? 'danger' : undefined,
-        ),
+        createAlertFigure('autoFill.figures.vacant', vacancyCount),
         { value: formatHours(overtimeHours), label: t('autoFill.figures.overtime') },
       ]}
     />

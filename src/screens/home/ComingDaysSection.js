@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, getPaidHours, listDates } from '@rotaline/domain';
+import { addDays, getPaidHours, isDateInRange, listDates } from '@rotaline/domain';
 import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -99,7 +99,7 @@ export function ComingDaysSection({ shifts }) {
             key={date}
             date={date}
             isToday={date === today}
-            leave={leaveRequests?.find((leave) => leave.fromDate <= date && date <= leave.toDate)}
+            leave={leaveRequests?.find((leave) => isDateInRange(date, leave))}
             shifts={shifts.filter((shift) => shift.startDate === date)}
           />
         ))}

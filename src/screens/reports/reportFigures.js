@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { createCountFigure, FigureTiles } from '../../components';
+import { createAlertFigure, FigureTiles } from '../../components';
 import { createHoursFigure } from './hourFormats';
 
 export function MainFigures({ report }) {
@@ -18,11 +18,7 @@ export function MainFigures({ report }) {
               : t('reports.percent', { value: utilisationPercent }),
         },
         createHoursFigure(totals, 'overtimeHours'),
-        createCountFigure(
-          'reports.figures.understaffed',
-          understaffedShiftCount,
-          understaffedShiftCount > 0 ? 'danger' : undefined,
-        ),
+        createAlertFigure('reports.figures.understaffed', understaffedShiftCount),
       ]}
     />
   );
@@ -35,11 +31,7 @@ export function SecondaryFigures({ report: { totals, overrideCount } }) {
         createHoursFigure(totals, 'holidayHours'),
         createHoursFigure(totals, 'absenceHours'),
         createHoursFigure(totals, 'contractHours'),
-        createCountFigure(
-          'reports.figures.overrides',
-          overrideCount,
-          overrideCount > 0 ? 'warning' : undefined,
-        ),
+        createAlertFigure('reports.figures.overrides', overrideCount, 'warning'),
       ]}
     />
   );

@@ -18,7 +18,7 @@ export function RosterMenu({ period, filter, departmentIds }) {
   const { isSupervisor } = useSession();
   const today = useToday();
   const [isPickingDate, setIsPickingDate] = useState(false);
-  const scope = { departmentIds, ...period.range };
+  const selection = { departmentIds, ...period.range };
   const exportParams = isSupervisor ? { ...getExportScope(filter), ...period.range } : undefined;
 
   function createRouteItem(key, icon, routeName, params) {
@@ -31,13 +31,13 @@ export function RosterMenu({ period, filter, departmentIds }) {
   }
 
   const editItems = [
-    createRouteItem('autoFill', 'auto-fix', 'AutoFill', scope),
+    createRouteItem('autoFill', 'auto-fix', 'AutoFill', selection),
     createRouteItem('copyWeek', 'content-copy', 'CopyWeek', {
       departmentIds,
       weekStartDate: getWeekStartDate(period.selection.date),
     }),
     createRouteItem('applyTemplate', 'repeat', 'Templates'),
-    createRouteItem('publish', 'send-outline', 'PublishShifts', scope),
+    createRouteItem('publish', 'send-outline', 'PublishShifts', selection),
   ];
 
   return (

@@ -1,4 +1,4 @@
-import { addDays, getMonthRange, getWeekRange } from '@rotaline/domain';
+import { addDays, getMonthRange, getWeekRange, isDateInRange } from '@rotaline/domain';
 import { useCallback, useState } from 'react';
 
 import { useToday } from '../../hooks';
@@ -17,8 +17,8 @@ export function usePeriod() {
   }
 
   function stepPeriod(periodOffset) {
-    const { fromDate, toDate } = getRange(periodOffset);
-    selectDate(fromDate <= today && today <= toDate ? today : fromDate);
+    const range = getRange(periodOffset);
+    selectDate(isDateInRange(today, range) ? today : range.fromDate);
   }
 
   return { view, setView, selection, selectDate, stepPeriod, range: getRange(0) };

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  createAlertFigure,
   createCountFigure,
   DateRangeChip,
   EmptyState,
@@ -34,11 +35,7 @@ function PublicationSummary({ summary, onPressShift }) {
         figures={[
           createCountFigure('shifts.publication.draftShifts', draftCount),
           createCountFigure('shifts.publication.peopleTold', memberCount),
-          createCountFigure(
-            'shifts.publication.vacancies',
-            vacancyCount,
-            vacancyCount > 0 ? 'danger' : undefined,
-          ),
+          createAlertFigure('shifts.publication.vacancies', vacancyCount),
         ]}
       />
       {understaffedCount === 0 ? (
@@ -72,13 +69,11 @@ export function PublishShiftsScreen({ navigation, route }) {
   const [range, setRange] = useState({ fromDate, toDate });
   const selection = { departmentIds, templateRunId, ...range };
   // Disabled while a shift is open above this screen, so that coming back reloads the summary.
-  const preview = useCallableQuery('previewPublication', selection, {
+  const previewQuery = useCallableQuery('previewPublication', selection, {
     enabled: useIsFocused(),
-    staleTime: 0,
-    gcTime: 0,
   });
   const publication = useCallable('publishShifts', { timeoutMs: BULK_CALL_TIMEOUT_MS });
-  const draftCount = preview.data?.draftCount ?? 0;
+  const draftCount = previewQuery.data?.draftCount ?? 0;
 
   function finishPublication({ publishedCount }) {
     showSnackbar(t('shifts.publication.done', { count: publishedCount }));
@@ -92,7 +87,7 @@ export function PublishShiftsScreen({ navigation, route }) {
         departmentIds.map((id) => departmentsById[id].name),
         3,
       )}
-      isRefreshing={preview.isRefreshing}
+      isRefreshing={previewQuery.isRefreshing}
       footer={
         draftCount > 0 && (
           <SubmitFooter
@@ -108,7 +103,7 @@ export function PublishShiftsScreen({ navigation, route }) {
         <DateRangeChip value={range} maxDayCount={LIMITS.rangeDayCount} onChange={setRange} />
       </WrapRow>
       <QueryState
-        query={preview}
+        query={previewQuery}
         isEmpty={draftCount === 0}
         empty={
           <EmptyState

@@ -1,11 +1,11 @@
-import { canEditDepartment } from '@rotaline/domain';
+import { canEditDepartment, getDistinctNames } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card, GroupedList, Screen, SectionHeader, Text } from '../../components';
 import { ShiftStaffingPill, useAssignmentMoves } from '../../components/shifts';
 import { useSession, useShift } from '../../hooks';
 import { useOverrideReasons } from '../../hooks/shifts/useOverrideReasons';
-import { getDistinctNames, sortByName } from '../../utils';
+import { sortByName } from '../../utils';
 import { EditorActions } from './EditorActions';
 import { ShiftFallbackScreen } from './ShiftFallbackScreen';
 import { ShiftMemberRow } from './ShiftMemberRow';

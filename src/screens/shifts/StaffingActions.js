@@ -15,7 +15,7 @@ export function StaffingActions({ shift, onAssign }) {
   const isOffline = useIsOffline();
   const now = useNow();
   const [isAdding, setIsAdding] = useState(false);
-  const opening = useCallable('setShiftOpen', { onError: showErrorSnackbar });
+  const setOpenMutation = useCallable('setShiftOpen', { onError: showErrorSnackbar });
   const canFindCover = needsCover(shift, now);
 
   return (
@@ -43,9 +43,9 @@ export function StaffingActions({ shift, onAssign }) {
           <SwitchRow
             label={t('shifts.detail.openSwitch')}
             description={t('shifts.detail.openHelp')}
-            value={opening.isPending ? opening.variables.isOpen : shift.isOpen}
-            disabled={isOffline || opening.isPending}
-            onChange={(isOpen) => opening.mutate({ shiftId: shift.id, isOpen })}
+            value={setOpenMutation.isPending ? setOpenMutation.variables.isOpen : shift.isOpen}
+            disabled={isOffline || setOpenMutation.isPending}
+            onChange={(isOpen) => setOpenMutation.mutate({ shiftId: shift.id, isOpen })}
           />
         </Card>
       )}

@@ -1,7 +1,7 @@
 import { minBy, Mutex, unionBy } from 'es-toolkit';
 import { shallow } from 'zustand/shallow';
 
-import { createPieces, readPieces } from './cachePieces';
+import { createChunks, readChunks } from './cacheChunks';
 
 // Increase the version when the shape of a cached entity changes: other versions are discarded.
 const CACHE_VERSION = 1;
@@ -63,7 +63,7 @@ export function createOfflineCache(storage, identity) {
   async function readEntries(entryNames) {
     const entryKeys = entryNames.map((entryName) => ownerPrefix + entryName);
     try {
-      return await readPieces(storage, entryKeys);
+      return await readChunks(storage, entryKeys);
     } catch (error) {
       console.warn('Discarding the damaged offline cache', error);
       await removeEntries('');
@@ -79,7 +79,7 @@ export function createOfflineCache(storage, identity) {
     if (changedEntries.length === 0) return;
     await storage.multiSet(
       changedEntries.flatMap(([entryName, entities]) =>
-        createPieces(ownerPrefix + entryName, entities),
+        createChunks(ownerPrefix + entryName, entities),
       ),
     );
     changedEntries.forEach(([entryName, entities]) =>

@@ -96,9 +96,9 @@ describe('offline cache', () => {
   });
 
   it.each([
-    '{"pieceCount":1,"enti',
-    '{"pieceCount":1,"entities":[7]}',
-    '{"pieceCount":2,"entities":[]}',
+    '{"chunkCount":1,"enti',
+    '{"chunkCount":1,"entities":[7]}',
+    '{"chunkCount":2,"entities":[]}',
   ])('is discarded when a value is %s', async (damagedValue) => {
     jest.spyOn(console, 'warn').mockImplementation();
     await getWeek().writeCache([assemblyShift, packingShift]);

@@ -1,4 +1,4 @@
-import { addDays, DomainError, getWeekRange } from '@rotaline/domain';
+import { addDays, DomainError, getWeekRange, MAX_FILTERED_MEMBER_COUNT } from '@rotaline/domain';
 import {
   doc,
   documentId,
@@ -13,8 +13,6 @@ import { createChunkedQueries, parseDocument } from '../documents';
 
 const UPCOMING_SHIFT_LIMIT = 20;
 const SWAP_SHIFT_LIMIT = 40;
-// Above this many members, one unfiltered listener costs less than a listener per 30 members.
-const MAX_FILTERED_MEMBER_COUNT = 300;
 
 function createRangeQuery({ getCollection }, { fromDate, toDate }, ...filters) {
   return query(

@@ -57,7 +57,7 @@ describe('requesting a sign-in link', () => {
     expect(await findInput('asha@example.com')).toBeOnTheScreen();
   });
 
-  it('shows a spinner, and offers a retry after 15 seconds', async () => {
+  it('shows a busy button without Retry while the call is pending', async () => {
     await device.startApp();
     device.pause();
 
@@ -65,8 +65,16 @@ describe('requesting a sign-in link', () => {
 
     await waitForScreen('a busy button', () => screen.queryByRole('button', { busy: true }));
     expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+  });
+
+  it('offers Retry after 15 seconds', async () => {
+    await device.startApp();
+    device.pause();
+    await submitEmail(createTestEmail());
+
     await pressControl('Retry');
     device.reconnect();
+
     expect(await findText('Check your e-mail')).toBeOnTheScreen();
   });
 
@@ -105,14 +113,22 @@ describe('signing in', () => {
     expect(await findText('No shifts yet')).toBeOnTheScreen();
   });
 
-  it('says "Link expired" and leads back to the form', async () => {
-    await startAppFromLink(
-      await createSignInUrl(createTestEmail(), { now: FROZEN_NOW - 15 * MINUTE_MS }),
-    );
+  describe('with an expired link', () => {
+    beforeEach(async () => {
+      await startAppFromLink(
+        await createSignInUrl(createTestEmail(), { now: FROZEN_NOW - 15 * MINUTE_MS }),
+      );
+    });
 
-    expect(await findText('Link expired')).toBeOnTheScreen();
-    await pressControl('Get a new link');
-    expect(await findLabel('Send sign-in link')).toBeOnTheScreen();
+    it('says "Link expired"', async () => {
+      expect(await findText('Link expired')).toBeOnTheScreen();
+    });
+
+    it('returns to the form', async () => {
+      await pressControl('Get a new link');
+
+      expect(await findLabel('Send sign-in link')).toBeOnTheScreen();
+    });
   });
 
   it('stays signed in after a restart', async () => {

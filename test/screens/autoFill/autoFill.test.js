@@ -32,7 +32,7 @@ describe('the preview', () => {
     expect(await findText('Nothing to fill')).toBeOnTheScreen();
   });
 
-  it('says why a place cannot be filled', async () => {
+  it('states why a position cannot be filled', async () => {
     await plant.addShifts([{}, { startDate: '2027-03-12', requiredSkills: ['Forklift'] }]);
     await openAutoFill();
 
@@ -82,7 +82,7 @@ describe('the preview', () => {
     expect(await findText(/^Someone has offered to take this shift/)).toBeOnTheScreen();
   });
 
-  it('tells namesakes apart', async () => {
+  it('distinguishes namesakes', async () => {
     await plant.addMember({ name: 'Asha Patel', employeeNumber: '4411' });
     await plant.addShift({ requiredCount: 2 });
 
@@ -146,7 +146,7 @@ describe('undoing', () => {
     expect(await getMemberIds(shift)).toEqual([]);
   });
 
-  it('works on a later visit, and proposes the place again', async () => {
+  it('proposes the position again after an undo on a later visit', async () => {
     const shift = await plant.addShift();
     const assignments = [{ shiftId: shift.id, memberId: plant.worker.id }];
     await callAs(plant.supervisor, 'applyAutoFill', { runId: 'run', assignments });

@@ -177,7 +177,7 @@ describe('a cold start with no connection', () => {
     const cacheKeys = (await device.storage.getAllKeys()).filter((key) =>
       key.startsWith('offlineCache/'),
     );
-    await device.storage.multiSet(cacheKeys.map((key) => [key, '{"pieceC']));
+    await device.storage.multiSet(cacheKeys.map((key) => [key, '{"chunkC']));
     device.disconnect();
 
     await device.startApp();

@@ -1,3 +1,4 @@
+import { getDistinctNames } from '@rotaline/domain';
 import { partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import {
   SearchField,
 } from '../../../components';
 import { useSession } from '../../../hooks';
-import { createSearch, getDistinctNames, joinDetails } from '../../../utils';
+import { createSearch, joinDetails } from '../../../utils';
 import { describePerson } from './describePerson';
 
 function getSearchText({ name, employeeNumber }) {

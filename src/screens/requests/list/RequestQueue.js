@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,18 +8,14 @@ import {
   QueryState,
 } from '../../../components';
 import { useRefreshPreviews } from '../../../hooks/requests';
-import { getDistinctNames } from '../../../utils';
+import { getDistinctMemberNames } from '../../../utils';
 import { QueueCard } from './QueueCard';
 import { matchesFilters } from './RequestFilters';
 
 export function RequestQueue({ query, filters, notesByRequestId, onChangeNote }) {
   const { t } = useTranslation();
   useRefreshPreviews(query.data);
-  const requesters = (query.data ?? []).map(({ memberId, memberName }) => ({
-    id: memberId,
-    name: memberName,
-  }));
-  const displayNames = getDistinctNames(uniqBy(requesters, ({ id }) => id));
+  const displayNames = getDistinctMemberNames(query.data ?? []);
 
   function renderCard({ item: request }) {
     // The key stops a recycled card from showing another request's open sheet or busy button.

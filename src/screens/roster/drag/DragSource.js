@@ -8,7 +8,7 @@ import { DragContext } from './DragContext';
 import { LONG_PRESS_MS } from './longPress';
 
 /**
- * A view in which a long press lifts `getItem()`: a `{ member, fromShift }`, or null for nothing.
+ * A view in which a long press starts dragging `getItem()`: a `{ member, fromShift }`, or null for nothing.
  * `activeSourceId` is a lock: while one source holds it, the gestures of the others are ignored.
  */
 export function DragSource({ getItem, onTouchFinish, gestureTestId, ...viewProps }) {
@@ -26,7 +26,7 @@ export function DragSource({ getItem, onTouchFinish, gestureTestId, ...viewProps
     [activeSourceId, sourceId],
   );
 
-  function liftItem() {
+  function startItemDrag() {
     const item = getItem();
     if (item) startDrag(item);
   }
@@ -39,7 +39,7 @@ export function DragSource({ getItem, onTouchFinish, gestureTestId, ...viewProps
       if (activeSourceId.get() !== null) return;
       activeSourceId.set(sourceId);
       pointer.set({ x: event.absoluteX, y: event.absoluteY });
-      scheduleOnRN(liftItem);
+      scheduleOnRN(startItemDrag);
     })
     .onUpdate((event) => {
       if (activeSourceId.get() !== sourceId) return;

@@ -82,12 +82,12 @@ export function StaffPanel({ width, date, departmentIds, onPressPerson, onClose 
   const [searchText, setSearchText] = useState('');
   const [selectedScope, setSelectedScope] = useState(null);
   const scope = selectedScope ?? 'onRoster';
-  const staff = useStaffHours({
+  const staffQuery = useStaffHours({
     date,
     departmentIds: scope === 'onRoster' ? departmentIds : undefined,
   });
   // In a new organisation, the first people often have no department yet.
-  if (selectedScope === null && staff.data?.length === 0) setSelectedScope('everyone');
+  if (selectedScope === null && staffQuery.data?.length === 0) setSelectedScope('everyone');
 
   return (
     <Animated.View
@@ -115,7 +115,7 @@ export function StaffPanel({ width, date, departmentIds, onPressPerson, onClose 
         />
       </View>
       <QueryState
-        query={staff}
+        query={staffQuery}
         skeleton={
           <Skeleton>
             <SkeletonBlock height={180} />

@@ -2,7 +2,13 @@ import { sortBy, uniqBy, xor } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createCountFigure, FigureTiles, GroupedList, Notice } from '../../../components';
+import {
+  createAlertFigure,
+  createCountFigure,
+  FigureTiles,
+  GroupedList,
+  Notice,
+} from '../../../components';
 import { formatList } from '../../../utils';
 import { AdditionRow, ErrorRow, NewDepartmentRow, RoleChangeRow, UpdateRow } from './previewRows';
 
@@ -30,11 +36,7 @@ function PreviewSummary({ preview }) {
         figures={[
           createCountFigure('staff.import.figures.additions', additions.length),
           createCountFigure('staff.import.figures.updates', updates.length),
-          createCountFigure(
-            'staff.import.figures.skipped',
-            skippedCount,
-            skippedCount > 0 ? 'danger' : undefined,
-          ),
+          createAlertFigure('staff.import.figures.skipped', skippedCount),
         ]}
       />
       {roleChanges.length > 0 && (

@@ -10,7 +10,7 @@ import { showSnackbar } from '../../../stores/snackbarStore';
 export function RemoveMemberDialog({ member: { id: memberId, name }, onRemoved, onDismiss }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const preview = useCallableQuery('previewMemberRemoval', { memberId }, { gcTime: 0 });
+  const previewQuery = useCallableQuery('previewMemberRemoval', { memberId });
   const removal = useCallable('removeMember', { timeoutMs: BULK_CALL_TIMEOUT_MS });
 
   function reportRemoval({ shiftCount }) {
@@ -32,20 +32,20 @@ export function RemoveMemberDialog({ member: { id: memberId, name }, onRemoved, 
       confirmLabel={t('common.remove')}
       isDestructive
       isBusy={removal.isPending}
-      isConfirmDisabled={!preview.data}
-      error={removal.error ?? preview.error}
+      isConfirmDisabled={!previewQuery.data}
+      error={removal.error ?? previewQuery.error}
       onConfirm={() => removal.mutate({ memberId }, { onSuccess: reportRemoval })}
       onDismiss={onDismiss}
     >
-      {preview.isLoading && (
+      {previewQuery.isLoading && (
         <Skeleton>
           <SkeletonBlock width="100%" height={sizes.touchTarget} radius={radii.control} />
         </Skeleton>
       )}
-      {preview.data && (
+      {previewQuery.data && (
         <Notice
-          tone={preview.data.shiftCount > 0 ? 'warning' : 'neutral'}
-          message={t('staff.removal.shifts', { count: preview.data.shiftCount })}
+          tone={previewQuery.data.shiftCount > 0 ? 'warning' : 'neutral'}
+          message={t('staff.removal.shifts', { count: previewQuery.data.shiftCount })}
         />
       )}
     </ConfirmDialog>

@@ -1,3 +1,4 @@
+import { selectErrors } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +39,7 @@ export function Conflicts({ preview, template, draftPreview }) {
   const [openGroups, setOpenGroups] = useState(null);
   const rows = listConflictRows(conflictGroups);
   const overriddenKeys = new Set(overrides.flatMap(({ groupKeys }) => groupKeys));
-  const errorGroups = rows.flat().filter(({ severity }) => severity === 'error');
+  const errorGroups = selectErrors(rows.flat());
   const overrideHelpKey = overrides.length > 0 ? 'overrideStatus' : 'overrideHelp';
   const choiceOptions = [
     {

@@ -1,8 +1,8 @@
-import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import { t } from 'i18next';
 
 import { findWorstViolation } from '../../../components/shifts';
-import { getDistinctNames, joinDetails } from '../../../utils';
+import { getDistinctMemberNames, joinDetails } from '../../../utils';
 
 const MAX_ROW_COUNT_PER_RULE = 3;
 const RULES_WITH_AMOUNT = ['minRestHours', 'maxHoursWeek', 'maxConsecutiveDays'];
@@ -39,11 +39,7 @@ export function describeConflictRow(groups, constraints) {
  * one row per person, or a single row when it concerns many people.
  */
 export function listConflictRows(conflictGroups) {
-  const people = conflictGroups.map(({ memberId, memberName }) => ({
-    id: memberId,
-    name: memberName,
-  }));
-  const namesById = getDistinctNames(uniqBy(people, ({ id }) => id));
+  const namesById = getDistinctMemberNames(conflictGroups);
   const sortedGroups = sortBy(
     conflictGroups.map((group) => ({ ...group, memberName: namesById[group.memberId] })),
     ['severity', 'ruleName', 'memberName'],

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   CardSkeleton,
+  createAlertFigure,
   createCountFigure,
   FigureTiles,
   ListRow,
@@ -28,11 +29,7 @@ function RunFigures({ draftCount, publishedCount, understaffedCount }) {
         figures={[
           createCountFigure('templates.runs.drafts', draftCount),
           createCountFigure('templates.runs.published', publishedCount),
-          createCountFigure(
-            'templates.runs.understaffed',
-            understaffedCount,
-            understaffedCount > 0 ? 'danger' : undefined,
-          ),
+          createAlertFigure('templates.runs.understaffed', understaffedCount),
         ]}
       />
       {draftCount > 0 && <Notice icon="eye-off-outline" message={t('templates.runs.draftsHelp')} />}
