@@ -94,6 +94,9 @@ export const scenarios = [
     async run(app) {
       await app.openTab('Roster');
       await app.waitForText('Asha P');
+      await app.failQueries('requests');
+      await app.openTab('Roster', { date: '2027-03-15' });
+      await app.captureScreen('leave-error');
       await app.failQueries('shifts');
       await app.openTab('Roster', { date: '2027-06-07' });
       await app.captureScreen('error');
