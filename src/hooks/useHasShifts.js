@@ -6,7 +6,7 @@ export function useHasShifts(departmentIds = null) {
   const state = useLiveQuery({
     queryKey: ['shiftSample', departmentIds],
     createQueries: (scope) => createShiftSampleQueries(scope, departmentIds),
-    offlineEntryName: departmentIds ? 'shiftSample' : undefined,
+    offlineEntryName: 'shiftSample',
   });
   return { ...state, data: state.data && state.data.length > 0 };
 }

@@ -5,6 +5,7 @@ import { useIdentity } from './useIdentity';
 import { useLiveSource } from './useLiveSources';
 import { useQueryScope } from './useQueryScope';
 import { useRosterShifts } from './useRosterShifts';
+import { useSession } from './useSession';
 import { useShiftsWithDepartments } from './useShiftsWithDepartments';
 import { useStableArray } from './useStableArray';
 import { useToday } from './useToday';
@@ -15,11 +16,17 @@ const MAX_WEEK_DEPARTMENT_COUNT = 6;
 function useTwoDayShifts({ departmentIds, today, enabled }) {
   const scope = useQueryScope();
   const { offlineCache } = useIdentity();
+  const queriedIds = useSession().isManager ? null : [...departmentIds].sort();
   const state = useLiveSource({
-    ...createTodayShiftsSource(scope, offlineCache, today, [...departmentIds].sort()),
+    ...createTodayShiftsSource(scope, offlineCache, today, queriedIds),
     enabled,
   });
-  const shifts = useStableArray(state.data?.filter((shift) => shift.status !== 'cancelled'));
+  const selectedIds = new Set(departmentIds);
+  const shifts = useStableArray(
+    state.data?.filter(
+      (shift) => shift.status !== 'cancelled' && selectedIds.has(shift.departmentId),
+    ),
+  );
   return useShiftsWithDepartments({ ...state, data: shifts });
 }
 

@@ -34,7 +34,10 @@ export function createCollectionSource(firestore, offlineCache, path) {
   };
 }
 
-/** Holds the shifts of `departmentIds` that start yesterday or `today`. Workers may not read it. */
+/**
+ * Holds the shifts that start yesterday or `today` in `departmentIds`, or in every department when
+ * that is null. Workers may not read it.
+ */
 export function createTodayShiftsSource(scope, offlineCache, today, departmentIds) {
   const range = { fromDate: addDays(today, -1), toDate: today };
   return {

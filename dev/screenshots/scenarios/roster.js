@@ -96,6 +96,7 @@ export const scenarios = [
       await app.waitForText('Asha P');
       await app.failQueries('requests');
       await app.openTab('Roster', { date: '2027-03-15' });
+      await app.waitForText('Retry');
       await app.captureScreen('leave-error');
       await app.failQueries('shifts');
       await app.openTab('Roster', { date: '2027-06-07' });

@@ -15,13 +15,13 @@ import { useToday } from '../useToday';
  * A worker gets those that match their skills; a supervisor, all in the departments they edit.
  */
 export function useOpenShifts({ limitCount = 12 } = {}) {
-  const { member, isSupervisor, editableDepartments } = useSession();
+  const { member, isSupervisor, isManager, editableDepartments } = useSession();
   const now = useNow();
   const today = useToday();
   const departmentIds = isSupervisor
     ? editableDepartments.map(({ id }) => id)
     : member.departmentIds;
-  const selection = { departmentIds, today, limitCount };
+  const selection = { departmentIds: isManager ? null : departmentIds, today, limitCount };
   const state = useLiveQuery({
     queryKey: ['openShifts', selection],
     createQueries: (scope) => createOpenShiftQueries(scope, selection),

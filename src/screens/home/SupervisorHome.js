@@ -41,7 +41,7 @@ export function SupervisorHome() {
   const today = useToday();
   const departmentIds = editableDepartments.map((department) => department.id);
   const summaryQuery = useTodaySummary(departmentIds);
-  const hasShiftsQuery = useHasShifts(departmentIds);
+  const hasShiftsQuery = useHasShifts(isManager ? null : departmentIds);
   const requestsQuery = usePendingRequests();
   const openRoster = () => navigation.navigate('Roster', { date: today });
 

@@ -33,10 +33,16 @@ function createPublishedShiftsQuery({ getCollection }, fromDate, ...constraints)
   );
 }
 
-export function createDepartmentShiftQueries(scope, range, departmentIds) {
+// A null `departmentIds` selects every department with one listener, not one per 30 departments.
+function filterByDepartments(shiftQuery, departmentIds) {
+  if (departmentIds === null) return [shiftQuery];
   return createChunkedQueries(departmentIds, (ids) =>
-    createRangeQuery(scope, range, where('departmentId', 'in', ids)),
+    query(shiftQuery, where('departmentId', 'in', ids)),
   );
+}
+
+export function createDepartmentShiftQueries(scope, range, departmentIds) {
+  return filterByDepartments(createRangeQuery(scope, range), departmentIds);
 }
 
 export function createDepartmentWeekQueries(scope, weekStartDate, departmentIds) {
@@ -86,28 +92,24 @@ export function createMemberShiftQueries(scope, { memberIds, fromDate, toDate })
 
 /** Selects a colleague's next shifts in the reader's departments, which are all that a worker may read. */
 export function createColleagueShiftQueries(scope, { colleagueId, today }) {
-  return createChunkedQueries(scope.member.departmentIds, (ids) =>
-    createPublishedShiftsQuery(
-      scope,
-      today,
-      where('memberIds', 'array-contains', colleagueId),
-      where('departmentId', 'in', ids),
-      limit(SWAP_SHIFT_LIMIT),
-    ),
+  const shiftQuery = createPublishedShiftsQuery(
+    scope,
+    today,
+    where('memberIds', 'array-contains', colleagueId),
+    limit(SWAP_SHIFT_LIMIT),
   );
+  return filterByDepartments(shiftQuery, scope.member.departmentIds);
 }
 
 /** Selects the departments' open shifts, from yesterday's night shift onwards. */
 export function createOpenShiftQueries(scope, { departmentIds, today, limitCount }) {
-  return createChunkedQueries(departmentIds, (ids) =>
-    createPublishedShiftsQuery(
-      scope,
-      addDays(today, -1),
-      where('isOpen', '==', true),
-      where('departmentId', 'in', ids),
-      limit(limitCount),
-    ),
+  const shiftQuery = createPublishedShiftsQuery(
+    scope,
+    addDays(today, -1),
+    where('isOpen', '==', true),
+    limit(limitCount),
   );
+  return filterByDepartments(shiftQuery, departmentIds);
 }
 
 export function createShiftIdQueries({ getCollection }, shiftIds) {
@@ -118,10 +120,7 @@ export function createShiftIdQueries({ getCollection }, shiftIds) {
 
 /** Selects at most one shift per query, which is enough to tell whether any exists. */
 export function createShiftSampleQueries({ getCollection }, departmentIds) {
-  if (departmentIds === null) return [query(getCollection('shifts'), limit(1))];
-  return createChunkedQueries(departmentIds, (ids) =>
-    query(getCollection('shifts'), where('departmentId', 'in', ids), limit(1)),
-  );
+  return filterByDepartments(query(getCollection('shifts'), limit(1)), departmentIds);
 }
 
 /** The rules admit the query only with its `departmentId` filter. */

@@ -60,6 +60,8 @@ export const APP_QUERY_TABLE = [
   ...AUDIT_FILTERS.map((filters) => ['createAuditQueries', 'supervisor', [filters], 'at']),
 
   ['createShiftSampleQueries', 'manager', [null]],
+  ['createDepartmentShiftQueries', 'manager', [dates, null]],
+  ['createOpenShiftQueries', 'manager', [{ departmentIds: null, today, limitCount: 1 }]],
   ['createMemberSampleQuery', 'manager', []],
   ['createPendingRequestQueries', 'manager', []],
   ['createRequestHistoryQueries', 'manager', [{}], 'decidedAt'],

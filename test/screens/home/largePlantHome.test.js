@@ -57,6 +57,14 @@ it('reads fewer documents than the week has shifts', async () => {
   expect(counter.readCount).toBeLessThan(shifts.length);
 });
 
+it('omits the shifts of an archived department', async () => {
+  await plant.updateDocument('departments', 'line-0', { archived: true });
+
+  await device.startApp({ member: plant.manager });
+
+  expect(await findText(`${DEPARTMENT_COUNT - 1} people short`)).toBeOnTheScreen();
+});
+
 it('shows the cached staffing offline on the same date', async () => {
   await loadHome();
 
