@@ -30,6 +30,21 @@ export async function loadRules(projectId, content = readFileSync('firestore.rul
   rulesByProjectId.set(projectId, content);
 }
 
+function createRulesDenying(collectionName) {
+  return `rules_version = '2';
+service cloud.firestore {
+  match /databases/{database}/documents/orgs/{orgId} {
+    allow read;
+    match /{collectionName}/{id} { allow read, write: if collectionName != '${collectionName}'; }
+  }
+}`;
+}
+
+/** Makes the project's queries of `collectionName` fail, until its rules are loaded again. */
+export function denyCollection(projectId, collectionName) {
+  return loadRules(projectId, createRulesDenying(collectionName));
+}
+
 export function deleteProjectData(projectId) {
   return sendRequest('DELETE', `${projectId}/databases/(default)/documents`);
 }

@@ -1,21 +1,11 @@
 import { TEST_ENVIRONMENT } from '../backend/environments.js';
-import { loadRules } from '../backend/temporaryProjects.js';
+import { denyCollection } from '../backend/temporaryProjects.js';
 import { scaleText, waitForStableDom } from './pageScripts.js';
 
 const BUSY_SELECTOR =
   ':is([role=progressbar]:not([aria-valuenow]), [aria-busy=true]):not([aria-hidden=true] *)';
 const ACCESSIBLE_SELECTOR = ':visible:not([aria-hidden=true] *)';
 const CALLABLE_PATH = '/us-central1/';
-
-function createRulesDenying(collectionName) {
-  return `rules_version = '2';
-service cloud.firestore {
-  match /databases/{database}/documents/orgs/{orgId} {
-    allow read;
-    match /{collectionName}/{id} { allow read, write: if collectionName != '${collectionName}'; }
-  }
-}`;
-}
 
 /**
  * Returns the `app` argument of a scenario.
@@ -123,7 +113,7 @@ export function createDriver(page, { projectId, getImagePath, textScale, colorSc
     stallCallable: (name) => stallRequests(CALLABLE_PATH + name),
     /** Closing the page would otherwise send these requests, and change the shared plant. */
     abortStalledRequests: () => Promise.all(stalledRoutes.map((route) => route.abort())),
-    failQueries: (collectionName) => loadRules(projectId, createRulesDenying(collectionName)),
+    failQueries: (collectionName) => denyCollection(projectId, collectionName),
     failCallable: (name, details = { code: 'unexpected' }) =>
       page.route(`**${CALLABLE_PATH}${name}`, (route) =>
         route.fulfill({

@@ -4,6 +4,7 @@ import { createTestId } from './factories.js';
 import { callAs } from './server.js';
 
 export const NEXT_TUESDAY = '2027-03-16';
+export const NEXT_WEDNESDAY = '2027-03-17';
 
 export async function submitRequest(member, input) {
   const requestId = input.requestId ?? createTestId();
@@ -41,6 +42,16 @@ export async function submitAcceptedCover(member, shift, options) {
 
 export function approveRequest(member, requestId, fields) {
   return callAs(member, 'decideRequest', { requestId, decision: 'approve', ...fields });
+}
+
+/** Gives the plant's worker shifts next Tuesday and Wednesday, and an approved holiday on both. */
+export async function addTwoDayHoliday(plant) {
+  const shifts = await plant.addShifts(
+    [NEXT_TUESDAY, NEXT_WEDNESDAY].map((startDate) => ({ startDate, members: [plant.worker] })),
+  );
+  const requestId = await submitHoliday(plant.worker, { toDate: NEXT_WEDNESDAY });
+  await approveRequest(plant.supervisor, requestId);
+  return { shifts, requestId };
 }
 
 export async function listNotificationTypes(plant, member) {

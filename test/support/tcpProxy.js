@@ -38,15 +38,15 @@ export async function startTcpProxy(targetPort) {
     sockets.forEach(updateSocket);
   }
 
-  const disconnect = () => setMode('disconnected', (socket) => socket.destroy());
+  const destroySockets = () => setMode('disconnected', (socket) => socket.destroy());
 
   return {
     port: server.address().port,
-    disconnect,
+    disconnect: destroySockets,
     pause: () => setMode('paused', (socket) => socket.pause()),
     reconnect: () => setMode('forwarding', (socket) => socket.resume()),
     async close() {
-      disconnect();
+      destroySockets();
       await once(server.close(), 'close');
     },
   };

@@ -1,8 +1,7 @@
 import { createTestPlant } from '../../support/plant.js';
-import { approveRequest, NEXT_TUESDAY, submitHoliday } from '../../support/requests.js';
+import { addTwoDayHoliday, NEXT_TUESDAY, NEXT_WEDNESDAY } from '../../support/requests.js';
 import { callAs } from '../../support/server.js';
 
-const NEXT_WEDNESDAY = '2027-03-17';
 const REMAINDER_ID = 'remainder';
 
 let plant;
@@ -11,11 +10,7 @@ let requestId;
 
 beforeEach(async () => {
   plant = await createTestPlant();
-  shifts = await plant.addShifts(
-    [NEXT_TUESDAY, NEXT_WEDNESDAY].map((startDate) => ({ startDate, members: [plant.worker] })),
-  );
-  requestId = await submitHoliday(plant.worker, { toDate: NEXT_WEDNESDAY });
-  await approveRequest(plant.supervisor, requestId);
+  ({ shifts, requestId } = await addTwoDayHoliday(plant));
 });
 
 function endLeave(returnDate = NEXT_WEDNESDAY) {

@@ -1,9 +1,7 @@
 import { findText, pickDate, pressControl, renderApp } from '../../support/app';
 import { createTestPlant } from '../../support/plant';
-import { approveRequest, NEXT_TUESDAY, submitHoliday } from '../../support/requests';
+import { addTwoDayHoliday, NEXT_WEDNESDAY } from '../../support/requests';
 import { callAs } from '../../support/server';
-
-const NEXT_WEDNESDAY = '2027-03-17';
 
 let plant;
 let shifts;
@@ -11,11 +9,7 @@ let requestId;
 
 beforeEach(async () => {
   plant = await createTestPlant();
-  shifts = await plant.addShifts(
-    [NEXT_TUESDAY, NEXT_WEDNESDAY].map((startDate) => ({ startDate, members: [plant.worker] })),
-  );
-  requestId = await submitHoliday(plant.worker, { toDate: NEXT_WEDNESDAY });
-  await approveRequest(plant.supervisor, requestId);
+  ({ shifts, requestId } = await addTwoDayHoliday(plant));
 });
 
 function renderDetail() {

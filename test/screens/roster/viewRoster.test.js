@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { denyCollection } from '../../../dev/backend/temporaryProjects';
 import { lightTheme } from '../../../src/constants/theme';
 import { findLabel, findText, pressControl, renderApp } from '../../support/app';
+import { TEST_PROJECT_ID } from '../../support/emulators';
 import { createTestLeave, createTestMember, DAY_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { findShiftCard } from '../../support/rosterDrag';
@@ -133,6 +135,16 @@ describe('the week view', () => {
     await pressControl('Next week');
 
     expect(await findText('Stocktake')).toBeOnTheScreen();
+  });
+
+  it('reports a failed leave query', async () => {
+    await openRoster(plant.supervisor);
+    await findText('No shifts this week');
+    await denyCollection(TEST_PROJECT_ID, 'requests');
+
+    await pressControl('Next week');
+
+    expect(await findText('Time off or closures may be missing')).toBeOnTheScreen();
   });
 
   it('publishes the drafts after the understaffing summary', async () => {
