@@ -14,6 +14,7 @@ import {
 import { countClientReads } from '../../support/clientReads';
 import { FROZEN_NOW } from '../../support/emulators';
 import { createTestId, LATE_TIMES } from '../../support/factories';
+import { openRouteAfterHome } from '../../support/openRouteAfterHome';
 import { createTestPlant } from '../../support/plant';
 import { callAs } from '../../support/server';
 
@@ -199,7 +200,7 @@ it('reads one page, and the next at the end of the list', async () => {
       createEntry(`Member ${index}`, { at: FROZEN_NOW - index * MINUTE_MS }),
     ),
   );
-  await renderAuditLog();
+  await openRouteAfterHome(plant.manager, 'AuditLog');
   await findText('Assigned Member 0');
   const counter = countClientReads();
 

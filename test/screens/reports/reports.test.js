@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
 import {
   findLabel,
   findText,
@@ -14,6 +13,7 @@ import {
 import { countClientReads } from '../../support/clientReads';
 import { parseCsvFile } from '../../support/exportFiles';
 import { createTestClaim, createTestLeave, createTestMember } from '../../support/factories';
+import { openRouteAfterHome } from '../../support/openRouteAfterHome';
 import { createTestPlant } from '../../support/plant';
 import { list45HourWeekFields } from '../../support/reportFactories';
 import { waitUntil } from '../../support/waitUntil';
@@ -89,9 +89,7 @@ it.each([
 
 it('reads no document on the phone to report on another range', async () => {
   await plant.addShift({ startDate: '2027-02-15', members: [plant.worker] });
-  // Registering the device for push messages reads documents at an unpredictable time.
-  const notifier = createFakeNotifier({ permissionStatus: 'denied' });
-  await renderApp({ member: plant.supervisor, route: 'Reports', services: { notifier } });
+  await openRouteAfterHome(plant.supervisor, 'Reports');
   await findText('No hours to report');
   const counter = countClientReads();
 
