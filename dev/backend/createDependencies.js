@@ -2,6 +2,7 @@ import { createMailer } from '../../functions/mail/createMailer.js';
 import { createPushGateway } from '../../functions/notifications/createPushGateway.js';
 import { connectAdmin } from './connectAdmin.js';
 import { getFunctionsEmulatorUrl, LOOPBACK_HOST, TEST_ENVIRONMENT } from './environments.js';
+import { retryClosedTransactions } from './retryClosedTransactions.js';
 
 /**
  * Returns the dependencies of the server's handlers for a local backend.
@@ -12,7 +13,7 @@ import { getFunctionsEmulatorUrl, LOOPBACK_HOST, TEST_ENVIRONMENT } from './envi
 export function createDependencies(environment, { auth, firestore }, publicHost) {
   return {
     auth,
-    firestore,
+    firestore: retryClosedTransactions(firestore),
     clock: { now: () => environment.frozenNow ?? Date.now() },
     mailer: createMailer({
       smtpUrl: `smtp://${LOOPBACK_HOST}:${environment.ports.smtp}`,
