@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { isUnderstaffed, summariseStaffing } from '../shifts/index.js';
+import { isShiftRunning, isUnderstaffed, summariseStaffing } from '../shifts/index.js';
 
 /**
  * Summarises the staffing of the shifts that start on `today` or are still running from the day
@@ -9,7 +9,7 @@ import { isUnderstaffed, summariseStaffing } from '../shifts/index.js';
  * @param {{ today: string, now: number }} clock
  */
 export function summariseToday(shifts, { today, now }) {
-  const isRunning = (shift) => shift.start <= now && now < shift.end;
+  const isRunning = (shift) => isShiftRunning(shift, now);
   const todayShifts = shifts.filter((shift) => shift.startDate === today || isRunning(shift));
   const runningShifts = todayShifts.filter(
     (shift) => shift.status === 'published' && isRunning(shift),

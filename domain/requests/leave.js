@@ -46,6 +46,19 @@ function doesLeaveCoverPartOfShift(leave, shift) {
 }
 
 /**
+ * Returns the ids of the members of `shift` whose leave covers part of it and ends after `now`.
+ * @param {import('../entities.js').Shift} shift
+ * @param {import('./entities.js').Request[]} approvedLeave
+ * @param {number} now
+ */
+export function listAbsentMemberIds(shift, approvedLeave, now) {
+  const partialLeave = approvedLeave.filter(
+    (leave) => leave.to > now && doesLeaveCoverPartOfShift(leave, shift),
+  );
+  return shift.memberIds.filter((id) => partialLeave.some(({ memberId }) => memberId === id));
+}
+
+/**
  * Classifies one member's shifts by what approving `leave` at `now` does to them.
  * @param {{ from: number, to: number, isAllDay: boolean }} leave
  * @param {import('../entities.js').Shift[]} memberShifts

@@ -1,6 +1,12 @@
-import { createTestShift, NIGHT_TIMES, TEST_TIME_ZONE } from '../../test/support/factories.js';
+import {
+  createTestMember,
+  createTestShift,
+  createTimedAbsence,
+  NIGHT_TIMES,
+  TEST_TIME_ZONE,
+} from '../../test/support/factories.js';
 import { HOUR_MS } from '../time/index.js';
-import { classifyLeaveShifts, createRequestPeriod } from './leave.js';
+import { classifyLeaveShifts, createRequestPeriod, listAbsentMemberIds } from './leave.js';
 
 const BEFORE_ALL_SHIFTS = Date.parse('2027-03-01T00:00:00Z');
 
@@ -40,6 +46,24 @@ describe('createRequestPeriod', () => {
     expect(() => createTimedPeriod('2027-03-28', '01:30', '02:15')).toThrow(
       expect.objectContaining({ code: 'invalidLeaveTimes' }),
     );
+  });
+});
+
+describe('listAbsentMemberIds', () => {
+  const member = createTestMember();
+  const early = createTestShift({ startDate: '2027-03-10', members: [member] });
+  const now = Date.parse('2027-03-10T11:00:00Z');
+
+  it.each([
+    ['includes a member who went home', {}, [member.id]],
+    ['includes a member whose leave starts later in the shift', { fromTime: '12:00' }, [member.id]],
+    ['omits a member whose leave has ended', { toTime: '11:00' }, []],
+    ['omits a member who is assigned despite leave for the whole shift', { fromTime: '06:00' }, []],
+    ['omits a member who is not on the shift', { member: createTestMember() }, []],
+  ])('%s', (_description, fields, expected) => {
+    const leave = createTimedAbsence({ member, fromTime: '10:00', toTime: '14:00', ...fields });
+
+    expect(listAbsentMemberIds(early, [leave], now)).toEqual(expected);
   });
 });
 

@@ -1,6 +1,11 @@
 import { getWallClockMinutes, MINUTE_MS } from '../time/index.js';
 import { isUnderstaffed } from './staffing.js';
 
+/** Returns whether the instant `now` is in [start, end) of `shift`. */
+export function isShiftRunning(shift, now) {
+  return shift.start <= now && now < shift.end;
+}
+
 /** Returns whether `shift` has a vacancy and has not ended at the instant `now`. */
 export function needsCover(shift, now) {
   return isUnderstaffed(shift) && shift.end > now;

@@ -2,12 +2,21 @@ import { createTestMember, createTestShift, NIGHT_TIMES } from '../../test/suppo
 import {
   canRequestCover,
   isShiftOpenToMember,
+  isShiftRunning,
   needsCover,
   spansClockChange,
 } from './shiftPredicates.js';
 
 const member = createTestMember();
 const { start, end } = createTestShift();
+
+it.each([
+  ['before start', start - 1, false],
+  ['at start', start, true],
+  ['at end', end, false],
+])('isShiftRunning %s', (_name, now, expected) => {
+  expect(isShiftRunning({ start, end }, now)).toBe(expected);
+});
 
 it.each([
   ['a vacancy on a running shift', {}, end - 1, true],

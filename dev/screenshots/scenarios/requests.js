@@ -58,6 +58,15 @@ export const scenarios = [
       await app.pressControl('Record and find cover');
       await app.waitForText('Ola Nowak is off for part of the shift');
       await app.captureScreen('find-cover-mid-shift');
+      await app.pressControl('Back');
+      await app.openTab('Requests');
+      await app.pressControl('Decided');
+      await app.pressControl(/Ola Nowak/, { index: 0 });
+      await app.waitForText('Shift on now');
+      await app.captureScreen('detail-mid-shift');
+      await app.pressControl(/Assembly/, { index: 0 });
+      await app.waitForText('Off for part');
+      await app.captureScreen('shift-mid-shift');
     },
   },
   {

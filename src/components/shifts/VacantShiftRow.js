@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canEditDepartment, needsCover } from '@rotaline/domain';
+import { canEditDepartment, needsCover, removeShiftMember } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
@@ -11,21 +11,26 @@ import { ShiftIcon } from '../display/IconTile';
 import { ActionRow } from '../layout/ActionRow';
 import { ShiftStaffingPill } from './ShiftStaffingPill';
 
-/** A shift's row, with Find cover for as long as the member can fill a vacancy on it. */
-export function VacantShiftRow({ shift, detail, ...rowProps }) {
+/**
+ * A shift's row, with Find cover for as long as the member can fill a vacancy on it.
+ * `absentMemberIds`, when given, do not count as its staffing.
+ */
+export function VacantShiftRow({ shift, absentMemberIds, detail, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, departmentsById } = useSession();
   const now = useNow();
   const today = useToday();
   const departmentName = departmentsById[shift.departmentId].name;
-  const canFindCover = needsCover(shift, now) && canEditDepartment(member, shift.departmentId);
+  const effectiveShift = (absentMemberIds ?? []).reduce(removeShiftMember, shift);
+  const canFindCover =
+    needsCover(effectiveShift, now) && canEditDepartment(member, shift.departmentId);
 
   return (
     <ActionRow
       left={<ShiftIcon shift={shift} />}
       title={departmentName}
-      titleAccessory={<ShiftStaffingPill shift={shift} />}
+      titleAccessory={<ShiftStaffingPill shift={effectiveShift} />}
       subtitle={joinDetails(formatRelativeDate(shift.startDate, today), shift.name, detail)}
       actions={
         canFindCover && (
@@ -35,7 +40,7 @@ export function VacantShiftRow({ shift, detail, ...rowProps }) {
             variant="tonal"
             label={t('findCover.title')}
             accessibilityHint={joinDetails(departmentName, shift.name)}
-            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
+            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id, absentMemberIds })}
           />
         )
       }

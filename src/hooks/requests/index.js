@@ -1,3 +1,4 @@
+export * from './partialAbsence';
 export * from './requestLists';
 export * from './shiftLists';
 export * from './useAbsenceCandidates';

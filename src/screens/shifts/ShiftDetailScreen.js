@@ -1,9 +1,10 @@
-import { canEditDepartment, getDistinctNames } from '@rotaline/domain';
+import { canEditDepartment, getDistinctNames, removeShiftMember } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card, GroupedList, Screen, SectionHeader, Text } from '../../components';
 import { ShiftStaffingPill, useAssignmentMoves } from '../../components/shifts';
 import { useSession, useShift } from '../../hooks';
+import { useAbsentMemberIds } from '../../hooks/requests';
 import { useOverrideReasons } from '../../hooks/shifts/useOverrideReasons';
 import { sortByName } from '../../utils';
 import { EditorActions } from './EditorActions';
@@ -22,6 +23,8 @@ function ShiftDetail({ storedShift, isRefreshing }) {
   const { shifts, moveMember, overrideSheet } = useAssignmentMoves([storedShift]);
   const [shift] = shifts;
   const overrideReasons = useOverrideReasons(shift);
+  const absentMemberIds = useAbsentMemberIds(shift);
+  const effectiveShift = absentMemberIds.reduce(removeShiftMember, shift);
   const isOwnDepartment = canEditDepartment(member, shift.departmentId);
   const isEditable = isOwnDepartment && shift.status !== 'cancelled';
   const people = sortByName(shift.memberIds.map((id) => ({ id, name: shift.memberNames[id] })));
@@ -33,6 +36,7 @@ function ShiftDetail({ storedShift, isRefreshing }) {
       {isEditable && (
         <StaffingActions
           shift={shift}
+          absentMemberIds={absentMemberIds}
           onAssign={(person) => moveMember({ member: person, toShift: shift })}
         />
       )}
@@ -46,6 +50,7 @@ function ShiftDetail({ storedShift, isRefreshing }) {
         person={person}
         displayName={displayNames[person.id]}
         hasOverlap={shift.overlappingMemberIds.includes(person.id)}
+        isAbsent={absentMemberIds.includes(person.id)}
         overrideReason={overrideReasons[person.id]}
         onUnassign={isEditable ? () => moveMember({ member: person, fromShift: shift }) : undefined}
       />
@@ -69,7 +74,7 @@ function ShiftDetail({ storedShift, isRefreshing }) {
             {isLongList && actions}
             <SectionHeader
               title={t('shifts.detail.people')}
-              right={shift.status !== 'cancelled' && <ShiftStaffingPill shift={shift} />}
+              right={shift.status !== 'cancelled' && <ShiftStaffingPill shift={effectiveShift} />}
             />
           </>
         }

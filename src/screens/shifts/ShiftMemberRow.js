@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, IconButton, ListRow, Pill } from '../../components';
 import { useSession } from '../../hooks';
 
-export function ShiftMemberRow({ person, displayName, hasOverlap, overrideReason, onUnassign }) {
+export function ShiftMemberRow({
+  person,
+  displayName,
+  hasOverlap,
+  isAbsent,
+  overrideReason,
+  onUnassign,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, isSupervisor } = useSession();
@@ -16,6 +23,7 @@ export function ShiftMemberRow({ person, displayName, hasOverlap, overrideReason
       titleAccessory={
         <>
           {person.id === member.id && <Pill tone="info" label={t('shifts.detail.you')} />}
+          {isAbsent && <Pill icon="account-off-outline" label={t('shifts.detail.partlyOff')} />}
           {hasOverlap && <Pill tone="warning" icon="layers" label={t('shifts.overlap')} />}
         </>
       }

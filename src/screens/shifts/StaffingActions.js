@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { needsCover } from '@rotaline/domain';
+import { needsCover, removeShiftMember } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,15 +8,19 @@ import { useCallable, useIsOffline, useNow } from '../../hooks';
 import { showErrorSnackbar } from '../../stores/snackbarStore';
 import { AddPersonSheet } from './AddPersonSheet';
 
-/** The ways in which a supervisor fills the shift. */
-export function StaffingActions({ shift, onAssign }) {
+/**
+ * The ways in which a supervisor fills the shift. `absentMemberIds` need cover, but stay on the
+ * shift, so they leave no vacancy for an offer.
+ */
+export function StaffingActions({ shift, absentMemberIds, onAssign }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const now = useNow();
   const [isAdding, setIsAdding] = useState(false);
   const setOpenMutation = useCallable('setShiftOpen', { onError: showErrorSnackbar });
-  const canFindCover = needsCover(shift, now);
+  const canFindCover = needsCover(absentMemberIds.reduce(removeShiftMember, shift), now);
+  const canOpenShift = needsCover(shift, now);
 
   return (
     <>
@@ -34,11 +38,11 @@ export function StaffingActions({ shift, onAssign }) {
             icon="account-search-outline"
             label={t('findCover.title')}
             requiresNetwork
-            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
+            onPress={() => navigation.navigate('FindCover', { shiftId: shift.id, absentMemberIds })}
           />
         )}
       </Columns>
-      {canFindCover && (
+      {canOpenShift && (
         <Card>
           <SwitchRow
             label={t('shifts.detail.openSwitch')}

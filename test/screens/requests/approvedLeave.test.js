@@ -1,4 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
 import { findText, pickDate, pressControl, renderApp } from '../../support/app';
+import { createTimedAbsence, NIGHT_TIMES } from '../../support/factories';
 import { createTestPlant } from '../../support/plant';
 import { addTwoDayHoliday, NEXT_WEDNESDAY } from '../../support/requests';
 import { callAs } from '../../support/server';
@@ -9,7 +12,6 @@ let requestId;
 
 beforeEach(async () => {
   plant = await createTestPlant();
-  ({ shifts, requestId } = await addTwoDayHoliday(plant));
 });
 
 function renderDetail() {
@@ -24,6 +26,10 @@ async function restoreOneShift() {
 }
 
 describe('approved leave', () => {
+  beforeEach(async () => {
+    ({ shifts, requestId } = await addTwoDayHoliday(plant));
+  });
+
   it('leads to cover for each vacated shift', async () => {
     const app = await renderDetail();
 
@@ -52,5 +58,74 @@ describe('approved leave', () => {
     await pressControl('Save');
 
     expect(await restoreOneShift()).toEqual([[], [plant.worker.id]]);
+  });
+});
+
+describe('a full running shift from which a member went home', () => {
+  let night;
+  let colleague;
+
+  function addAbsence(member) {
+    return plant.addDocument(
+      'requests',
+      createTimedAbsence({ member, date: '2027-03-09', fromTime: '03:00', toTime: '06:00' }),
+    );
+  }
+
+  function assignColleague() {
+    return callAs(plant.supervisor, 'assign', { shiftId: night.id, memberId: colleague.id });
+  }
+
+  function renderShiftDetail() {
+    return renderApp({
+      member: plant.supervisor,
+      route: 'ShiftDetail',
+      params: { shiftId: night.id },
+    });
+  }
+
+  beforeEach(async () => {
+    colleague = await plant.addMember({ name: 'Dev Nair' });
+    night = await plant.addShift({
+      startDate: '2027-03-08',
+      ...NIGHT_TIMES,
+      members: [plant.worker],
+    });
+    ({ id: requestId } = await addAbsence(plant.worker));
+  });
+
+  it.each([
+    ['the request', renderDetail],
+    ['Shift Detail', renderShiftDetail],
+  ])('gets cover from %s', async (_screenName, renderScreen) => {
+    await renderScreen();
+
+    await pressControl('Find cover');
+    await pressControl('Assign Dev Nair');
+
+    await findText('Shift covered');
+    expect((await plant.findShift(night)).memberIds).toEqual([plant.worker.id, colleague.id]);
+  });
+
+  it('has no Find cover once it is covered', async () => {
+    await assignColleague();
+
+    await renderShiftDetail();
+
+    await findText('Off for part');
+    expect(screen.queryByText('Find cover')).toBeNull();
+  });
+
+  it('needs cover again when a second member goes home', async () => {
+    await assignColleague();
+    await renderApp({
+      member: plant.supervisor,
+      route: 'RecordAbsence',
+      params: { memberId: colleague.id },
+    });
+
+    await pressControl('Record and find cover');
+
+    expect(await findText('0/1')).toBeOnTheScreen();
   });
 });

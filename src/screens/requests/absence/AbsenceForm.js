@@ -24,7 +24,7 @@ import {
   WrapRow,
 } from '../../../components';
 import { useCallable, useNow, useServices, useSession } from '../../../hooks';
-import { useLeaveShifts } from '../../../hooks/requests';
+import { useLeaveShifts, usePartialAbsence } from '../../../hooks/requests';
 import { showSnackbar } from '../../../stores/snackbarStore';
 import { AbsenceKindField, LeavePeriodFields, LeaveTypeField } from '../forms/leaveFields';
 import { useFormPeriod } from '../forms/useFormPeriod';
@@ -55,6 +55,11 @@ export function AbsenceForm({ person }) {
   // A borrowed person is known only from their shift, and has no `departmentIds`.
   const departmentIds = person.departmentIds ?? [person.shift.departmentId];
   const shiftsQuery = useLeaveShifts(person.id, period, departmentIds);
+  const { shift: runningShift, absentMemberIds } = usePartialAbsence(
+    person.id,
+    period,
+    shiftsQuery.data?.partlyWorkedShifts,
+  );
   const recordMutation = useCallable('recordAbsence');
 
   function applyValues(changedValues) {
@@ -65,24 +70,24 @@ export function AbsenceForm({ person }) {
     applyValues({ type: nextType, ...(nextType === 'holiday' && { isAllDay: true }) });
   }
 
-  function doesShiftNeedCover(shift) {
+  function doesShiftNeedCover(shift, memberIds) {
     return (
       shift.end > now &&
       canEditDepartment(member, shift.departmentId) &&
-      isUnderstaffed(removeShiftMember(shift, person.id))
+      isUnderstaffed(memberIds.reduce(removeShiftMember, shift))
     );
   }
 
-  const partlyWorkedShift = shiftsQuery.data?.partlyWorkedShifts.find(
-    (shift) => period.to > now && doesShiftNeedCover(shift),
-  );
+  const partlyWorkedShift =
+    runningShift && doesShiftNeedCover(runningShift, absentMemberIds) ? runningShift : undefined;
   const needsCover =
-    Boolean(partlyWorkedShift) || shiftsQuery.data?.displacedShifts.some(doesShiftNeedCover);
+    Boolean(partlyWorkedShift) ||
+    shiftsQuery.data?.displacedShifts.some((shift) => doesShiftNeedCover(shift, [person.id]));
 
   function closeForm({ openShiftIds }) {
     disableGuard();
     const [shiftId, ...nextShiftIds] = compact([partlyWorkedShift?.id, ...openShiftIds]);
-    const params = { shiftId, nextShiftIds, absentMemberId: partlyWorkedShift && person.id };
+    const params = { shiftId, nextShiftIds, absentMemberIds: partlyWorkedShift && absentMemberIds };
     const routes = navigation.getState().routes.filter(({ name }) => name !== 'RecordAbsence');
     if (shiftId) routes.push({ name: 'FindCover', params });
     else showSnackbar(t('recordAbsence.done', { name: person.name, context: type }));

@@ -5,12 +5,14 @@ import { ShiftStaffingPill } from '../../../components/shifts';
 import { ShiftHeading } from '../ShiftHeading';
 
 /** The shift that needs cover, and why. */
-export function CoverShiftCard({ shift, displacingLeave, absentMemberName, coverRequest }) {
+export function CoverShiftCard({ shift, displacingLeave, absentMemberNames, coverRequest }) {
   const { t } = useTranslation();
-  const causes = displacingLeave.map(({ type, memberName }) =>
-    t('findCover.off', { context: type, memberName }),
-  );
-  if (absentMemberName) causes.push(t('findCover.partlyOff', { memberName: absentMemberName }));
+  const causes = [
+    ...displacingLeave.map(({ type, memberName }) =>
+      t('findCover.off', { context: type, memberName }),
+    ),
+    ...absentMemberNames.map((memberName) => t('findCover.partlyOff', { memberName })),
+  ];
   return (
     <Card>
       <ShiftHeading shift={shift} pill={<ShiftStaffingPill shift={shift} />} />

@@ -1,4 +1,5 @@
 import { isUnderstaffed, removeShiftMember } from '@rotaline/domain';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,10 +14,10 @@ import { useCoverAssignment } from './useCoverAssignment';
 
 /**
  * With `requestId`, the chosen person replaces that cover request's requester, and `note` goes with
- * the approval. `absentMemberId` stays on a partly worked shift, and does not count as its staffing.
+ * the approval. `absentMemberIds` stay on a partly worked shift, and do not count as its staffing.
  */
 export function FindCoverScreen({ route }) {
-  const { shiftId, nextShiftIds = [], requestId, note, absentMemberId } = route.params;
+  const { shiftId, nextShiftIds = [], requestId, note, absentMemberIds = [] } = route.params;
   const { t } = useTranslation();
   const now = useNow();
   const { shift, candidates, displacingLeave, queries, isRefreshing, includeWholeSite } =
@@ -38,11 +39,11 @@ export function FindCoverScreen({ route }) {
     );
   }
 
-  const effectiveShift = shift && removeShiftMember(shift, absentMemberId);
+  const effectiveShift = shift && absentMemberIds.reduce(removeShiftMember, shift);
   const shiftCard = shift && (
     <CoverShiftCard
       shift={effectiveShift}
-      absentMemberName={shift.memberNames[absentMemberId]}
+      absentMemberNames={compact(absentMemberIds.map((id) => shift.memberNames[id]))}
       displacingLeave={displacingLeave}
       coverRequest={requestQuery.data}
     />

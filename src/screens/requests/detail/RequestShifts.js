@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, ListSkeleton, QueryState, SectionHeader } from '../../../components';
 import { ShiftRow, VacantShiftRow } from '../../../components/shifts';
 import { useSession, useShift } from '../../../hooks';
-import { useDisplacedShifts, useLeaveShifts } from '../../../hooks/requests';
+import { useDisplacedShifts, useLeaveShifts, usePartialAbsence } from '../../../hooks/requests';
 import { ExpandableRowGroup } from '../ExpandableRowGroup';
 import { LeaveShifts } from '../LeaveShifts';
 import { RestorableShifts } from './RestorableShifts';
@@ -69,6 +69,25 @@ function LeavePreview({ preview }) {
   );
 }
 
+function PartlyWorkedShift({ request }) {
+  const { t } = useTranslation();
+  const { data } = useLeaveShifts(request.memberId, request, request.departmentIds);
+  const { shift, absentMemberIds } = usePartialAbsence(
+    request.memberId,
+    request,
+    data?.partlyWorkedShifts,
+  );
+  return (
+    <RowSection
+      title={t('requests.detail.runningShift')}
+      items={shift ? [shift] : []}
+      renderRow={() => (
+        <VacantShiftRow key={shift.id} shift={shift} absentMemberIds={absentMemberIds} />
+      )}
+    />
+  );
+}
+
 function DisplacedShifts({ request }) {
   const { t } = useTranslation();
   const shiftsQuery = useDisplacedShifts(request);
@@ -101,9 +120,13 @@ export function RequestShifts({ request, preview }) {
   if (!canReviewRequest(member, request))
     return request.status === 'pending' ? <OwnLeaveShifts request={request} /> : null;
   if (request.status === 'pending') return preview ? <LeavePreview preview={preview} /> : null;
-  return request.status === 'cancelled' ? (
-    <RestorableShifts request={request} />
-  ) : (
-    <DisplacedShifts request={request} />
+  if (request.status === 'cancelled') return <RestorableShifts request={request} />;
+  return (
+    <>
+      {request.status === 'approved' && !request.isAllDay && (
+        <PartlyWorkedShift request={request} />
+      )}
+      <DisplacedShifts request={request} />
+    </>
   );
 }
