@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import { normaliseSearchText } from '../text.js';
 
@@ -11,6 +11,12 @@ export function groupByName(items) {
     groups.get(nameKey).push(item);
   }
   return groups;
+}
+
+/** Returns, once each, those of `people` who share a name with someone who has another id. */
+export function findNamesakes(people) {
+  const groups = groupByName(uniqBy(people, ({ id }) => id));
+  return [...groups.values()].filter((group) => group.length > 1).flat();
 }
 
 /**

@@ -1,4 +1,18 @@
-import { getNamesakeLabels } from './namesakes.js';
+import { findNamesakes, getNamesakeLabels } from './namesakes.js';
+
+describe('findNamesakes', () => {
+  const tom = { id: 'a', name: 'Tom Reid' };
+
+  it('returns the people who share a name', () => {
+    const namesake = { ...tom, id: 'b' };
+
+    expect(findNamesakes([tom, { id: 'c', name: 'Mei Lin' }, namesake])).toEqual([tom, namesake]);
+  });
+
+  it('ignores a repeated id', () => {
+    expect(findNamesakes([tom, { ...tom }])).toEqual([]);
+  });
+});
 
 describe('getNamesakeLabels', () => {
   it('labels namesakes by employeeNumber, or else by position in id order', () => {

@@ -6,7 +6,7 @@ import { loadExportRecords } from './exportRecords.js';
 import { createBaseName } from './fileNames.js';
 import { assertFileSize } from './fileSize.js';
 import { createIcalFile } from './icalFile.js';
-import { createShiftCsv } from './shiftCsv.js';
+import { createShiftCsv, loadNamesakeNames } from './shiftCsv.js';
 
 async function loadScope(context, { scope, departmentId, siteId, fromDate, toDate }) {
   const { store, caller } = context;
@@ -52,8 +52,14 @@ export async function exportShifts(context, input) {
 
   const records = await loadExportRecords(store, publishedShifts);
   const baseName = createBaseName({ ...input, prefix: 'shifts', subjectName });
-  const createFile = input.format === 'ical' ? createIcalFile : createShiftCsv;
-  const file = createFile(records, { baseName, timeZone, orgId, now });
+  const file =
+    input.format === 'ical'
+      ? createIcalFile(records, { baseName, timeZone, orgId, now })
+      : createShiftCsv(records, {
+          baseName,
+          timeZone,
+          namesakeNames: await loadNamesakeNames(context, publishedShifts),
+        });
   assertFileSize(file);
   return { ...counts, file };
 }

@@ -110,6 +110,22 @@ it('writes one CSV row per shift, with local times and the users’ text as text
   ]);
 });
 
+it.each([
+  ['supervisor', ['Tom Reid (1042)', 'Tom Reid (0077)']],
+  ['worker', ['Tom Reid (1)', 'Tom Reid (2)']],
+])('gives a %s the namesakes of two shifts as %j', async (appRole, expectedNames) => {
+  const first = await plant.addMember({ id: 'first', name: 'Tom Reid', employeeNumber: '1042' });
+  const second = await plant.addMember({ id: 'second', name: 'Tom Reid', employeeNumber: '0077' });
+  await plant.addShifts([
+    { startDate: '2027-03-08', members: [first] },
+    { startDate: '2027-03-09', members: [second] },
+  ]);
+
+  const { file } = await exportCsv(plant[appRole], { scope: 'site', siteId: plant.site.id });
+
+  expect(parseCsvFile(file).map((row) => row.People)).toEqual(expectedNames);
+});
+
 it('names the file after its subject and range, without path characters', async () => {
   await plant.updateDocument('departments', plant.assembly.id, { name: 'Çelik / Line 2: "A"' });
   await plant.addShift();
