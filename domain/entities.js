@@ -106,7 +106,8 @@
  * @property {string} entityId
  * @property {'create' | 'update' | 'delete' | 'assign' | 'unassign' | 'approve' | 'decline'} action
  * @property {string} eventName Selects the user text `audit.events.<eventName>`.
- * @property {object} messageParams The parameters of that text.
+ * @property {object} messageParams The parameters of that text. `memberId` and `coverMemberId`
+ *   identify the people whom it names.
  * @property {?object} before
  * @property {?object} after
  * @property {?string} departmentId Null when the change is organisation-wide.

@@ -45,7 +45,7 @@ export function updateReminderLead(callContext, { reminderLeadMinutes }) {
       entityId: member.id,
       action: 'update',
       eventName: 'reminderLeadUpdated',
-      messageParams: { memberName: member.name },
+      messageParams: { memberId: member.id, memberName: member.name },
       before: { reminderLeadMinutes: before.reminderLeadMinutes },
       after: { reminderLeadMinutes },
     });

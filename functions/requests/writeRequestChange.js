@@ -17,7 +17,10 @@ function recordRequestChange(context, { before, after }, event) {
       ...event,
       entity: 'request',
       entityId: after.id,
-      messageParams: getRequestMessageParams(after),
+      messageParams: {
+        ...getRequestMessageParams(after),
+        ...pick(after, ['memberId', 'coverMemberId']),
+      },
       before: before && pick(before, fieldNames),
       after: pick(after, fieldNames),
       departmentId,

@@ -45,7 +45,11 @@ function closeRequest(context, request, shift, closeCause) {
     entityId: request.id,
     action: status === 'declined' ? 'decline' : 'update',
     eventName: 'requestClosedWithShift',
-    messageParams: { ...getShiftMessageParams(shift), memberName: request.memberName },
+    messageParams: {
+      ...getShiftMessageParams(shift),
+      memberId: request.memberId,
+      memberName: request.memberName,
+    },
     before: { status: request.status },
     after: { status },
     departmentId: shift.departmentId,

@@ -32,6 +32,7 @@ function recordAssignmentEntry(context, { before, after, overrides = {} }, membe
     eventName: isAssigned ? 'memberAssigned' : 'memberUnassigned',
     messageParams: {
       ...getShiftMessageParams(after),
+      memberId,
       memberName: (isAssigned ? after : before).memberNames[memberId],
     },
     before: { assignedCount: before.memberIds.length },

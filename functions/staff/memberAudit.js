@@ -12,7 +12,7 @@ export function recordMemberEvent(context, member, entry) {
   recordAuditEntry(context, {
     entity: 'member',
     entityId: member.id,
-    messageParams: { memberName: member.name, email: member.email },
+    messageParams: { memberId: member.id, memberName: member.name, email: member.email },
     memberIds: [member.id],
     ...entry,
   });

@@ -74,7 +74,7 @@ export async function removeMember(callContext, { memberId }) {
     auditEntry: {
       action: 'unassign',
       eventName: 'removedMemberUnassigned',
-      messageParams: { memberName: member.name },
+      messageParams: { memberId, memberName: member.name },
     },
     excludedMemberIds: [memberId],
   });

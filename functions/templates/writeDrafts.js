@@ -59,7 +59,7 @@ function recordOverrides(context, { checkedDrafts }) {
       entityId: shift.departmentId,
       action: 'assign',
       eventName: 'draftConflictsOverridden',
-      messageParams: { count: memberIds.length, memberName: member.name },
+      messageParams: { count: memberIds.length, memberId: member.id, memberName: member.name },
       departmentId: shift.departmentId,
       shiftIds: uniq(positions.map((position) => position.shift.id)),
       memberIds,

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { GroupedList, ListSkeleton } from '../../components';
 import { useSession, useToday } from '../../hooks';
+import { useNamesakeNames } from '../../hooks/audit/useNamesakeNames';
 import { createDateSections } from '../../utils';
 import { AuditEntryRow } from './AuditEntryRow';
 
@@ -11,6 +12,7 @@ export function AuditEntryList({
 }) {
   const { timeZone } = useSession();
   const today = useToday();
+  const namesakeNames = useNamesakeNames(entries);
   const sections = useMemo(
     () => createDateSections(entries, ({ at }) => getLocalDate(at, timeZone), today),
     [entries, timeZone, today],
@@ -20,7 +22,7 @@ export function AuditEntryList({
     <GroupedList
       testID="audit-entries"
       sections={sections}
-      renderItem={({ item }) => <AuditEntryRow entry={item} />}
+      renderItem={({ item }) => <AuditEntryRow entry={item} namesakeNames={namesakeNames} />}
       refreshing={false}
       onRefresh={retry}
       onEndReached={loadMore}

@@ -17,6 +17,16 @@ function listWorstViolations(violations) {
   return Object.values(groupBy(violations, ({ ruleName }) => ruleName)).map(findWorstViolation);
 }
 
+function getMessageParams({ actorId, actorName, messageParams }, namesakeNames) {
+  const { memberId, memberName, coverMemberId, coverMemberName } = messageParams;
+  return {
+    ...messageParams,
+    actorName: namesakeNames[actorId] ?? actorName,
+    memberName: namesakeNames[memberId] ?? memberName,
+    coverMemberName: namesakeNames[coverMemberId] ?? coverMemberName,
+  };
+}
+
 function OverrideNotice({ entry }) {
   const { t } = useTranslation();
   const ruleTexts = listWorstViolations(entry.overriddenViolations).map((violation) =>
@@ -33,7 +43,7 @@ function OverrideNotice({ entry }) {
 }
 
 /** An update always shows its changes. The fields of a creation or a deletion show on a press. */
-export function AuditEntryRow({ entry }) {
+export function AuditEntryRow({ entry, namesakeNames }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { timeZone } = useSession();
@@ -41,15 +51,16 @@ export function AuditEntryRow({ entry }) {
   const changes = describeAuditChanges(entry, timeZone);
   const isExpandable = changes.length > 0 && !(entry.before && entry.after);
   const areChangesVisible = isExpandable ? isExpanded : changes.length > 0;
+  const messageParams = getMessageParams(entry, namesakeNames);
   const eventKey = `audit.events.${entry.eventName}`;
 
   return (
     <ListRow
       {...getAuditIcon(entry)}
-      title={t(`${eventKey}.title`, entry.messageParams)}
+      title={t(`${eventKey}.title`, messageParams)}
       subtitle={joinDetails(
-        t(`${eventKey}.detail`, entry.messageParams),
-        t('audit.byActor', { actorName: entry.actorName }),
+        t(`${eventKey}.detail`, messageParams),
+        t('audit.byActor', messageParams),
       )}
       right={
         <View style={styles.time}>
