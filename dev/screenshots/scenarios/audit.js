@@ -55,6 +55,24 @@ export const scenarios = [
     },
   },
   {
+    name: 'namesakes',
+    member: 'manager',
+    plant: 'own',
+    async prepare({ callAs, manager, getShiftId, today, now }) {
+      const shiftId = getShiftId('assembly', addDays(today, 1), 'Late');
+      for (const employeeNumber of ['9041', '9077']) {
+        const memberId = `namesake-${employeeNumber}`;
+        await callAs(manager, 'addMember', { memberId, name: 'John Smith', employeeNumber });
+        await callAs(manager, 'assign', { shiftId, memberId }, { now: now + MINUTE_MS / 2 });
+      }
+    },
+    async run(app) {
+      await app.navigate('AuditLog');
+      await app.waitForText('Assigned John Smith (9041)');
+      await app.captureScreen('namesakes');
+    },
+  },
+  {
     name: 'loading',
     member: 'supervisor',
     async run(app) {
