@@ -1,4 +1,5 @@
 import { hashKey, QueryClient } from '@tanstack/react-query';
+import { once } from 'es-toolkit';
 
 // A listener outlives its last screen by this long, so that going back costs no reads.
 const LISTENER_GC_TIME_MS = 30_000;
@@ -44,7 +45,8 @@ function openListener(queryClient, { queryKey, subscribe, readCache, onServerDat
       if (isAwaitingServer) queryClient.setQueryData(queryKey, (data) => data ?? cachedData);
     }
 
-    const unsubscribe = subscribe(handleData, handleError);
+    // A subscription to several queries reports an error for each, which would reopen it endlessly.
+    const unsubscribe = subscribe(handleData, once(handleError));
     closeListenerByQuery.set(query, () => {
       isAwaitingServer = false;
       unsubscribe();

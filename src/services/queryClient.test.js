@@ -74,4 +74,15 @@ describe('a live query', () => {
 
     expect(subscribe).toHaveBeenCalledTimes(2);
   });
+
+  it('opens no new listener after a second error from a subscription that never loaded', async () => {
+    observeQuery();
+    const [, onError] = subscribe.mock.lastCall;
+    onError(new Error('permission-denied'));
+    await jest.advanceTimersByTimeAsync(0);
+
+    onError(new Error('permission-denied'));
+
+    expect(subscribe).toHaveBeenCalledTimes(1);
+  });
 });
