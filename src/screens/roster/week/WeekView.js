@@ -14,7 +14,7 @@ import { useGridScroll } from './useGridScroll';
 import { useRowHeights } from './useRowHeights';
 import { WeekGrid } from './WeekGrid';
 
-const MAX_STAFF_PANEL_WIDTH = 220;
+export const MAX_STAFF_PANEL_WIDTH = 220;
 const STAFF_PANEL_WIDTH_RATIO = 0.42;
 
 /** The week's grid and staff list, with the two ways to move a person: by dragging and by taps. */
@@ -32,7 +32,7 @@ export function WeekView({
   const insets = useSafeAreaInsets();
   const scroll = useGridScroll();
   const viewportRef = useRef(null);
-  const { rowHeights, setRowHeight } = useRowHeights(selection, scroll.verticalRef);
+  const { rowHeights, setRowHeight } = useRowHeights(selection, scroll);
   const [cardHeights] = useState(() => new Map());
   const [selectedItem, setSelectedItem] = useState(null);
 

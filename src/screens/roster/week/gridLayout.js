@@ -4,6 +4,7 @@ export const GUTTER_WIDTH = 40;
 export const CARD_GAP = 6;
 const PREFERRED_COLUMN_WIDTH = 175;
 const OVERSCAN_COLUMN_COUNT = 2;
+const ROUNDING_TOLERANCE = 1;
 
 /** Returns how many columns fit in a grid `gridWidth` wide, and the width of each with its gap. */
 export function getColumnLayout({ gridWidth, columnCount, fontScale }) {
@@ -22,6 +23,19 @@ export function getMountedColumnRange({ firstVisibleIndex, visibleCount, columnC
     columnCount - mountedCount,
   );
   return { startIndex, endIndex: startIndex + mountedCount };
+}
+
+/** Returns the total change in height of the rows that ended at or above `offsetY`. */
+export function getHeightChangeAbove(offsetY, { dates, previousHeights, rowHeights }) {
+  let rowBottom = 0;
+  let heightChange = 0;
+  for (const date of dates) {
+    if (!previousHeights[date]) break;
+    rowBottom += previousHeights[date];
+    if (rowBottom > offsetY + ROUNDING_TOLERANCE) break;
+    heightChange += rowHeights[date] - previousHeights[date];
+  }
+  return heightChange;
 }
 
 /** Returns the item at `offset` in a vertical stack, and the offset within that item. */

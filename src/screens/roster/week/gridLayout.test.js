@@ -1,4 +1,9 @@
-import { findShiftAt, getColumnLayout, getMountedColumnRange } from './gridLayout';
+import {
+  findShiftAt,
+  getColumnLayout,
+  getHeightChangeAbove,
+  getMountedColumnRange,
+} from './gridLayout';
 
 describe('getColumnLayout', () => {
   it.each([
@@ -14,6 +19,26 @@ describe('getColumnLayout', () => {
       );
     },
   );
+});
+
+describe('getHeightChangeAbove', () => {
+  const rows = {
+    dates: ['2027-03-08', '2027-03-09'],
+    previousHeights: { '2027-03-08': 300, '2027-03-09': 200 },
+    rowHeights: { '2027-03-08': 240, '2027-03-09': 210 },
+  };
+
+  it.each([
+    [150, 0],
+    [300, -60],
+    [500, -50],
+  ])('at offsetY %d is %d', (offsetY, expectedChange) => {
+    expect(getHeightChangeAbove(offsetY, rows)).toBe(expectedChange);
+  });
+
+  it('is 0 for rows that are measured for the first time', () => {
+    expect(getHeightChangeAbove(500, { ...rows, previousHeights: {} })).toBe(0);
+  });
 });
 
 describe('getMountedColumnRange', () => {
