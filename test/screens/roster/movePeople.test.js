@@ -130,6 +130,17 @@ describe('taps', () => {
     expect(await plant.listDocuments('assignments')).toMatchObject([{ shiftId: earlyShift.id }]);
   });
 
+  it('list the shifts that the member fits before those that break a rule', async () => {
+    await plant.addShift({ startDate: '2027-03-12' });
+    await pressControl('Show staff list');
+
+    await pressControl('8 of 40 h');
+
+    await findText(/Fits/);
+    const [firstOption] = screen.getAllByText(/^Early, /);
+    expect(firstOption).toHaveTextContent('Early, Fri 12 March');
+  });
+
   it('unassign a member', async () => {
     await pressControl('Asha Patel');
     await pressControl('Take off this shift');

@@ -15,14 +15,17 @@ function TargetShiftSheet({ item, date, shifts, onMove, onDismiss }) {
   const { departmentsById } = useSession();
   const now = useNow();
   const scheduleQuery = useMemberSchedule(item.member.id, date);
-  const candidates = shifts.filter((shift) => !shift.memberIds.includes(item.member.id));
-  const rankedShifts = sortBy(candidates, [
-    (shift) => shift.end <= now,
-    (shift) => !isUnderstaffed(shift),
+  const candidates = shifts
+    .filter((shift) => !shift.memberIds.includes(item.member.id))
+    .map((shift) => ({ shift, verdict: describeMoveVerdict(scheduleQuery, shift, item) }));
+  const rankedCandidates = sortBy(candidates, [
+    ({ shift }) => shift.end <= now,
+    ({ verdict }) => verdict.tone !== 'success',
+    ({ shift }) => !isUnderstaffed(shift),
   ]);
 
-  const options = rankedShifts.map((shift) => {
-    const { tone, icon = 'timer-sand', label } = describeMoveVerdict(scheduleQuery, shift, item);
+  const options = rankedCandidates.map(({ shift, verdict }) => {
+    const { tone, icon = 'timer-sand', label } = verdict;
     return {
       value: shift.id,
       label: t('shifts.nameAndDate', shift),
