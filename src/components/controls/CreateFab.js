@@ -8,7 +8,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSnackbarStore } from '../../stores/snackbarStore';
 
 /** Floats at the bottom right of its parent, and is disabled offline. */
-export function CreateFab({ label, onPress }) {
+export function CreateFab({ label, onPress, style }) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -23,7 +23,9 @@ export function CreateFab({ label, onPress }) {
       style={[
         styles.fab,
         isInTab && hasSnackbar && styles.aboveSnackbar,
-        { backgroundColor: isOffline ? colors.track : colors.primary },
+        isOffline && styles.outlined,
+        { backgroundColor: isOffline ? colors.track : colors.primary, borderColor: colors.outline },
+        style,
       ]}
     />
   );
@@ -31,5 +33,6 @@ export function CreateFab({ label, onPress }) {
 
 const styles = StyleSheet.create({
   fab: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+  outlined: { borderWidth: 1 },
   aboveSnackbar: { bottom: 96 },
 });

@@ -37,7 +37,7 @@ export function ShiftRow({ shift, ...rowProps }) {
       title={joinDetails(shift.name, departmentsById[shift.departmentId]?.name)}
       subtitle={isNarrow ? details.join('\n') : joinDetails(...details)}
       right={
-        <View style={styles.pills}>
+        <View style={[styles.pills, !isNarrow && styles.inlinePills]}>
           <ShiftStaffingPill shift={shift} />
           <OverlapPill shift={shift} />
         </View>
@@ -49,4 +49,5 @@ export function ShiftRow({ shift, ...rowProps }) {
 
 const styles = StyleSheet.create({
   pills: { alignItems: 'flex-end', gap: spacing.xs },
+  inlinePills: { flexDirection: 'row-reverse' },
 });

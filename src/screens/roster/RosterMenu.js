@@ -3,7 +3,7 @@ import { getWeekStartDate } from '@rotaline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NativePicker, OverflowMenu } from '../../components';
+import { NativePicker, OverflowMenu, useIsNarrow } from '../../components';
 import { useSession, useToday } from '../../hooks';
 
 function getExportScope({ siteId, departmentId }) {
@@ -17,6 +17,7 @@ export function RosterMenu({ period, filter, departmentIds }) {
   const navigation = useNavigation();
   const { isSupervisor } = useSession();
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const [isPickingDate, setIsPickingDate] = useState(false);
   const selection = { departmentIds, ...period.range };
   const exportParams = isSupervisor ? { ...getExportScope(filter), ...period.range } : undefined;
@@ -29,6 +30,14 @@ export function RosterMenu({ period, filter, departmentIds }) {
       onPress: () => navigation.navigate(routeName, params),
     };
   }
+
+  // On a narrow screen the toolbar's switch has no text.
+  const otherView = period.view === 'week' ? 'month' : 'week';
+  const viewItem = {
+    label: t(`roster.menu.show.${otherView}`),
+    icon: 'calendar-expand-horizontal',
+    onPress: () => period.setView(otherView),
+  };
 
   const editItems = [
     createRouteItem('autoFill', 'auto-fix', 'AutoFill', selection),
@@ -55,6 +64,7 @@ export function RosterMenu({ period, filter, departmentIds }) {
             icon: 'calendar-search',
             onPress: () => setIsPickingDate(true),
           },
+          ...(isNarrow ? [viewItem] : []),
           ...(departmentIds.length > 0 ? editItems : []),
           createRouteItem('export', 'export-variant', 'Export', exportParams),
         ]}

@@ -20,7 +20,7 @@ import { RosterToolbar } from './RosterToolbar';
 import { usePeriod } from './usePeriod';
 import { useRoster } from './useRoster';
 import { EmptyWeek } from './week/EmptyWeek';
-import { WeekView } from './week/WeekView';
+import { MAX_STAFF_PANEL_WIDTH, WeekView } from './week/WeekView';
 
 const MIN_TABLET_WIDTH = 720;
 
@@ -49,6 +49,8 @@ export function RosterScreen({ navigation, route }) {
   const canEdit = isManager || editableDepartmentIds.length > 0;
   const hasStaffList = canEdit && isWeek && !isEmptyWeek && !isOffline;
   const isStaffVisible = hasStaffList && (isTablet || isStaffOpen);
+  // On a phone the button would cover the staff list, or the few rows under the month.
+  const hasCreateButton = canEdit && !isEmptyWeek && (isTablet || (isWeek && !isStaffVisible));
   const closeStaff = () => setIsStaffOpen(false);
   useBackButton(closeStaff, { isEnabled: isStaffVisible && !isTablet });
 
@@ -134,8 +136,12 @@ export function RosterScreen({ navigation, route }) {
             )}
           </QueryState>
         </View>
-        {canEdit && !isEmptyWeek && (isTablet || !isStaffVisible) && (
-          <CreateFab label={t('roster.createShift')} onPress={createShift} />
+        {hasCreateButton && (
+          <CreateFab
+            label={t('roster.createShift')}
+            onPress={createShift}
+            style={isStaffVisible && styles.besideStaffPanel}
+          />
         )}
       </View>
       <DraftBar
@@ -155,6 +161,7 @@ export function RosterScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  besideStaffPanel: { marginRight: MAX_STAFF_PANEL_WIDTH },
   notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   centredColumn: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
 });

@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, Portal, useTheme } from 'react-native-paper';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { Text } from '../../../components';
 import { radii, spacing } from '../../../constants/theme';
@@ -12,11 +13,13 @@ const POINTER_OFFSET = { x: -72, y: -56 };
 
 function FloatingChip({ member, date, pointer }) {
   const { colors, shadows } = useTheme();
+  const [chipWidth, setChipWidth] = useState(0);
+  const maxX = useWindowDimensions().width - chipWidth;
   // Starts loading the schedule before the finger reaches a card.
   useMemberSchedule(member.id, date);
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: pointer.get().x + POINTER_OFFSET.x },
+      { translateX: clamp(pointer.get().x + POINTER_OFFSET.x, 0, maxX) },
       { translateY: pointer.get().y + POINTER_OFFSET.y },
       { rotate: '-3deg' },
     ],
@@ -24,6 +27,7 @@ function FloatingChip({ member, date, pointer }) {
 
   return (
     <Animated.View
+      onLayout={(event) => setChipWidth(event.nativeEvent.layout.width)}
       style={[
         styles.chip,
         { backgroundColor: colors.primary, boxShadow: shadows.raised },

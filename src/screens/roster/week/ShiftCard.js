@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { ShiftIcon, StaffingPill, Text } from '../../../components';
+import { ShiftIcon, StaffingPill, Text, useIsNarrow } from '../../../components';
 import { opacities, radii, spacing } from '../../../constants/theme';
 import { formatTimeRange, joinDetails } from '../../../utils';
 import { DropVerdict } from '../drag/DropVerdict';
@@ -11,6 +11,7 @@ import { CardPeople } from './CardPeople';
 
 function CardHeader({ shift, departmentName, isClosed, onPress }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const staffing = { assignedCount: shift.memberIds.length, requiredCount: shift.requiredCount };
   const details = joinDetails(
     formatTimeRange(shift),
@@ -30,9 +31,10 @@ function CardHeader({ shift, departmentName, isClosed, onPress }) {
       onPress={onPress}
       style={({ pressed }) => [styles.header, pressed && styles.pressed]}
     >
-      <ShiftIcon shift={shift} size={28} />
+      {!isNarrow && <ShiftIcon shift={shift} size={28} />}
       <View style={styles.fill}>
         <View style={styles.titleLine}>
+          {isNarrow && <ShiftIcon shift={shift} size={22} />}
           <Text variant="titleSmall" numberOfLines={1} style={styles.fill}>
             {shift.name}
           </Text>
@@ -105,7 +107,7 @@ export const ShiftCard = memo(function ShiftCard({
 const styles = StyleSheet.create({
   card: { gap: 6, borderWidth: 1, borderRadius: radii.control, padding: 7 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
   count: { paddingHorizontal: 6, paddingVertical: 2 },
   details: { fontSize: 12, lineHeight: 16 },
