@@ -47,6 +47,11 @@ export function getDistinctShortNames(namesById) {
   return { ...shortNamesById, ...getDistinctNames(ambiguousPeople) };
 }
 
+/** "America/New_York" becomes "New York". */
+export function getCityName(timeZone) {
+  return timeZone.split('/').at(-1).replaceAll('_', ' ');
+}
+
 /** "Ivan K, Zoe H, +10" */
 export function formatList(names, maxCount = names.length) {
   const hiddenCount = names.length - maxCount;

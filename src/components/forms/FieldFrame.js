@@ -34,5 +34,5 @@ export function FieldFrame({ errorMessage, helperText, style, children }) {
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  message: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -3,11 +3,26 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { TextInput as PaperTextInput, useTheme } from 'react-native-paper';
 
 import { opacities, radii } from '../../constants/theme';
+import { Text } from '../display/Text';
 import { ScrollToViewContext } from '../layout/ScreenScrollView';
 import { FieldFrame } from './FieldFrame';
 
-// Android scrolls a long value to its caret, which would hide the start of the text.
-const CARET_AT_START = { start: 0, end: 0 };
+// A native input clips a long value without an ellipsis.
+function renderValueAsText({ value, style, maxFontSizeMultiplier, onLayout }) {
+  const { color, fontSize } = StyleSheet.flatten(style);
+  return (
+    <View onLayout={onLayout} style={[style, styles.value]}>
+      <Text
+        variant="bodyLarge"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={{ color, fontSize, letterSpacing: 0 }}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}
 
 function renderDecorativeIcon(icon) {
   return icon ? (
@@ -40,6 +55,7 @@ export function TextInput({
         label={label}
         accessibilityLabel={label}
         error={Boolean(errorMessage)}
+        textColor={inputProps.disabled ? colors.onSurfaceVariant : undefined}
         keyboardAppearance={dark ? 'dark' : 'light'}
         left={renderDecorativeIcon(icon)}
         right={suffix ? <PaperTextInput.Affix text={suffix} /> : renderDecorativeIcon(trailingIcon)}
@@ -92,8 +108,7 @@ export function PickerInput({
             icon={icon}
             trailingIcon={icon ? undefined : 'menu-down'}
             error={Boolean(errorMessage)}
-            editable={false}
-            selection={CARET_AT_START}
+            render={renderValueAsText}
             disabled={disabled}
           />
         </View>
@@ -105,6 +120,7 @@ export function PickerInput({
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.control },
   multiline: { minHeight: 88 },
+  value: { justifyContent: 'center' },
   inert: { pointerEvents: 'none' },
   pressed: { opacity: opacities.pressed },
 });

@@ -3,11 +3,8 @@ import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { getCityName } from '../../utils';
 import { SelectField } from './selectFields';
-
-function getCityName(timeZone) {
-  return timeZone.split('/').at(-1).replaceAll('_', ' ');
-}
 
 // A phone can report an alias, such as Asia/Calcutta, or a zone that the list lacks, such as UTC.
 function createOptions(selectedTimeZone) {

@@ -72,6 +72,8 @@ export function DateRangeField({ control, ...sheetProps }) {
   const { ref, ...fromField } = useField({ control, name: 'fromDate', label: title });
   const toField = useField({ control, name: 'toDate', label: title });
   const [isOpen, setIsOpen] = useState(false);
+  const hasRange = Boolean(fromField.value && toField.value);
+  const errorMessage = fromField.errorMessage ?? toField.errorMessage;
 
   function selectRange({ fromDate, toDate }) {
     fromField.onChange(fromDate);
@@ -84,12 +86,8 @@ export function DateRangeField({ control, ...sheetProps }) {
         ref={ref}
         label={title}
         icon="calendar-range"
-        text={
-          fromField.value && toField.value
-            ? formatDateRange(fromField.value, toField.value, today)
-            : ''
-        }
-        errorMessage={fromField.errorMessage ?? toField.errorMessage}
+        text={hasRange ? formatDateRange(fromField.value, toField.value, today) : ''}
+        errorMessage={errorMessage && !hasRange ? t('pickers.datesRequired') : errorMessage}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

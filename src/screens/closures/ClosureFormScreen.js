@@ -1,5 +1,6 @@
 import { createClosureSchema } from '@rotaline/domain';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -54,6 +55,7 @@ export function ClosureFormScreen({ navigation }) {
     fromDate: null,
     toDate: null,
   });
+  const departmentSummary = useDepartmentSummary(useWatch({ control, name: 'departmentIds' }));
   const disableGuard = useDiscardGuard(formState.isDirty);
 
   function closeForm() {
@@ -77,7 +79,12 @@ export function ClosureFormScreen({ navigation }) {
       <Card>
         <TextField control={control} name="name" placeholder={t('closures.namePlaceholder')} />
         <DateRangeField control={control} />
-        <MultiSelectField control={control} name="departmentIds" options={departmentOptions} />
+        <MultiSelectField
+          control={control}
+          name="departmentIds"
+          options={departmentOptions}
+          text={departmentSummary}
+        />
       </Card>
       <Notice message={t('closures.explanation')} />
       {submittedInput && (

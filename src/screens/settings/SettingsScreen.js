@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup, Screen, SectionHeader } from '../../components';
 import { useSession } from '../../hooks';
 import { requestConfirmation } from '../../stores/confirmationStore';
-import { joinDetails } from '../../utils';
+import { getCityName, joinDetails } from '../../utils';
 import { AppearanceSettings } from './AppearanceSettings';
 import { DeleteOrganisationSheet } from './DeleteOrganisationSheet';
 import { ReminderSettings } from './ReminderSettings';
@@ -21,7 +21,7 @@ function OrganisationSection({ navigation }) {
           <SettingsRow
             icon="domain"
             title={t('settings.organisation.details')}
-            subtitle={joinDetails(organisation.name, organisation.timeZone)}
+            subtitle={joinDetails(organisation.name, getCityName(organisation.timeZone))}
             onPress={() => navigation.navigate('OrganisationSettings')}
           />
         )}

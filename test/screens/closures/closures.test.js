@@ -83,7 +83,7 @@ it('names the missing fields', async () => {
   await pressControl('Continue');
 
   expect(await findText('Name is required.')).toBeOnTheScreen();
-  expect(await findText('First day is required.')).toBeOnTheScreen();
+  expect(await findText('Choose the dates.')).toBeOnTheScreen();
 });
 
 it('deletes a closure after a confirmation', async () => {

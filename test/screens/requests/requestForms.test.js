@@ -60,7 +60,7 @@ describe('the leave form', () => {
 
     await pressControl('Send request');
 
-    expect(await findText('First day is required.')).toBeOnTheScreen();
+    expect(await findText('Choose the dates.')).toBeOnTheScreen();
   });
 
   it('sends an absence with its kind, times and reason', async () => {

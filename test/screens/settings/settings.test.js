@@ -72,7 +72,7 @@ describe('Settings', () => {
     await typeText('Organisation name', 'Southfield');
     await pressControl('Save');
 
-    expect(await findText('Southfield · Europe/London')).toBeOnTheScreen();
+    expect(await findText('Southfield · London')).toBeOnTheScreen();
   });
 
   it('disables the time zone once a shift exists', async () => {
