@@ -33,9 +33,9 @@ export const scenarios = [
       await app.pressControl('Record and find cover');
       await app.waitForText('Best matches');
       await app.captureScreen('find-cover');
-      await app.scrollBy(1_000);
+      await app.scrollBy(1_800);
       await app.captureScreen('find-cover-blocked');
-      await app.scrollBy(-1_000);
+      await app.scrollBy(-1_800);
       await app.pressControl('Assign Dev Nair');
       await app.waitForText('2/3');
       await app.pressControl('Assign Kit Walsh');

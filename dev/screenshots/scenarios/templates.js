@@ -124,7 +124,7 @@ export const scenarios = [
         resumeDate: '2027-04-19',
       };
       await store.getCollection('templateRuns').doc(RUN_ID).update(interruption);
-      await app.waitForText('Finish');
+      await app.waitForText('Create the remaining shifts');
       await app.captureScreen('run-unfinished');
       await app.goOffline();
       await app.captureScreen('run-offline');

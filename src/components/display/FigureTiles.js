@@ -8,8 +8,6 @@ import { Columns } from '../layout/Columns';
 import { useIsNarrow } from '../layout/useIsNarrow';
 import { Text } from './Text';
 
-const MAX_HEADLINE_LENGTH = 8;
-
 /** Returns the figure of `count`, labelled by the catalogue's plural text `labelKey`. */
 export function createCountFigure(labelKey, count, tone) {
   return { value: formatNumber(count), label: t(labelKey, { count }), tone };
@@ -23,7 +21,8 @@ export function createAlertFigure(labelKey, count, tone = 'danger') {
 /** `figures` is `[{ value, label, tone }]`. Three share a line; four form a 2×2 grid on a phone. */
 export function FigureTiles({ figures }) {
   const isNarrow = useIsNarrow();
-  const hasLongValue = figures.some(({ value }) => String(value).length > MAX_HEADLINE_LENGTH);
+  const maxHeadlineLength = isNarrow || figures.length === 3 ? 8 : 10;
+  const hasLongValue = figures.some(({ value }) => String(value).length > maxHeadlineLength);
   return (
     <Columns gap={spacing.sm} minColumnWidth={figures.length === 3 ? 88 : 136}>
       {figures.map(({ value, label, tone }) => (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getRequestMessageParams } from '@rotaline/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import { Avatar } from '../display/Avatar';
@@ -17,7 +18,7 @@ export function RequestRow({ request }) {
   const openRequest = () => navigation.navigate('RequestDetail', { requestId: request.id });
   const statusPill = <RequestStatusPill request={request} />;
   const statusProps = useIsNarrow()
-    ? { titleAccessory: statusPill, right: null }
+    ? { titleAccessory: <View style={styles.trailing}>{statusPill}</View>, right: null }
     : { right: statusPill };
 
   if (request.memberId === member.id) {
@@ -49,3 +50,7 @@ export function RequestRow({ request }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { marginLeft: 'auto' },
+});

@@ -53,6 +53,9 @@ export function UnavailableState(stateProps) {
   );
 }
 
+// The same input would be refused again.
+const PERMANENT_ERROR_CODES = ['tooManyVacancies'];
+
 export function ErrorState({ error, onRetry, ...stateProps }) {
   const { t } = useTranslation();
   return (
@@ -63,7 +66,9 @@ export function ErrorState({ error, onRetry, ...stateProps }) {
       message={getErrorMessage(error)}
       {...stateProps}
     >
-      <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      {!PERMANENT_ERROR_CODES.includes(error?.code) && (
+        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      )}
     </EmptyState>
   );
 }

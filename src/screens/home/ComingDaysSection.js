@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
-import { Card, IconTile, SectionHeader, ShiftIcon, Text } from '../../components';
+import { Card, IconTile, SectionHeader, ShiftIcon, Text, useIsNarrow } from '../../components';
 import { describeRequestKind } from '../../components/requests/describeRequest';
 import { radii, spacing } from '../../constants/theme';
 import { useToday } from '../../hooks';
@@ -20,7 +20,6 @@ import {
 } from '../../utils';
 
 const DAY_COUNT = 7;
-const ICON_SIZE = 32;
 
 function CellText(textProps) {
   return (
@@ -35,9 +34,10 @@ function CellText(textProps) {
 }
 
 function DayIcon({ shift, leave }) {
-  if (shift) return <ShiftIcon shift={shift} size={ICON_SIZE} />;
+  const size = useIsNarrow() ? 28 : 32;
+  if (shift) return <ShiftIcon shift={shift} size={size} />;
   const { icon, tone } = leave ? describeRequestKind(leave) : { icon: 'minus', tone: 'neutral' };
-  return <IconTile icon={icon} tone={tone} size={ICON_SIZE} />;
+  return <IconTile icon={icon} tone={tone} size={size} />;
 }
 
 function DayCell({ date, shifts, leave, isToday }) {
@@ -109,7 +109,7 @@ export function ComingDaysSection({ shifts }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, padding: spacing.sm },
+  card: { flexDirection: 'row', gap: 0, padding: spacing.xs },
   cell: { flex: 1, borderRadius: radii.control, borderWidth: 2 },
   cellContent: { alignItems: 'center', gap: 2, paddingVertical: 6 },
   regular: { fontWeight: '400', letterSpacing: 0 },

@@ -3,23 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Pill, SectionHeader, Text } from '../../components';
 import { spacing } from '../../constants/theme';
-import { useSession } from '../../hooks';
 import { HoursTableHeader } from './hoursTableRows';
 import { COLLAPSED_ROW_COUNT } from './listReportItems';
 
 export function ReportSectionHeader({ section, isExpanded, onToggle }) {
   const { t } = useTranslation();
-  const { constraints } = useSession();
   const { name, rowType, columnNames, rows } = section;
-  const legend = t('reports.overtimeLegend', { hours: constraints.overtimeAfterHoursWeek });
 
   return (
     <View style={styles.header}>
       <SectionHeader
         title={t(`reports.sections.${name}.title`)}
-        actionLabel={isExpanded && t('reports.fewer')}
+        actionLabel={isExpanded && t('reports.collapse')}
         onAction={onToggle}
-        right={rowType === 'bar' && <Pill tone="late" label={legend} />}
+        right={rowType === 'bar' && <Pill tone="late" label={t('reports.overtimeLegend')} />}
       />
       {rows.length === 0 && <Text isMuted>{t(`reports.sections.${name}.empty`)}</Text>}
       {rows.length > 0 && columnNames && <HoursTableHeader columnNames={columnNames} />}

@@ -207,7 +207,7 @@ describe('Find cover', () => {
   it('notifies the eligible people with one button', async () => {
     await renderFindCover();
 
-    await pressControl('Tell the 2 people who can take it');
+    await pressControl('Tell 2 people in the department');
 
     expect(await findText('Told 2 people. Offers will appear in Requests.')).toBeOnTheScreen();
   });

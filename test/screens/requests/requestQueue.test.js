@@ -55,7 +55,7 @@ describe('the effect of a request', () => {
     await renderQueue();
 
     expect(
-      await findText('Leaves 2 Late shifts at 0/1. Tom Reid is also off then.'),
+      await findText('Leaves Late at 0/1 on 2 days. Tom Reid is also off then.'),
     ).toBeOnTheScreen();
   });
 

@@ -63,7 +63,7 @@ describe('a template run', () => {
     const { plant } = await createInterruptedRun();
     await openRun(plant);
     await findText('29 of 48 shifts created');
-    await pressControl('Finish');
+    await pressControl('Create the remaining shifts');
     await pressControl('Create 19 draft shifts');
     expect(await findText('Publish 48 drafts')).toBeOnTheScreen();
   });

@@ -5,6 +5,7 @@ import { CreateFab, IconButton, Screen, SegmentedControl } from '../../../compon
 import { useSession } from '../../../hooks';
 import { useRequestCounts, useRequestQueue } from '../../../hooks/requests';
 import { NewRequestSheet } from './NewRequestSheet';
+import { RecordAbsenceButton } from './RecordAbsenceButton';
 import { RequestFilters } from './RequestFilters';
 import { DecidedRequestList, OwnRequestList } from './requestHistoryLists';
 import { RequestQueue } from './RequestQueue';
@@ -51,16 +52,7 @@ export function RequestsScreen({ navigation }) {
     <Screen
       title={t('requests.title')}
       isScrollable={false}
-      headerLeft={
-        isSupervisor && (
-          <IconButton
-            requiresNetwork
-            icon="account-off-outline"
-            label={t('recordAbsence.title')}
-            onPress={() => navigation.navigate('RecordAbsence')}
-          />
-        )
-      }
+      headerLeft={isSupervisor && <RecordAbsenceButton />}
       headerRight={
         <IconButton
           icon={areFiltersVisible ? 'filter-variant-remove' : 'filter-variant'}

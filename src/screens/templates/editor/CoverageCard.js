@@ -70,11 +70,9 @@ export function CoverageCard({ control }) {
           rows={createRows(template, coverage, days)}
         />
       ))}
-      {!coverage.covers24x7 && (
-        <Text variant="bodySmall" isMuted>
-          {t('templates.editor.coverHelp')}
-        </Text>
-      )}
+      <Text variant="bodySmall" isMuted>
+        {t('templates.editor.coverHelp')}
+      </Text>
       <CoverageNotice template={template} coverage={coverage} />
       <PatternViolationNotices template={template} />
       <AveragingNotice template={template} />

@@ -51,6 +51,7 @@ export function PreviewChart({ preview: { fromDate, toDate, rows, vacancyCount }
     pages.findIndex((page) => page.includes(selectedDate)),
   );
   const dates = pages[pageIndex];
+  const hasExistingShifts = rows.some(({ shifts }) => shifts.some((shift) => shift.isExisting));
 
   function renderPageButton(page, icon, label) {
     return (
@@ -94,6 +95,11 @@ export function PreviewChart({ preview: { fromDate, toDate, rows, vacancyCount }
           label={t('templates.preview.showMoreRows', { count: rows.length - rowCount })}
           onPress={() => setRowCount(rowCount + ROW_PAGE_SIZE)}
         />
+      )}
+      {hasExistingShifts && (
+        <Text variant="bodySmall" isMuted>
+          {t('templates.preview.existingKey')}
+        </Text>
       )}
       {vacancyCount > 0 && (
         <Text variant="bodySmall" isMuted>
