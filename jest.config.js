@@ -59,7 +59,9 @@ module.exports = {
   testTimeout: 240_000,
   // A worker often waits for the emulators, so there is one more than there are cores.
   maxWorkers: Math.min(availableParallelism() + 1, 4),
-  // A worker retains about 300 MB per app test file, and a large heap slows it and its exit.
+  // Jest warns when a worker takes over 500 ms to exit, which freeing a large heap can. App tests
+  // leave such a heap, so they run first and the limit replaces their workers before the end.
+  testSequencer: `${SUPPORT_DIRECTORY}/sequencer.js`,
   workerIdleMemoryLimit: '900MB',
   projects: [
     nodeProject,
