@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { createFakeNotifier } from '../../../dev/standIns/fakeNotifier';
 import {
+  closeApp,
   findLabel,
   findText,
   listVisibleTexts,
@@ -196,6 +197,8 @@ describe('reminders', () => {
     const services = { notifier: createFakeNotifier() };
     await device.startApp({ member: plant.worker, services });
     await waitUntil(async () => (await device.readStoredText()).includes('ownShifts'));
+    await waitUntil(() => services.notifier.listScheduled()[0]);
+    await closeApp();
     device.network.setConnected(false);
     device.disconnect();
     await services.notifier.schedule({ id: 'scheduled-in-background' });

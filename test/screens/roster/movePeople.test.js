@@ -6,7 +6,6 @@ import { createTestPlant } from '../../support/plant';
 import { dragMember, findShiftCard, locateShiftCard, touchMember } from '../../support/rosterDrag';
 
 let plant;
-let app;
 let lateShift;
 let earlyShift;
 
@@ -16,8 +15,11 @@ beforeEach(async () => {
     { ...LATE_TIMES, startDate: '2027-03-09', members: [plant.worker] },
     { startDate: '2027-03-10', isOpen: true },
   ]);
-  app = await renderApp({ member: plant.supervisor, route: 'Tabs', params: { screen: 'Roster' } });
 });
+
+function openRoster() {
+  return renderApp({ member: plant.supervisor, route: 'Tabs', params: { screen: 'Roster' } });
+}
 
 function dragWorkerToEarlyShift() {
   return dragMember({ member: plant.worker, fromShift: lateShift, toShift: earlyShift });
@@ -34,12 +36,15 @@ async function holdWorkerOverEarlyShift(fromShift) {
 
 describe('before the drop', () => {
   it('shows that the member fits, without counting the source shift', async () => {
+    await openRoster();
+
     await holdWorkerOverEarlyShift(lateShift);
 
     expect(await findText('Fits · 8 h this week')).toBeOnTheScreen();
   });
 
   it('shows a rest violation', async () => {
+    await openRoster();
     await pressControl('Show staff list');
 
     await holdWorkerOverEarlyShift();
@@ -52,6 +57,7 @@ describe('before the drop', () => {
       'requests',
       createTestLeave({ member: plant.worker, fromDate: '2027-03-10' }),
     );
+    await openRoster();
 
     await holdWorkerOverEarlyShift(lateShift);
 
@@ -60,6 +66,7 @@ describe('before the drop', () => {
 });
 
 it('cancels a drag whose source unmounts when the app goes offline', async () => {
+  const app = await openRoster();
   await holdWorkerOverEarlyShift(lateShift);
   const draggedChip = await findText('Asha Patel');
 
@@ -70,6 +77,7 @@ it('cancels a drag whose source unmounts when the app goes offline', async () =>
 });
 
 it('ignores a second gesture while a drag is in progress', async () => {
+  await openRoster();
   await pressControl('Show staff list');
   const { handlers } = await touchMember({ member: plant.worker });
   const { dropWorker } = await holdWorkerOverEarlyShift(lateShift);
@@ -86,6 +94,8 @@ it('ignores a second gesture while a drag is in progress', async () => {
 
 describe('a drop', () => {
   it('moves the assignment', async () => {
+    await openRoster();
+
     await dragWorkerToEarlyShift();
 
     await findText('Asha Patel is on Early, Wed 10 March.');
@@ -93,6 +103,8 @@ describe('a drop', () => {
   });
 
   it('is reverted by Undo, which also reopens the target', async () => {
+    await openRoster();
+
     await dragWorkerToEarlyShift();
 
     await pressControl('Undo');
@@ -103,6 +115,7 @@ describe('a drop', () => {
 
   it('rolls back when the server refuses it', async () => {
     await plant.updateDocument('members', plant.worker.id, { status: 'removed' });
+    await openRoster();
 
     await dragWorkerToEarlyShift();
 
@@ -111,6 +124,7 @@ describe('a drop', () => {
   });
 
   it('cannot be overridden with a blank reason', async () => {
+    await openRoster();
     await pressControl('Show staff list');
     await dragMember({ member: plant.worker, toShift: earlyShift });
 
@@ -122,6 +136,8 @@ describe('a drop', () => {
 
 describe('taps', () => {
   it('move a member to another shift', async () => {
+    await openRoster();
+
     await pressControl('Asha Patel');
     await pressControl('Move to another shift');
     await pressControl('Early, Wed 10 March');
@@ -132,9 +148,10 @@ describe('taps', () => {
 
   it('list the shifts that the member fits before those that break a rule', async () => {
     await plant.addShift({ startDate: '2027-03-12' });
+    await openRoster();
     await pressControl('Show staff list');
 
-    await pressControl('8 of 40 h');
+    await pressControl(/^Asha Patel, 8 of 40/);
 
     await findText(/Fits/);
     const [firstOption] = screen.getAllByText(/^Early, /);
@@ -142,6 +159,8 @@ describe('taps', () => {
   });
 
   it('unassign a member', async () => {
+    await openRoster();
+
     await pressControl('Asha Patel');
     await pressControl('Take off this shift');
 
@@ -150,6 +169,7 @@ describe('taps', () => {
   });
 
   it('assign a member from the staff list', async () => {
+    await openRoster();
     await pressControl('Show staff list');
     await pressControl(/^Nina Cole, 0 of 40/);
     await pressControl('Early, Wed 10 March');

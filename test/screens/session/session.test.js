@@ -111,7 +111,7 @@ describe('the session of a worker', () => {
 
 describe('a role change', () => {
   it('lets a promoted worker read the staff list at once', async () => {
-    await device.startApp({ member: plant.worker });
+    await startWithCachedShift(plant.worker);
 
     await plant.updateDocument('members', plant.worker.id, { appRole: 'supervisor' });
     await pressControl('Staff');
