@@ -3,6 +3,8 @@ const { availableParallelism } = require('node:os');
 const expoPreset = require('jest-expo/jest-preset');
 
 const SUPPORT_DIRECTORY = '<rootDir>/test/support/jest';
+// Reading a global through Jest's sandbox is slow, and React and Firestore read these constantly.
+const INJECTED_GLOBALS = ['Array', 'Error', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'];
 
 // Stops Expo from replacing Node's fetch, which the tests need to reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
@@ -20,7 +22,7 @@ const nodeProject = {
   },
   transformIgnorePatterns: ['/node_modules/(?!p-map)'],
   setupFiles: [`${SUPPORT_DIRECTORY}/setupEnvironment.js`],
-  sandboxInjectedGlobals: ['Math'],
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
 };
 
 // Compiles for Hermes, as Metro does. The preset's default is an older engine, with more transforms.
@@ -52,6 +54,7 @@ function createAppProject(platform, directories) {
       `${SUPPORT_DIRECTORY}/setupNativeModules.js`,
     ],
     setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupTestingLibrary.js`],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
   };
 }
 
