@@ -21,6 +21,14 @@ setLogLevel('silent');
 // stream. A test that uses listeners therefore gets one retry, and its first failure is printed.
 jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
+// React captures a stack for each element, which is slow, so only a retry records stack frames.
+const startedTestNames = new Set();
+beforeEach(() => {
+  const { currentTestName } = expect.getState();
+  Error.stackTraceLimit = startedTestNames.has(currentTestName) ? 10 : 0;
+  startedTestNames.add(currentTestName);
+});
+
 export async function signInAs({ auth }, member) {
   await serverDependencies.auth.importUsers([
     { uid: member.userId, email: member.email, emailVerified: true },

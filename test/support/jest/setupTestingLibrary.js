@@ -28,8 +28,6 @@ globalThis.performance.now = () => performance.now();
 // The preset's frames have no delay, so an animation would occupy a whole core.
 globalThis.requestAnimationFrame = (callback) =>
   setTimeout(() => callback(performance.now()), FRAME_MS);
-// React captures a stack for each element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 5;
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
